@@ -1,0 +1,2 @@
+export * from './badge-schema.ts';
+export * from './earned-badges.ts';

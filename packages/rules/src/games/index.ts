@@ -1,0 +1,3 @@
+export * from './game-rules.ts';
+export * from './game-scoring.ts';
+export * from './game-table.ts';

@@ -1,0 +1,81 @@
+import { z } from 'zod';
+import { removeDuplicates } from '../collections/index.ts';
+import { sumBy } from '../math/index.ts';
+import { attemptResultSchema, compareAttempts, type AttemptResult } from './attempt.ts';
+import { isPassingScore } from './points.ts';
+
+const attemptSummarySchema = attemptResultSchema.pick({ id: true, finishedAt: true, score: true });
+type AttemptSummary = z.infer<typeof attemptSummarySchema>;
+
+export const activityProgressSchema = z.object({
+  bestScore: z.int(),
+  pointsAwarded: z.int(),
+  attemptCount: z.int(),
+  firstAttempt: attemptSummarySchema,
+  firstFailedAttempt: attemptSummarySchema.nullable(),
+  lastPassedAttempt: attemptSummarySchema.nullable(),
+});
+export type ActivityProgress = z.infer<typeof activityProgressSchema>;
+
+export const progressSchema = z.object({
+  /** Keyed by activity id. Holds attempted activities only. */
+  activities: z.record(z.string(), activityProgressSchema),
+  /** Local calendar dates with a finished activity, sorted. */
+  activeDates: z.array(z.string()),
+  achievementIds: z.array(z.string()),
+});
+export type Progress = z.infer<typeof progressSchema>;
+
+export const EMPTY_PROGRESS: Progress = { activities: {}, activeDates: [], achievementIds: [] };
+
+function getEarlierAttempt(
+  current: AttemptSummary | null,
+  candidate: AttemptSummary,
+): AttemptSummary {
+  return current && compareAttempts(current, candidate) < 0 ? current : candidate;
+}
+
+function getLaterAttempt(
+  current: AttemptSummary | null,
+  candidate: AttemptSummary,
+): AttemptSummary {
+  return current && compareAttempts(current, candidate) > 0 ? current : candidate;
+}
+
+function updateActivityProgress(
+  current: ActivityProgress | undefined,
+  result: AttemptResult,
+): ActivityProgress {
+  const attempt = { id: result.id, finishedAt: result.finishedAt, score: result.score };
+  const firstFailed = current?.firstFailedAttempt ?? null;
+  const lastPassed = current?.lastPassedAttempt ?? null;
+  const isPassed = isPassingScore(result.score);
+  return {
+    bestScore: Math.max(current?.bestScore ?? 0, result.score),
+    pointsAwarded: Math.max(current?.pointsAwarded ?? 0, result.points),
+    attemptCount: (current?.attemptCount ?? 0) + 1,
+    firstAttempt: getEarlierAttempt(current?.firstAttempt ?? null, attempt),
+    firstFailedAttempt: isPassed ? firstFailed : getEarlierAttempt(firstFailed, attempt),
+    lastPassedAttempt: isPassed ? getLaterAttempt(lastPassed, attempt) : lastPassed,
+  };
+}
+
+/** Commutative, so results may arrive in any order. The caller applies each result id once. */
+export function applyAttemptResult(progress: Progress, result: AttemptResult): Progress {
+  return {
+    activities: {
+      ...progress.activities,
+      [result.activityId]: updateActivityProgress(progress.activities[result.activityId], result),
+    },
+    activeDates: removeDuplicates([...progress.activeDates, result.localDate]).sort(),
+    achievementIds: removeDuplicates([...progress.achievementIds, ...result.achievementIds]).sort(),
+  };
+}
+
+export function summarizeProgress(results: readonly AttemptResult[]): Progress {
+  return results.reduce(applyAttemptResult, EMPTY_PROGRESS);
+}
+
+export function getTotalPoints(progress: Progress): number {
+  return sumBy(Object.values(progress.activities), (activity) => activity.pointsAwarded);
+}

@@ -1,0 +1,14 @@
+import { findMaxBy, getItemAt } from '../collections/index.ts';
+import type { Random } from '../random/index.ts';
+import type { Strategy } from './step-rules.ts';
+
+export function guessOption<Option extends { text: string }>(
+  options: readonly Option[],
+  strategy: Strategy,
+  random: Random,
+): Option {
+  if (strategy === 'first') return getItemAt(options, 0);
+  if (strategy === 'longest') return findMaxBy(options, (option) => option.text.length);
+  if (strategy === 'shortest') return findMaxBy(options, (option) => -option.text.length);
+  return random.pickItem(options);
+}
