@@ -1,0 +1,61 @@
+import { globSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+import { badgeSchema } from '@money-quests/rules/badges';
+import {
+  activityFileSchema,
+  misconceptionSchema,
+  questFileSchema,
+  type Course,
+  type Quest,
+} from '@money-quests/rules/content';
+import { z } from 'zod';
+import { divideTimeLimit } from './time-model.ts';
+
+export const COURSE_DIRECTORY = path.resolve(import.meta.dirname, '../..');
+
+export class CourseFileError extends Error {
+  override name = 'CourseFileError';
+}
+
+function listFiles(directory: string, pattern: string): string[] {
+  return globSync(pattern, { cwd: directory })
+    .sort()
+    .map((file) => path.join(directory, file));
+}
+
+function readJsonFile<Output>(filePath: string, schema: z.ZodType<Output>): Output {
+  try {
+    return schema.parse(JSON.parse(new TextDecoder().decode(readFileSync(filePath))));
+  } catch (error) {
+    const reason = error instanceof z.ZodError ? z.prettifyError(error) : String(error);
+    throw new CourseFileError(`${filePath}\n${reason}`, { cause: error });
+  }
+}
+
+const timedActivitySchema = activityFileSchema.transform((file) => ({
+  ...file,
+  stepTimeLimitsMs: divideTimeLimit(file),
+}));
+
+function loadQuest(questFilePath: string, questIndex: number): Quest {
+  const quest = readJsonFile(questFilePath, questFileSchema);
+  const activities = listFiles(path.dirname(questFilePath), '[0-9]*.json').map(
+    (filePath, index) => ({
+      ...readJsonFile(filePath, timedActivitySchema),
+      questId: quest.id,
+      order: index + 1,
+    }),
+  );
+  return { ...quest, order: questIndex + 1, activities };
+}
+
+/** Throws CourseFileError, which names the file and the field, on the first invalid file. */
+export function loadCourse(courseDirectory: string = COURSE_DIRECTORY): Course {
+  return {
+    quests: listFiles(courseDirectory, 'quests/*/quest.json').map(loadQuest),
+    badges: readJsonFile(path.join(courseDirectory, 'badges.json'), z.array(badgeSchema)),
+    misconceptions: listFiles(courseDirectory, 'misconceptions/*.json').flatMap((filePath) =>
+      readJsonFile(filePath, z.array(misconceptionSchema)),
+    ),
+  };
+}
