@@ -1,0 +1,37 @@
+import { z } from 'zod';
+
+export const PIN_LENGTH = 6;
+export const MAX_FAILED_PIN_CHECKS = 5;
+export const PIN_LOCK_MINUTES = 15;
+
+const SINGLE_DIGIT_PATTERN = /^(\d)\1+$/;
+const COMMON_PINS = new Set([
+  '012345',
+  '123456',
+  '234567',
+  '345678',
+  '456789',
+  '987654',
+  '654321',
+  '543210',
+  '123123',
+  '123321',
+  '112233',
+  '111222',
+  '121212',
+  '696969',
+  '159753',
+  '147258',
+  '789456',
+]);
+
+function isCommonPin(pin: string): boolean {
+  return SINGLE_DIGIT_PATTERN.test(pin) || COMMON_PINS.has(pin);
+}
+
+/** For checking an existing PIN. A PIN is a string, so leading zeros are significant. */
+export const pinSchema = z
+  .string()
+  .regex(new RegExp(`^[0-9]{${PIN_LENGTH}}$`), { error: 'pin_invalid_format', abort: true });
+
+export const newPinSchema = pinSchema.refine((pin) => !isCommonPin(pin), 'pin_too_common');
