@@ -1,0 +1,16 @@
+import type { ComponentRef } from 'react';
+import { AccessibilityInfo, type View, type ViewProps } from 'react-native';
+
+export function announceMessage(message: string): void {
+  AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true });
+}
+
+export function moveFocus(view: ComponentRef<typeof View>): void {
+  AccessibilityInfo.sendAccessibilityEvent(view, 'focus');
+}
+
+/** Makes a view that is not a control a valid target for moveFocus. */
+export const FOCUS_TARGET_PROPS: ViewProps = { accessible: true };
+
+/** iOS and Android activate every control with the space key themselves. */
+export const getSpaceKeyProps: (onPress: () => void) => object = () => ({});

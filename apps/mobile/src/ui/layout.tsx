@@ -1,0 +1,61 @@
+import type { ReactNode } from 'react';
+import { View, type ViewProps, type ViewStyle } from 'react-native';
+import { useIsWideLayout } from './theme';
+import { SPACING } from './tokens';
+
+export interface StackProps extends ViewProps {
+  gap?: keyof typeof SPACING | 'none';
+  align?: ViewStyle['alignItems'];
+  justify?: ViewStyle['justifyContent'];
+  /** Takes the remaining space of the parent. */
+  fill?: boolean;
+}
+
+export function Column({
+  gap = 'md',
+  align,
+  justify,
+  fill,
+  style,
+  ...props
+}: StackProps): ReactNode {
+  const layoutStyle = {
+    gap: gap === 'none' ? 0 : SPACING[gap],
+    alignItems: align,
+    justifyContent: justify,
+  };
+  return <View {...props} style={[layoutStyle, fill && { flex: 1 }, style]} />;
+}
+
+export function Row({
+  gap = 'sm',
+  align = 'center',
+  wrap,
+  style,
+  ...props
+}: StackProps & { wrap?: boolean }): ReactNode {
+  return (
+    <Column
+      {...props}
+      gap={gap}
+      align={align}
+      style={[{ flexDirection: 'row', flexWrap: wrap ? 'wrap' : 'nowrap' }, style]}
+    />
+  );
+}
+
+interface SplitLayoutProps {
+  start: ReactNode;
+  end: ReactNode;
+}
+
+/** Two equal columns on a wide screen, one column otherwise. */
+export function SplitLayout({ start, end }: SplitLayoutProps): ReactNode {
+  const isWide = useIsWideLayout();
+  return (
+    <Column gap={isWide ? 'xl' : 'md'} style={isWide && { flexDirection: 'row' }}>
+      <Column fill={isWide}>{start}</Column>
+      <Column fill={isWide}>{end}</Column>
+    </Column>
+  );
+}

@@ -1,0 +1,18 @@
+import { useLingui } from '@lingui/react/macro';
+import type { ReactNode } from 'react';
+import { ActivityIndicator } from 'react-native';
+import { useColors } from './theme';
+import { SPACING } from './tokens';
+
+export function LoadingState(): ReactNode {
+  const { t } = useLingui();
+  const colors = useColors();
+  return (
+    <ActivityIndicator
+      aria-label={t`Loading`}
+      size="large"
+      color={colors.link}
+      style={{ flexGrow: 1, padding: SPACING.xxl }}
+    />
+  );
+}

@@ -1,0 +1,52 @@
+import { clamp } from '@money-quests/rules/math';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import Animated from 'react-native-reanimated';
+import { useTransitionStyle } from './motion';
+import { createThemedStyles } from './theme';
+import { BORDER_WIDTH, PAINT, RADIUS } from './tokens';
+
+interface ProgressBarProps {
+  label: string;
+  value: number;
+  maximum?: number;
+  color?: string;
+  height?: number;
+}
+
+export function ProgressBar({
+  label,
+  value,
+  maximum = 100,
+  color = PAINT.gold,
+  height = 14,
+}: ProgressBarProps): ReactNode {
+  const styles = useStyles();
+  const transitionStyle = useTransitionStyle('width');
+  const percent = maximum > 0 ? clamp((100 * value) / maximum, 0, 100) : 0;
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={maximum}
+      aria-valuenow={value}
+      style={[styles.track, { height }]}
+    >
+      <Animated.View
+        style={[{ height: '100%', width: `${percent}%`, backgroundColor: color }, transitionStyle]}
+      />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  track: {
+    overflow: 'hidden',
+    borderRadius: RADIUS.small,
+    borderWidth: BORDER_WIDTH,
+    borderColor: colors.border,
+    backgroundColor: PAINT.ink,
+  },
+}));

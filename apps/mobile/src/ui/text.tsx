@@ -1,0 +1,62 @@
+import { createContext, use, type ReactNode } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { useColors } from './theme';
+import { TEXT_VARIANTS, type TextVariant } from './tokens';
+
+export type TextTone = 'text' | 'textMuted' | 'link' | 'positive' | 'negative' | 'warning';
+
+interface Foreground {
+  color: string;
+  /** The drop shade of slab text. */
+  shadowColor?: string;
+}
+
+/** Set by surfaces whose colour does not follow the theme, such as a Sign. It overrides `tone`. */
+export const ForegroundContext = createContext<Foreground | null>(null);
+
+export function useForegroundColor(tone: TextTone = 'text'): string {
+  const colors = useColors();
+  return use(ForegroundContext)?.color ?? colors[tone];
+}
+
+const SHADOW_OFFSETS: Partial<Record<TextVariant, number>> = { display: 3, title: 2, heading: 1.5 };
+
+export interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  tone?: TextTone;
+  color?: string;
+  align?: 'left' | 'center' | 'right';
+  headingLevel?: 1 | 2 | 3;
+}
+
+export function Text({
+  variant = 'body',
+  tone,
+  color,
+  align,
+  headingLevel,
+  style,
+  ...props
+}: TextProps): ReactNode {
+  const foregroundColor = useForegroundColor(tone);
+  const textShadowColor = use(ForegroundContext)?.shadowColor;
+  const offset = SHADOW_OFFSETS[variant];
+  return (
+    <NativeText
+      {...(headingLevel && { role: 'heading', 'aria-level': headingLevel })}
+      {...props}
+      style={[
+        TEXT_VARIANTS[variant],
+        { color: color ?? foregroundColor, textAlign: align, flexShrink: 1 },
+        textShadowColor !== undefined &&
+          offset !== undefined && {
+            textShadowColor,
+            textShadowOffset: { width: offset, height: offset },
+            // Android draws no shadow at radius 0.
+            textShadowRadius: 0.1,
+          },
+        style,
+      ]}
+    />
+  );
+}

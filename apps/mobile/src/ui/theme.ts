@@ -1,0 +1,52 @@
+import { createContext, use } from 'react';
+import {
+  StyleSheet,
+  useWindowDimensions,
+  type ImageStyle,
+  type TextStyle,
+  type ViewStyle,
+} from 'react-native';
+import {
+  DARK_COLORS,
+  ENAMELS,
+  LIGHT_COLORS,
+  WIDE_LAYOUT_MIN_WIDTH,
+  type Colors,
+  type Enamel,
+  type EnamelName,
+} from './tokens';
+
+export const DarkModeContext = createContext(false);
+
+/** The enamel of the surrounding Quest. */
+export const EnamelContext = createContext<EnamelName>('teal');
+
+const QUEST_ENAMELS: readonly EnamelName[] = ['red', 'green', 'plum', 'blue'];
+
+export function getQuestEnamelName(questId: number): EnamelName {
+  return QUEST_ENAMELS[questId - 1] ?? 'teal';
+}
+
+export function useEnamel(name?: EnamelName): Enamel {
+  const contextName = use(EnamelContext);
+  return ENAMELS[name ?? contextName];
+}
+
+export function useColors(): Colors {
+  return use(DarkModeContext) ? DARK_COLORS : LIGHT_COLORS;
+}
+
+export function useIsWideLayout(): boolean {
+  return useWindowDimensions().width >= WIDE_LAYOUT_MIN_WIDTH;
+}
+
+/** Builds the style sheet once per theme and returns a hook that selects the current one. */
+export function createThemedStyles<
+  Styles extends Record<string, ViewStyle | TextStyle | ImageStyle>,
+>(getStyles: (colors: Colors) => Styles): () => Readonly<Styles> {
+  const lightStyles = StyleSheet.create(getStyles(LIGHT_COLORS));
+  const darkStyles = StyleSheet.create(getStyles(DARK_COLORS));
+  return function useStyles() {
+    return use(DarkModeContext) ? darkStyles : lightStyles;
+  };
+}
