@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { sumBy } from '../math/index.ts';
 import { createAmortizationSchedule, loanPayment } from './index.ts';
