@@ -1,0 +1,11 @@
+import type { ReactNode } from 'react';
+import { AccountGate } from '@/features/shell/account-gate';
+import { ScreenStack } from '@/features/shell/screen-stack';
+
+export default function LearnerLayout(): ReactNode {
+  return (
+    <AccountGate>
+      <ScreenStack />
+    </AccountGate>
+  );
+}

@@ -1,0 +1,1 @@
+export { useAccount, useSaveAvatar, useUpdateAccount, type Account } from './use-account';

@@ -1,0 +1,28 @@
+import { msg } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useServices } from '@/services';
+import { Button } from '@/ui/button';
+import { Dialog } from '@/ui/dialog';
+import { Text } from '@/ui/text';
+
+export const DISK_FULL_TEXT = {
+  title: msg`This device is out of space`,
+  message: msg`Your last change was not saved. Everything before it is safe. Delete some photos, videos or downloads, then try again.`,
+};
+
+/** Opens when any statement fails because the disk is full. */
+export function DiskFullDialog(): ReactNode {
+  const { t } = useLingui();
+  const { database } = useServices();
+  const [isOpen, setIsOpen] = useState(false);
+  useEffect(() => database.subscribeToDiskFull(() => setIsOpen(true)), [database]);
+
+  if (!isOpen) return null;
+  return (
+    <Dialog title={t(DISK_FULL_TEXT.title)} onClose={() => setIsOpen(false)}>
+      <Text>{t(DISK_FULL_TEXT.message)}</Text>
+      <Button label={t`OK`} onPress={() => setIsOpen(false)} />
+    </Dialog>
+  );
+}

@@ -1,0 +1,2 @@
+// Every browser that can run SQLite has the Intl features that the app uses.
+export {};

@@ -1,0 +1,20 @@
+import { createContext, use } from 'react';
+import type { SessionManager } from '@/session/session-manager';
+import type { SharedStore } from '@/sync/shared-store';
+import type { DeviceServices } from './device-services';
+
+export { getLocalDate, type Clock } from './clock';
+
+export interface Services extends DeviceServices {
+  sessionManager: SessionManager;
+  /** Authenticated as the account that is signed in, if any. */
+  sharedStore: SharedStore;
+}
+
+export const ServicesContext = createContext<Services | null>(null);
+
+export function useServices(): Services {
+  const services = use(ServicesContext);
+  if (services === null) throw new Error('useServices requires a ServicesProvider ancestor');
+  return services;
+}

@@ -1,0 +1,86 @@
+import { listEarnedBadges, type EarnedBadge } from '@money-quests/rules/badges';
+import { getItemById } from '@money-quests/rules/collections';
+import { listActivities, type Course } from '@money-quests/rules/content';
+import {
+  getTotalPoints,
+  scoreAttempt,
+  summarizeProgress,
+  type Attempt,
+  type AttemptResult,
+  type Progress,
+} from '@money-quests/rules/progress';
+import type { Database } from '@/storage/database';
+import {
+  insertStartedActivity,
+  listResults,
+  listStartedActivityIds,
+  upsertResult,
+} from '@/storage/progress';
+import { deleteRun, findRun, upsertRun } from '@/storage/saved-runs';
+import type { SyncEngine } from './sync-engine';
+
+export interface LearnerProgress {
+  results: AttemptResult[];
+  progress: Progress;
+  startedActivityIds: string[];
+  totalPoints: number;
+  /** Excludes the Saver badge, which the budget derives from its own data. */
+  earnedBadges: EarnedBadge[];
+}
+
+export interface ProgressStore {
+  loadProgress(): Promise<LearnerProgress>;
+  /** Resolves to null when no run is saved. An earlier app version may have saved the value. */
+  loadRun(runKey: string): Promise<unknown>;
+  saveRun(runKey: string, run: unknown): Promise<void>;
+  deleteRun(runKey: string): Promise<void>;
+  markActivityStarted(activityId: string): Promise<void>;
+  /** In one transaction: stores the result, queues the attempt and deletes the activity's run. */
+  recordAttempt(attempt: Attempt): Promise<AttemptResult>;
+}
+
+interface ProgressStoreOptions {
+  accountId: string;
+  course: Course;
+  database: Database;
+  syncEngine: SyncEngine;
+}
+
+export function createProgressStore({
+  accountId,
+  course,
+  database,
+  syncEngine,
+}: ProgressStoreOptions): ProgressStore {
+  return {
+    async loadProgress() {
+      const results = await listResults(database, accountId);
+      const progress = summarizeProgress(results);
+      return {
+        results,
+        progress,
+        startedActivityIds: await listStartedActivityIds(database, accountId),
+        totalPoints: getTotalPoints(progress),
+        earnedBadges: listEarnedBadges(course, results),
+      };
+    },
+    loadRun: (runKey) => findRun(database, accountId, runKey),
+    saveRun: (runKey, run) => upsertRun(database, accountId, runKey, run),
+    deleteRun: (runKey) => deleteRun(database, accountId, runKey),
+    async markActivityStarted(activityId) {
+      const startedActivityIds = await listStartedActivityIds(database, accountId);
+      if (startedActivityIds.includes(activityId)) return;
+      await syncEngine.enqueueWrite('activityStart', { activityId }, (transaction) =>
+        insertStartedActivity(transaction, accountId, activityId),
+      );
+    },
+    async recordAttempt(attempt) {
+      const result = scoreAttempt(getItemById(listActivities(course), attempt.activityId), attempt);
+      await syncEngine.enqueueWrite('attempt', attempt, async (transaction) => {
+        await upsertResult(transaction, accountId, result);
+        await deleteRun(transaction, accountId, attempt.activityId);
+      });
+      return result;
+    },
+  };
+}
