@@ -1,6 +1,6 @@
 import type { ActivityFile } from '@money-quests/rules/content';
 import { sumBy } from '@money-quests/rules/math';
-import { getStepRules, simulateStep, type Step } from '@money-quests/rules/steps';
+import { getStepRules, listPromptTexts, simulateStep, type Step } from '@money-quests/rules/steps';
 
 const WORDS_PER_MINUTE = 170;
 const DECISION_SEC = { simple: 8, planning: 20 };
@@ -12,15 +12,6 @@ export function countWords(text: string): number {
 
 function getReadingSec(texts: readonly string[]): number {
   return (60 * sumBy([...new Set(texts)], countWords)) / WORDS_PER_MINUTE;
-}
-
-export function listPromptTexts({ prompt, exhibit }: Step): string[] {
-  if (!exhibit) return [prompt];
-  return [
-    prompt,
-    exhibit.title,
-    ...exhibit.lines.map(({ text, value = '' }) => `${text} ${value}`),
-  ];
 }
 
 function modelRunSec(step: Step, seed: number): number {

@@ -80,7 +80,7 @@ export const allocateRules: StepRules<AllocateStep, AllocateState, AllocateMove>
     const { step, amountsCents } = state;
     const misses = step.buckets
       .map((bucket, index) => ({
-        mistake: bucket.mistake,
+        mistake: { ...bucket.mistake, subject: bucket.text },
         distanceCents: getDistanceCents(bucket, getItemAt(amountsCents, index)),
       }))
       .filter((miss) => miss.distanceCents > 0);

@@ -50,8 +50,8 @@ export const choiceRules: StepRules<ChoiceStep, ChoiceState, ChoiceMove> = {
     if (strategy === 'sensible') return { optionId: random.pickItem(step.answer) };
     return { optionId: guessOption(shuffledOptions, strategy, random).id };
   },
-  describeTurn: ({ step, selectedOption }) => ({
-    texts: step.options.map((option) => option.text),
+  describeTurn: ({ shuffledOptions, selectedOption }) => ({
+    texts: shuffledOptions.map((option) => option.text),
     decisions: selectedOption ? [] : ['simple'],
   }),
 };

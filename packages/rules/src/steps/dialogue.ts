@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { findMaxBy, getItemAt, getItemById } from '../collections/index.ts';
 import { idSchema } from '../curriculum/index.ts';
 import { clamp, sumBy } from '../math/index.ts';
+import { formatDollars } from '../money/index.ts';
 import { createRandom, deriveSeed } from '../random/index.ts';
 import {
   MAX_METER_LEVEL,
@@ -33,6 +34,17 @@ export function listShuffledReplies(state: DialogueState): DialogueReply[] {
   return random.shuffleItems(state.node.replies);
 }
 
+export function formatMeterValue({ unit, value }: MeterState): string {
+  return unit === 'cents' ? formatDollars(value) : String(value);
+}
+
+export function getNodeText({ node, meters }: DialogueState): string {
+  return meters.reduce(
+    (text, meter) => text.replaceAll(`{${meter.id}}`, () => formatMeterValue(meter)),
+    node.text,
+  );
+}
+
 function applyReply(state: DialogueState, reply: DialogueReply): DialogueState {
   const meters = state.meters.map((meter) => {
     const maximum = meter.unit === 'level' ? MAX_METER_LEVEL : Infinity;
@@ -49,7 +61,9 @@ function applyReply(state: DialogueState, reply: DialogueReply): DialogueState {
 }
 
 function getResult(state: DialogueState): StepResult {
-  const mistakes = state.chosenReplies.flatMap((reply) => reply.mistake ?? []);
+  const mistakes = state.chosenReplies.flatMap(({ mistake, text }) =>
+    mistake ? { ...mistake, subject: text } : [],
+  );
   const penalty = sumBy(mistakes, (mistake) => mistake.penalty);
   return createStepResult(Math.max(0, (state.node.endingScore ?? 0) - penalty), mistakes);
 }
@@ -83,8 +97,8 @@ export const dialogueRules: StepRules<DialogueStep, DialogueState, DialogueMove>
         : guessOption(replies, strategy, random);
     return { replyId: chosenReply.id };
   },
-  describeTurn: ({ node }) => ({
-    texts: [node.text, ...node.replies.map((reply) => reply.text)],
-    decisions: node.replies.length > 0 ? ['simple'] : [],
+  describeTurn: (state) => ({
+    texts: [getNodeText(state), ...listShuffledReplies(state).map((reply) => reply.text)],
+    decisions: state.node.replies.length > 0 ? ['simple'] : [],
   }),
 };

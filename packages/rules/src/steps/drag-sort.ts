@@ -61,7 +61,7 @@ export const dragSortRules: StepRules<DragSortStep, DragSortState, DragSortMove>
     const correctCount = sortedItems.length - wrongItems.length;
     return createStepResult(
       Math.round((100 * correctCount) / state.shuffledItems.length),
-      wrongItems.map((item) => item.mistake),
+      wrongItems.map((item) => ({ ...item.mistake, subject: item.text })),
     );
   },
   chooseMove({ step }, strategy, random) {
@@ -75,7 +75,7 @@ export const dragSortRules: StepRules<DragSortStep, DragSortState, DragSortMove>
     return { categoryIdByItemId };
   },
   describeTurn: (state) => ({
-    texts: [...state.step.categories, ...state.step.items].map(({ text }) => text),
+    texts: [...state.step.categories, ...state.shuffledItems].map(({ text }) => text),
     decisions: listUnsortedItems(state).map(() => 'simple'),
   }),
 };

@@ -51,7 +51,7 @@ export const gameStepRules: StepRules<GameStep, GameStepState, unknown> = {
     const wasPlayedToEnd = finalState === currentState;
     return {
       score,
-      explanations: [],
+      mistakes: [],
       misconceptionIds: wasPlayedToEnd && score < 100 ? rules.listMisconceptionIds(finalState) : [],
       achievementIds: wasPlayedToEnd ? rules.listAchievementIds(finalState) : [],
     };

@@ -27,11 +27,15 @@ export const baseStepSchema = z.strictObject({
 export const mistakeSchema = z.strictObject({ misconception: idSchema, explanation: textSchema });
 export type Mistake = z.infer<typeof mistakeSchema>;
 
+export interface ReportedMistake extends Mistake {
+  /** The item, bucket or reply concerned, in a step that can have several mistakes. */
+  subject?: string;
+}
+
 export interface StepResult {
   /** An integer from 0 to 100. */
   score: number;
-  /** Explanations of the mistakes made, for the feedback panel. */
-  explanations: string[];
+  mistakes: ReportedMistake[];
   misconceptionIds: string[];
   achievementIds: string[];
 }
@@ -62,11 +66,20 @@ export interface StepRules<Step, State, Move> {
   describeTurn(state: State): TurnDescription;
 }
 
-export function createStepResult(score: number, mistakes: readonly Mistake[]): StepResult {
+export function createStepResult(score: number, mistakes: ReportedMistake[]): StepResult {
   return {
     score,
-    explanations: mistakes.map((mistake) => mistake.explanation),
+    mistakes,
     misconceptionIds: mistakes.map((mistake) => mistake.misconception),
     achievementIds: [],
   };
+}
+
+export function listPromptTexts({ prompt, exhibit }: z.infer<typeof baseStepSchema>): string[] {
+  if (!exhibit) return [prompt];
+  return [
+    prompt,
+    exhibit.title,
+    ...exhibit.lines.map(({ text, value = '' }) => `${text} ${value}`),
+  ];
 }

@@ -11,6 +11,7 @@ export { getEventEffect, listEventMoves } from './household.ts';
 export { MAX_MOOD, WEEK_COUNT, type EventIcon } from './level.ts';
 export { getOverdueCostCents, SAVINGS_BONUS_PERCENT, WEEKLY_MOOD_COST } from './reducer.ts';
 export * from './state.ts';
+export { getGuidelineSplit } from './strategies.ts';
 
 function describeTurn({ phase, pendingEvents }: PaydayObservation): TurnDescription {
   switch (phase) {

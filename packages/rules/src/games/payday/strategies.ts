@@ -4,7 +4,14 @@ import { changeMood, getEventEffect, listEventMoves, resolveEvent } from './hous
 import { WEEK_COUNT } from './level.ts';
 import { getMoodValueCents, SKIPPED_NEED_PENALTY_CENTS } from './outcome.ts';
 import { getOverdueCostCents, listLegalMoves } from './reducer.ts';
-import type { EventMove, Household, PaydayEvent, PaydayMove, PaydayObservation } from './state.ts';
+import type {
+  EventMove,
+  Household,
+  JarAmounts,
+  PaydayEvent,
+  PaydayMove,
+  PaydayObservation,
+} from './state.ts';
 
 const UNLIMITED_CENTS = 1_000_000;
 
@@ -91,6 +98,14 @@ export function chooseSensibleMove(observation: PaydayObservation): PaydayMove {
   if (observation.phase === 'split') return chooseSensibleSplit(observation);
   return planWeek(observation, observation.pendingEvents, WEEK_COUNT - observation.weekIndex)
     .firstMove;
+}
+
+/** The 50-30-20 split of this week's pay, to the nearest increment. */
+export function getGuidelineSplit({ payCents, level }: PaydayObservation): JarAmounts {
+  const incrementCount = payCents / level.splitIncrementCents;
+  const needs = Math.round(incrementCount * 0.5) * level.splitIncrementCents;
+  const savings = Math.round(incrementCount * 0.2) * level.splitIncrementCents;
+  return { needs, wants: payCents - needs - savings, savings };
 }
 
 /** Puts all pay in the wants jar and pays for every event while the money lasts. */
