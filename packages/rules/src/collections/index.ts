@@ -37,3 +37,14 @@ export function createRange(length: number): number[] {
 export function removeDuplicates<Item>(items: readonly Item[]): Item[] {
   return [...new Set(items)];
 }
+
+/** Returns the value for `key`, first storing the result of `createValue` if there is none. */
+export function getOrCreate<Key, Value>(
+  map: Map<Key, Value>,
+  key: Key,
+  createValue: () => Value,
+): Value {
+  const value = map.get(key) ?? createValue();
+  map.set(key, value);
+  return value;
+}

@@ -1,4 +1,6 @@
+export * from './currencies.ts';
 export { formatDollars } from './dollars.ts';
+export * from './format-amount.ts';
 export {
   calculateFeeApr,
   calculateFutureValue,
@@ -6,3 +8,5 @@ export {
   calculatePeriodInterest,
 } from './interest.ts';
 export * from './loans.ts';
+export * from './numerals.ts';
+export * from './parse-amount.ts';

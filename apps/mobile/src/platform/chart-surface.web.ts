@@ -1,0 +1,2 @@
+// Only the package root resolves to the browser implementation.
+export { SvgChart, SVGRenderer } from '@wuba/react-native-echarts';

@@ -1,0 +1,2 @@
+export { unescapeTextCell } from './text-cells.ts';
+export * from './write-csv.ts';

@@ -1,0 +1,20 @@
+import { CURRENCIES, type Currency } from './currency-table.ts';
+
+export type CurrencyCode = keyof typeof CURRENCIES;
+
+export const CURRENCY_CODES = Object.keys(CURRENCIES).filter(isCurrencyCode);
+
+export function isCurrencyCode(text: string): text is CurrencyCode {
+  return Object.hasOwn(CURRENCIES, text);
+}
+
+export function getCurrency(code: CurrencyCode): Currency {
+  return CURRENCIES[code];
+}
+
+export function searchCurrencies(query: string): CurrencyCode[] {
+  const normalizedQuery = query.trim().toLowerCase();
+  return CURRENCY_CODES.filter((code) =>
+    `${code} ${CURRENCIES[code].name}`.toLowerCase().includes(normalizedQuery),
+  );
+}
