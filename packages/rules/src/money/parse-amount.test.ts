@@ -54,7 +54,7 @@ test.each([
   ['1e3', 'amount_invalid'],
   ['1,2,3', 'amount_invalid'],
   ['1.2.3', 'amount_invalid'],
-  ['7,2500', 'amount_invalid'],
+  ['7,2500', 'amount_too_precise'],
   ['12 50', 'amount_invalid'],
   ['2+3', 'amount_invalid'],
   ['5 EUR', 'amount_invalid'],

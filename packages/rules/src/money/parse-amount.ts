@@ -24,7 +24,7 @@ const AMOUNT_PATTERN = /^((?:\D*[\p{L}\p{M}]\.)?[^\d.,]*)([.,]?\d(?:[\d., ]*\d)?
 /** Groups of two cover the Indian `12,34,567`. */
 const WHOLE_PART_PATTERN = /^(\d*|[1-9]\d{0,2}([., ])(\d{2,3}\2)*\d{3})$/;
 /** The only separator could group thousands or start the fraction, as in `7,250`. */
-const AMBIGUOUS_NUMBER_PATTERN = /^[1-9]\d{0,2}[.,]\d{3,}$/;
+const AMBIGUOUS_NUMBER_PATTERN = /^[1-9]\d{0,2}[.,]\d{3}$/;
 
 function normalizeSymbol(text: string): string {
   return normalizeNumerals(text)
@@ -63,10 +63,11 @@ function convertToCents(numberText: string, format: AmountFormat): ParsedAmount 
     return { ok: false, reason: 'amount_invalid' };
   }
 
-  // Excess zeros are harmless, except in `7.250`, which may have been meant as 7250.
-  const excessDigits = fraction.slice(decimalPlaces);
-  const isAmbiguous = excessDigits !== '' && AMBIGUOUS_NUMBER_PATTERN.test(numberText);
-  if (isAmbiguous || /[1-9]/.test(excessDigits)) return { ok: false, reason: 'amount_too_precise' };
+  // Excess zeros are harmless, except where the mark may have been meant to group: `7.250`.
+  const mayBeGrouped = decimalPlaces < 3 && fraction.length >= 3;
+  if (mayBeGrouped || /[1-9]/.test(fraction.slice(decimalPlaces))) {
+    return { ok: false, reason: 'amount_too_precise' };
+  }
 
   const fractionDigits = fraction.slice(0, decimalPlaces).padEnd(decimalPlaces, '0');
   const cents = Number(whole.replace(/\D/g, '') + fractionDigits);

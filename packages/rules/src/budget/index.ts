@@ -1,0 +1,13 @@
+export * from './batches.ts';
+export * from './calendar.ts';
+export * from './categories.ts';
+export type { ColumnName } from './file/file-format.ts';
+export { MAX_BUDGET_FILE_BYTES, MAX_BUDGET_FILE_MEGABYTES } from './file/file-format.ts';
+export * from './file/plan-import.ts';
+export * from './file/read-budget-file.ts';
+export type * from './file/read-result.ts';
+export * from './file/write-budget-file.ts';
+export * from './goal-plan.ts';
+export * from './input-schemas.ts';
+export * from './model.ts';
+export * from './month-summary.ts';
