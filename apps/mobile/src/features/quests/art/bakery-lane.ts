@@ -1,0 +1,74 @@
+import { placeDrawing } from '@/ui/drawing/shapes';
+import { ENAMELS, PAINT } from '@/ui/tokens';
+import { BAKERY, CAFE_TABLE, COURIER_BICYCLE, TOWN_BUS } from './bakery-landmarks';
+import type { QuestArt } from './quest-art';
+import { drawPavement, drawSkyline } from './scene-backgrounds';
+import { BUNTING, drawHouse, drawTownhouse, STREET_LAMP, TAMARIND_TREE } from './town-landmarks';
+
+const { red, teal, blue } = ENAMELS;
+const CORAL_SHOP = drawTownhouse(PAINT.coral, teal.base);
+const BLUE_SHOP = drawTownhouse(PAINT.sky, red.base);
+const MINT_HOUSE = drawHouse(PAINT.mint, red.base);
+const CREAM_HOUSE = drawHouse(PAINT.cream, blue.base);
+
+export const BAKERY_LANE: QuestArt = {
+  id: 1,
+  scene: [
+    drawSkyline(PAINT.coral),
+    ...drawPavement(PAINT.cream),
+    placeDrawing(BUNTING, { x: -188, y: -92 }),
+    placeDrawing(CREAM_HOUSE, { x: -460 }),
+    placeDrawing(TAMARIND_TREE, { x: -398 }),
+    placeDrawing(MINT_HOUSE, { x: -336 }),
+    placeDrawing(BLUE_SHOP, { x: -274 }),
+    placeDrawing(CORAL_SHOP, { x: -100 }),
+    placeDrawing(MINT_HOUSE, { x: 100 }),
+    placeDrawing(BAKERY, { scale: 1.08 }),
+    placeDrawing(TAMARIND_TREE, { x: 172, scale: 1.1 }),
+    placeDrawing(CREAM_HOUSE, { x: 336 }),
+    placeDrawing(CORAL_SHOP, { x: 400 }),
+    placeDrawing(BLUE_SHOP, { x: 464 }),
+    placeDrawing(CAFE_TABLE, { x: -170, y: 5 }),
+    placeDrawing(STREET_LAMP, { x: -222, y: 3 }),
+    placeDrawing(COURIER_BICYCLE, { x: 124, y: 12 }),
+    placeDrawing(TOWN_BUS, { x: 256, y: 12 }),
+  ],
+  groundColors: { light: red.tint, dark: '#57292B' },
+  groundMarkPath: 'h10m4 0h10m-17 6h10',
+  streets: [
+    [
+      placeDrawing(CAFE_TABLE, { x: -88, scale: 0.85 }),
+      placeDrawing(BAKERY, { scale: 0.76 }),
+      placeDrawing(TAMARIND_TREE, { x: 90, scale: 0.85 }),
+    ],
+    [
+      placeDrawing(CORAL_SHOP, { x: -92, scale: 0.8 }),
+      placeDrawing(MINT_HOUSE, { x: -38, scale: 0.8 }),
+      placeDrawing(STREET_LAMP, { x: 8 }),
+      placeDrawing(TOWN_BUS, { x: 72, y: 4 }),
+    ],
+    [
+      placeDrawing(BUNTING, { y: -66 }),
+      placeDrawing(CREAM_HOUSE, { x: -86 }),
+      placeDrawing(COURIER_BICYCLE, { y: 3 }),
+      placeDrawing(BLUE_SHOP, { x: 82, scale: 0.8 }),
+    ],
+    [
+      placeDrawing(TAMARIND_TREE, { x: -82, scale: 1.1 }),
+      placeDrawing(CAFE_TABLE, { x: -4 }),
+      placeDrawing(CAFE_TABLE, { x: 64 }),
+      placeDrawing(STREET_LAMP, { x: 112 }),
+    ],
+    [
+      placeDrawing(MINT_HOUSE, { x: -88, scale: 0.85 }),
+      placeDrawing(BLUE_SHOP, { x: -32, scale: 0.8 }),
+      placeDrawing(CORAL_SHOP, { x: 20, scale: 0.8 }),
+      placeDrawing(COURIER_BICYCLE, { x: 90, y: 3 }),
+    ],
+    [
+      placeDrawing(TOWN_BUS, { x: -72, y: 4 }),
+      placeDrawing(TAMARIND_TREE, { x: 18 }),
+      placeDrawing(CREAM_HOUSE, { x: 88, scale: 0.9 }),
+    ],
+  ],
+};
