@@ -59,4 +59,10 @@ export interface InvalidResult {
 
 export type ReadResult<Value> = { status: 'valid'; value: Value } | InvalidResult;
 
-export type BudgetFileResult = ReadResult<Budget> | { status: 'ambiguous'; question: FileQuestion };
+export interface BudgetFile extends Budget {
+  /** The ids given to rows whose ID cell was empty or repeated an earlier row's. */
+  generatedIds: Set<string>;
+}
+
+export type BudgetFileResult =
+  ReadResult<BudgetFile> | { status: 'ambiguous'; question: FileQuestion };
