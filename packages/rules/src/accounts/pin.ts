@@ -35,3 +35,18 @@ export const pinSchema = z
   .regex(new RegExp(`^[0-9]{${PIN_LENGTH}}$`), { error: 'pin_invalid_format', abort: true });
 
 export const newPinSchema = pinSchema.refine((pin) => !isCommonPin(pin), 'pin_too_common');
+
+export interface PinLock {
+  /** Consecutive failures since the last success or lock. */
+  failedPinCount: number;
+  pinLockedUntil: Date | null;
+}
+
+/** Returns the lock state after a PIN check. The caller rejects checks during a lock. */
+export function applyPinCheck(failedPinCount: number, isCorrect: boolean, now: Date): PinLock {
+  if (isCorrect) return { failedPinCount: 0, pinLockedUntil: null };
+  if (failedPinCount + 1 < MAX_FAILED_PIN_CHECKS) {
+    return { failedPinCount: failedPinCount + 1, pinLockedUntil: null };
+  }
+  return { failedPinCount: 0, pinLockedUntil: new Date(now.getTime() + PIN_LOCK_MINUTES * 60_000) };
+}

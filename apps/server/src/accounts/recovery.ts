@@ -1,0 +1,54 @@
+import { ApiError } from '@money-quests/api';
+import type { Context } from '../context.ts';
+import { recordGuess } from '../limits/counters.ts';
+import type { RateLimit } from '../limits/limits.ts';
+import { hashCredential } from './credential-hash.ts';
+import { hashRecoveryCode, type RecoveryCodeColumns } from './recovery-codes.ts';
+import type { Account } from './users.ts';
+
+const NO_RECOVERY_CODE: RecoveryCodeColumns = {
+  recoveryCodeHash: null,
+  recoveryCodeCiphertext: null,
+  recoveryCodeExpiresAt: null,
+};
+
+function createRejectionError(): ApiError {
+  return new ApiError('recovery_code_rejected', 'recoveryCode is wrong, used or expired');
+}
+
+/** Returns `account` if it exists and `recoveryCode` is its unexpired code. Throws otherwise. */
+export async function checkRecoveryCode(
+  context: Context,
+  limits: readonly RateLimit[],
+  account: Account | undefined,
+  recoveryCode: string,
+): Promise<Account> {
+  const isCorrect =
+    account?.recoveryCodeHash === hashRecoveryCode(context, recoveryCode) &&
+    account.recoveryCodeExpiresAt !== null &&
+    account.recoveryCodeExpiresAt > context.clock.getCurrentTime();
+  await recordGuess(context, limits, isCorrect);
+  if (!isCorrect) throw createRejectionError();
+  return account;
+}
+
+/** Consumes the checked code, sets the PIN or password, clears the lock and revokes all sessions. */
+export async function resetCredential(
+  { db }: Context,
+  account: Account,
+  newCredential: string,
+  nextRecoveryCode = NO_RECOVERY_CODE,
+): Promise<void> {
+  const credentialHash = await hashCredential(newCredential);
+  await db.transaction().execute(async (transaction) => {
+    await transaction
+      .updateTable('users')
+      .set({ ...nextRecoveryCode, credentialHash, failedPinCount: 0, pinLockedUntil: null })
+      .where('id', '=', account.id)
+      // Fails if a parallel request consumed the code after the check.
+      .where('recoveryCodeHash', '=', account.recoveryCodeHash)
+      .returning('id')
+      .executeTakeFirstOrThrow(createRejectionError);
+    await transaction.deleteFrom('sessions').where('userId', '=', account.id).execute();
+  });
+}

@@ -1,0 +1,26 @@
+import type { FastifyHelmetOptions } from '@fastify/helmet';
+
+export const SECURITY_HEADERS = {
+  contentSecurityPolicy: {
+    // The defaults upgrade insecure requests, which would stop a page served over HTTP from
+    // loading the script that tells the user that HTTPS is required.
+    useDefaults: false,
+    directives: {
+      defaultSrc: ["'none'"],
+      // SQLite and the Lottie player are WebAssembly.
+      scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
+      // react-native-web injects its style sheet at run time.
+      styleSrc: ["'self'", "'unsafe-inline'"],
+      workerSrc: ["'self'"],
+      connectSrc: ["'self'"],
+      imgSrc: ["'self'", 'data:', 'blob:'],
+      fontSrc: ["'self'"],
+      manifestSrc: ["'self'"],
+      baseUri: ["'none'"],
+      formAction: ["'none'"],
+      frameAncestors: ["'none'"],
+    },
+  },
+  // The host's other subdomains may not serve HTTPS.
+  strictTransportSecurity: { includeSubDomains: false },
+} satisfies FastifyHelmetOptions;

@@ -1,0 +1,21 @@
+import { createTransport } from 'nodemailer';
+import type { Settings } from '../settings.ts';
+
+export interface Mail {
+  to: string;
+  subject: string;
+  text: string;
+}
+
+export interface Mailer {
+  sendMail(mail: Mail): Promise<void>;
+}
+
+export function createSmtpMailer(settings: Pick<Settings, 'SMTP_URL' | 'MAIL_FROM'>): Mailer {
+  const transport = createTransport(settings.SMTP_URL);
+  return {
+    async sendMail(mail) {
+      await transport.sendMail({ ...mail, from: settings.MAIL_FROM });
+    },
+  };
+}

@@ -1,0 +1,30 @@
+import { sql } from 'kysely';
+import type { Handler } from '../http/handler.ts';
+import { applyAvatarChange } from './avatar.ts';
+import { loadProgressPage } from './progress-page.ts';
+import { requireActivity, scoreReceivedAttempt } from './scoring.ts';
+import { storeResult } from './store-result.ts';
+
+export const pushAttempt: Handler<'pushAttempt'> = async (context, { caller, body }) => {
+  const result = scoreReceivedAttempt(context.course, body, context.clock.getCurrentTime());
+  return storeResult(context, caller, result);
+};
+
+export const pushActivityStart: Handler<'pushActivityStart'> = async (context, request) => {
+  const { id } = requireActivity(context.course, request.body.activityId);
+  await context.db
+    .updateTable('users')
+    .set({
+      startedActivityIds: sql`array_append(array_remove(started_activity_ids, ${id}), ${id})`,
+      lastActiveAt: context.clock.getCurrentTime(),
+    })
+    .where('id', '=', request.caller.userId)
+    .execute();
+  return { ok: true };
+};
+
+export const pushAvatar: Handler<'pushAvatar'> = (context, { caller, body }) =>
+  applyAvatarChange(context, caller.userId, body);
+
+export const pullProgress: Handler<'pullProgress'> = (context, { caller, query }) =>
+  loadProgressPage(context, caller, query.cursor);

@@ -1,0 +1,33 @@
+import { ApiError } from '@money-quests/api';
+import { findActivity, type Activity, type Course } from '@money-quests/rules/content';
+import { scoreAttempt, type Attempt, type AttemptResult } from '@money-quests/rules/progress';
+import { InvalidMovesError } from '@money-quests/rules/steps';
+import { min } from 'date-fns/min';
+
+export function requireActivity(course: Course, activityId: string): Activity {
+  const activity = findActivity(course, activityId);
+  if (!activity) throw new ApiError('unknown_activity', `course has no activity "${activityId}"`);
+  return activity;
+}
+
+/** Replays `attempt`, with its `finishedAt` capped at `receivedAt`. */
+export function scoreReceivedAttempt(
+  course: Course,
+  attempt: Attempt,
+  receivedAt: Date,
+): AttemptResult {
+  const activity = requireActivity(course, attempt.activityId);
+  if (attempt.revision > activity.revision) {
+    throw new ApiError(
+      'newer_revision',
+      `revision ${attempt.revision} is later than the server's revision ${activity.revision}`,
+    );
+  }
+  const finishedAt = min([attempt.finishedAt, receivedAt]).toISOString();
+  try {
+    return scoreAttempt(activity, { ...attempt, finishedAt });
+  } catch (error) {
+    if (error instanceof InvalidMovesError) throw new ApiError('invalid_attempt', error.message);
+    throw error;
+  }
+}

@@ -1,0 +1,63 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import path from 'node:path';
+import { createInterface } from 'node:readline';
+import { TEST_ENVIRONMENT } from './services.ts';
+
+const PRODUCTION_ENTRY_POINT = path.join(import.meta.dirname, '../src/main.ts');
+const TEST_ENTRY_POINT = path.join(import.meta.dirname, 'serve.ts');
+
+export interface ServerProcess {
+  url: string;
+  /** The lines of stdout and stderr so far. */
+  outputLines: string[];
+  /** Returns the exit code, or null if `signal` killed the process. */
+  stop(signal?: NodeJS.Signals): Promise<number | null>;
+}
+
+async function spawnServer(args: string[], env: NodeJS.ProcessEnv): Promise<ServerProcess> {
+  const child = spawn(process.execPath, args, { env });
+  const exit = once(child, 'close');
+  const outputLines: string[] = [];
+  const url = await new Promise<string>((resolve, reject) => {
+    for (const stream of [child.stdout, child.stderr]) {
+      createInterface(stream).on('line', (line) => {
+        outputLines.push(line);
+        const listeningUrl = line.match(/Server listening at (http:[^"]+)/)?.[1];
+        if (listeningUrl) resolve(listeningUrl);
+      });
+    }
+    child.on('close', (exitCode) => {
+      reject(new Error(`server exited with code ${exitCode}: ${outputLines.join('\n')}`));
+    });
+  });
+  return {
+    url,
+    outputLines,
+    async stop(signal = 'SIGTERM') {
+      child.kill(signal);
+      await exit;
+      return child.exitCode;
+    },
+  };
+}
+
+/** Runs main.ts, as `npm start` does. `environment` must include DATABASE_URL. */
+export function startProductionProcess(
+  environment: Record<string, string>,
+): Promise<ServerProcess> {
+  const env = { ...process.env, ...TEST_ENVIRONMENT, ...environment };
+  return spawnServer([PRODUCTION_ENTRY_POINT], env);
+}
+
+/** Runs serve.ts. The first groups that it creates get `joinCodes`. */
+export function startTestProcess(
+  options: { environment?: Record<string, string>; joinCodes?: string[] } = {},
+): Promise<ServerProcess> {
+  const settings = Object.entries({ ...TEST_ENVIRONMENT, ...options.environment });
+  const args = [
+    ...settings.map(([name, value]) => `--set=${name}=${value}`),
+    ...(options.joinCodes ?? []).map((joinCode) => `--join-code=${joinCode}`),
+  ];
+  return spawnServer([TEST_ENTRY_POINT, ...args], process.env);
+}
