@@ -2,13 +2,21 @@ import type { Avatar } from '@money-quests/rules/avatars';
 import type { Expression } from '@money-quests/rules/curriculum';
 import { memo, type ReactNode } from 'react';
 import { Illustration } from '@/ui/drawing/illustration';
+import { getCirclePath, getEllipsePath } from '@/ui/drawing/paths';
+import { drawShape } from '@/ui/drawing/shapes';
 import { BORDER_WIDTH, PAINT, RADIUS } from '@/ui/tokens';
 import { PORTRAIT_VIEW_BOX } from './art/geometry';
 import { OUTFIT_BACKGROUNDS } from './art/outfits';
 import { drawAvatar } from './art/portrait';
 
+const SILHOUETTE = [
+  drawShape(getEllipsePath(50, 100, 34, 30), PAINT.slate),
+  drawShape(getCirclePath(50, 44, 22), PAINT.slate),
+];
+
 interface AvatarImageProps {
-  avatar: Avatar;
+  /** Null, for a learner who has not saved an avatar, draws a silhouette. */
+  avatar: Avatar | null;
   size: number;
   expression?: Expression;
 }
@@ -21,7 +29,7 @@ export const AvatarImage = memo(function AvatarImage({
 }: AvatarImageProps): ReactNode {
   return (
     <Illustration
-      drawing={drawAvatar(avatar, expression)}
+      drawing={avatar ? drawAvatar(avatar, expression) : SILHOUETTE}
       viewBox={PORTRAIT_VIEW_BOX}
       style={{
         width: size,
@@ -29,7 +37,7 @@ export const AvatarImage = memo(function AvatarImage({
         borderRadius: RADIUS.large,
         borderWidth: BORDER_WIDTH,
         borderColor: PAINT.ink,
-        backgroundColor: OUTFIT_BACKGROUNDS[avatar.outfit],
+        backgroundColor: avatar ? OUTFIT_BACKGROUNDS[avatar.outfit] : PAINT.stone,
       }}
     />
   );

@@ -1,0 +1,1 @@
+export { LeaderRecoveryScreen as default } from '@/features/account/auth/leader-recovery-screen';

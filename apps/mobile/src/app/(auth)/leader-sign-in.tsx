@@ -1,0 +1,1 @@
+export { LeaderSignInScreen as default } from '@/features/account/auth/leader-sign-in-screen';

@@ -1,0 +1,1 @@
+export { LeaderSignUpScreen as default } from '@/features/account/auth/leader-sign-up-screen';

@@ -1,0 +1,1 @@
+export { LearnerRecoveryScreen as default } from '@/features/account/auth/learner-recovery-screen';

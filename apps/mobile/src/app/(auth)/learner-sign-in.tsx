@@ -1,0 +1,1 @@
+export { LearnerSignInScreen as default } from '@/features/account/auth/learner-sign-in-screen';

@@ -1,0 +1,1 @@
+export { LearnerSignUpScreen as default } from '@/features/account/auth/learner-sign-up-screen';

@@ -1,0 +1,81 @@
+import { useLingui } from '@lingui/react/macro';
+import { router } from 'expo-router';
+import { useEffect, type ReactNode } from 'react';
+import { ScrollView } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useServices } from '@/services';
+import { useSessionState } from '@/session/use-session';
+import { Banner } from '@/ui/banner';
+import { Button } from '@/ui/button';
+import { Column } from '@/ui/layout';
+import { Text } from '@/ui/text';
+import { createThemedStyles, useIsWideLayout } from '@/ui/theme';
+import { SPACING } from '@/ui/tokens';
+import { WelcomeHero } from './welcome-hero';
+
+function SignOutNotice(): ReactNode {
+  const { t } = useLingui();
+  const { signOutReason } = useSessionState();
+  if (signOutReason === 'expired') {
+    return (
+      <Banner
+        status="warning"
+        title={t`Please sign in again`}
+        message={t`Your work is safe on this device.`}
+      />
+    );
+  }
+  return signOutReason === 'deleted' && <Banner title={t`Your account has been deleted`} />;
+}
+
+export function WelcomeScreen(): ReactNode {
+  const { t } = useLingui();
+  const { database } = useServices();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isWide = useIsWideLayout();
+
+  // Loads SQLite while the user reads. A failure recurs at sign-in, where the form shows it.
+  useEffect(() => void database.open().catch(() => undefined), [database]);
+
+  return (
+    <ScrollView role="main" contentContainerStyle={[styles.content, isWide && styles.wideContent]}>
+      <WelcomeHero />
+      <Column
+        style={[styles.actions, isWide && styles.wideActions, { paddingBottom: insets.bottom }]}
+      >
+        <SignOutNotice />
+        <Column gap="xs">
+          <Text variant={isWide ? 'display' : 'heading'} headingLevel={2} align="center">
+            {t`Your money. Your moves.`}
+          </Text>
+          <Text tone="textMuted" align="center">
+            {t`Earn it, save it and haggle for it in four Quests. Free, with no ads.`}
+          </Text>
+        </Column>
+        <Column gap="sm">
+          <Button label={t`I'm a learner`} onPress={() => router.push('/learner-sign-up')} />
+          <Button
+            variant="secondary"
+            label={t`I'm a Quest Leader`}
+            onPress={() => router.push('/leader-sign-up')}
+          />
+          <Button variant="plain" label={t`Your privacy`} onPress={() => router.push('/privacy')} />
+        </Column>
+      </Column>
+    </ScrollView>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  content: { flexGrow: 1, backgroundColor: colors.background },
+  wideContent: { flexDirection: 'row' },
+  actions: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: 420,
+    paddingTop: SPACING.lg,
+    paddingHorizontal: SPACING.lg,
+  },
+  wideActions: { gap: SPACING.xl, paddingHorizontal: SPACING.xxl },
+}));

@@ -1,0 +1,60 @@
+import { useLingui } from '@lingui/react/macro';
+import { router } from 'expo-router';
+import Award from 'lucide-react-native/icons/award';
+import Megaphone from 'lucide-react-native/icons/megaphone';
+import ScrollText from 'lucide-react-native/icons/scroll-text';
+import Shirt from 'lucide-react-native/icons/shirt';
+import type { ReactNode } from 'react';
+import { SettingsSection } from '@/features/settings/settings-section';
+import { SplitLayout } from '@/ui/layout';
+import { LinkRow } from '@/ui/link-row';
+import { Panel } from '@/ui/panel';
+import { Screen } from '@/ui/screen';
+import { Section } from '@/ui/section';
+import { RecoveryCodeRow } from '../recovery-code/recovery-code-row';
+import { RenewalBanner } from '../recovery-code/renewal-banner';
+import { AccountRows } from './account-rows';
+import { ProfileSign } from './profile-sign';
+import { SyncStatusBanner } from './sync-status-banner';
+
+export function ProfileScreen(): ReactNode {
+  const { t } = useLingui();
+  return (
+    <Screen title={t`Profile`} width="medium" isTab>
+      <SplitLayout
+        start={
+          <>
+            <ProfileSign />
+            <SyncStatusBanner />
+            <RenewalBanner />
+            <Panel gap="xs">
+              <LinkRow icon={Shirt} label={t`Edit avatar`} onPress={() => router.push('/avatar')} />
+              <LinkRow icon={Award} label={t`Badges`} onPress={() => router.push('/badges')} />
+              <LinkRow
+                icon={ScrollText}
+                label={t`My money rules`}
+                onPress={() => router.push('/money-rules')}
+              />
+            </Panel>
+            <Section title={t`Groups`}>
+              <LinkRow
+                icon={Megaphone}
+                label={t`Lead a group`}
+                onPress={() => router.push('/groups')}
+              />
+            </Section>
+          </>
+        }
+        end={
+          <>
+            <SettingsSection />
+            <Section title={t`Account`}>
+              <RecoveryCodeRow />
+              <AccountRows />
+            </Section>
+          </>
+        }
+      />
+    </Screen>
+  );
+}

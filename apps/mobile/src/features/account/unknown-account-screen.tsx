@@ -1,0 +1,43 @@
+import { useLingui } from '@lingui/react/macro';
+import { useMutation } from '@tanstack/react-query';
+import UserRoundSearch from 'lucide-react-native/icons/user-round-search';
+import { useState, type ReactNode } from 'react';
+import { MessageScreen } from '@/features/shell/message-screen';
+import { ErrorText } from '@/forms/error-text';
+import { useServices } from '@/services';
+import { Button } from '@/ui/button';
+import { ConfirmDialog } from '@/ui/confirm-dialog';
+import { Column } from '@/ui/layout';
+
+/** Shown when the host removed the account or restored a backup that predates it. */
+export function UnknownAccountScreen(): ReactNode {
+  const { t } = useLingui();
+  const { sessionManager } = useServices();
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
+  const restore = useMutation({ mutationFn: () => sessionManager.restoreSession() });
+  const signOut = useMutation({ mutationFn: () => sessionManager.signOut() });
+  return (
+    <MessageScreen
+      icon={UserRoundSearch}
+      title={t`We can't find your account`}
+      message={t`The server no longer has it. Nothing on this device has been erased.`}
+    >
+      <Column gap="sm" style={{ alignSelf: 'stretch' }}>
+        <Button variant="secondary" label={t`Check again`} onPress={() => restore.mutate()} />
+        <ErrorText error={restore.error} />
+        <Button variant="plain" label={t`Sign out`} onPress={() => setIsDialogOpen(true)} />
+      </Column>
+      {isDialogOpen && (
+        <ConfirmDialog
+          title={t`Sign out for good?`}
+          message={t`You won't be able to sign in to this account again. Export anything you want to keep first.`}
+          confirmLabel={t`Sign out anyway`}
+          onConfirm={() => signOut.mutate()}
+          onClose={() => setIsDialogOpen(false)}
+        >
+          <ErrorText error={signOut.error} />
+        </ConfirmDialog>
+      )}
+    </MessageScreen>
+  );
+}

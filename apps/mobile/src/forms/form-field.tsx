@@ -1,0 +1,47 @@
+import { useLingui } from '@lingui/react/macro';
+import type { ReactNode } from 'react';
+import {
+  useController,
+  type Control,
+  type FieldError,
+  type FieldValues,
+  type Path,
+} from 'react-hook-form';
+import { TextField, type TextFieldProps } from '@/ui/text-field';
+import { getCodeMessage } from './error-messages';
+import { SUBMIT_ERROR_TYPE } from './use-schema-form';
+
+export interface FormFieldProps<Values extends FieldValues> extends TextFieldProps {
+  control: Control<Values>;
+  name: Path<Values>;
+}
+
+/** A TextField bound to one string value of a useSchemaForm form. */
+export function FormField<Values extends FieldValues>({
+  control,
+  name,
+  ...props
+}: FormFieldProps<Values>): ReactNode {
+  const { t } = useLingui();
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState: { error },
+  } = useController({ control, name });
+
+  function translateError({ type, message = '' }: FieldError): string {
+    return type === SUBMIT_ERROR_TYPE ? message : t(getCodeMessage(message));
+  }
+
+  return (
+    <TextField
+      autoCapitalize="none"
+      autoCorrect={false}
+      {...props}
+      ref={ref}
+      value={value}
+      error={error && translateError(error)}
+      onChangeText={onChange}
+      onBlur={onBlur}
+    />
+  );
+}
