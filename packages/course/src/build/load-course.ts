@@ -23,6 +23,14 @@ function listFiles(directory: string, pattern: string): string[] {
     .map((file) => path.join(directory, file));
 }
 
+export function listQuestFiles(courseDirectory: string): string[] {
+  return listFiles(courseDirectory, 'quests/*/quest.json');
+}
+
+export function listActivityFiles(questFilePath: string): string[] {
+  return listFiles(path.dirname(questFilePath), '[0-9]*.json');
+}
+
 function readJsonFile<Output>(filePath: string, schema: z.ZodType<Output>): Output {
   try {
     return schema.parse(JSON.parse(new TextDecoder().decode(readFileSync(filePath))));
@@ -39,20 +47,18 @@ const timedActivitySchema = activityFileSchema.transform((file) => ({
 
 function loadQuest(questFilePath: string, questIndex: number): Quest {
   const quest = readJsonFile(questFilePath, questFileSchema);
-  const activities = listFiles(path.dirname(questFilePath), '[0-9]*.json').map(
-    (filePath, index) => ({
-      ...readJsonFile(filePath, timedActivitySchema),
-      questId: quest.id,
-      order: index + 1,
-    }),
-  );
+  const activities = listActivityFiles(questFilePath).map((filePath, index) => ({
+    ...readJsonFile(filePath, timedActivitySchema),
+    questId: quest.id,
+    order: index + 1,
+  }));
   return { ...quest, order: questIndex + 1, activities };
 }
 
 /** Throws CourseFileError, which names the file and the field, on the first invalid file. */
 export function loadCourse(courseDirectory: string = COURSE_DIRECTORY): Course {
   return {
-    quests: listFiles(courseDirectory, 'quests/*/quest.json').map(loadQuest),
+    quests: listQuestFiles(courseDirectory).map(loadQuest),
     badges: readJsonFile(path.join(courseDirectory, 'badges.json'), z.array(badgeSchema)),
     misconceptions: listFiles(courseDirectory, 'misconceptions/*.json').flatMap((filePath) =>
       readJsonFile(filePath, z.array(misconceptionSchema)),

@@ -1,0 +1,25 @@
+import { CourseFileError, loadCourse } from '../build/load-course.ts';
+import { checkCourse } from './check-course.ts';
+import { formatReport } from './format-report.ts';
+
+/** Returns the exit code. */
+function runChecks(questArgument: string | undefined): number {
+  const course = loadCourse();
+  const questIds = course.quests.map((quest) => quest.id);
+  const questId = questArgument === undefined ? undefined : Number(questArgument);
+  if (questId !== undefined && !questIds.includes(questId)) {
+    console.error(`Unknown Quest "${questArgument}"; expected one of ${questIds.join(', ')}.`);
+    return 1;
+  }
+  const report = checkCourse(course, questId);
+  console.log(formatReport(report));
+  return report.faults.length === 0 ? 0 : 1;
+}
+
+try {
+  process.exitCode = runChecks(process.argv[2]);
+} catch (error) {
+  if (!(error instanceof CourseFileError)) throw error;
+  console.error(error.message);
+  process.exitCode = 1;
+}
