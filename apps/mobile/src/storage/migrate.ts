@@ -1,5 +1,9 @@
 import { runTransaction, type SqlExecutor } from './sql';
 
+/** Every table of account data has this column, so deleting the account row erases all of it. */
+export const ACCOUNT_ID_COLUMN =
+  'account_id TEXT NOT NULL REFERENCES accounts (id) ON DELETE CASCADE';
+
 export interface Migration {
   /** Recorded on the device once applied, so it must never change. */
   name: string;

@@ -1,7 +1,5 @@
-import type { Migration } from './migrate';
-
-/** Every table of account data has this column, so deleting the account row erases all of it. */
-const ACCOUNT_ID_COLUMN = 'account_id TEXT NOT NULL REFERENCES accounts (id) ON DELETE CASCADE';
+import { BUDGET_MIGRATION } from './budget-migration';
+import { ACCOUNT_ID_COLUMN, type Migration } from './migrate';
 
 /** Append only. */
 export const MIGRATIONS: readonly Migration[] = [
@@ -53,4 +51,5 @@ export const MIGRATIONS: readonly Migration[] = [
       )`,
     ],
   },
+  BUDGET_MIGRATION,
 ];

@@ -1,0 +1,2 @@
+export { useBudgetBadges } from './queries';
+export { getRealTaskHref } from './routes';
