@@ -1,0 +1,66 @@
+import { plural } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
+import { isPassingScore } from '@money-quests/rules/progress';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useAccount } from '@/features/account';
+import { AvatarImage } from '@/features/avatar/avatar-image';
+import { Appear } from '@/ui/appear';
+import { Coin } from '@/ui/coin';
+import { FocusTarget } from '@/ui/focus-target';
+import { Column, Row } from '@/ui/layout';
+import { RollingNumber } from '@/ui/rolling-number';
+import { Sign } from '@/ui/sign';
+import { Text } from '@/ui/text';
+import type { RunOutcome } from './use-record-run';
+
+export function ScoreSign({ outcome }: { outcome: RunOutcome }): ReactNode {
+  const { t } = useLingui();
+  const { avatar } = useAccount();
+  const { score, addedPoints, timeBonus, totalPoints } = outcome;
+  const isPassed = isPassingScore(score);
+
+  function getHeadline(): string {
+    if (score === 100) return t`Perfect!`;
+    return isPassed ? t`Completed!` : t`Not there yet`;
+  }
+
+  return (
+    <Appear effect="pop">
+      <FocusTarget>
+        <Sign gap="sm" align="center">
+          <Text variant="title" headingLevel={2} align="center">
+            {getHeadline()}
+          </Text>
+          <Row gap="xl" justify="center" wrap>
+            <AvatarImage avatar={avatar} expression={isPassed ? 'excited' : 'thinking'} size={88} />
+            <View role="img" aria-label={t`Score ${score} out of 100`}>
+              <RollingNumber
+                variant="display"
+                align="center"
+                value={score}
+                initialValue={0}
+                style={{ fontSize: 54, lineHeight: 62, minWidth: 110 }}
+              />
+              <Text variant="caption" align="center">{t`out of 100`}</Text>
+            </View>
+          </Row>
+          <Column gap="none" align="center">
+            <Row>
+              <Coin size={24} />
+              <Text variant="heading">{t`+${plural(addedPoints, { one: '# point', other: '# points' })}`}</Text>
+            </Row>
+            {timeBonus > 0 && (
+              <Text variant="small" align="center">{t`Time bonus: ${timeBonus}`}</Text>
+            )}
+            <Text variant="small" align="center">
+              {addedPoints === 0 && score > 0
+                ? t`Only your best run counts. Your total stays at ${totalPoints}.`
+                : t`Your total is now ${totalPoints}.`}
+            </Text>
+          </Column>
+        </Sign>
+      </FocusTarget>
+    </Appear>
+  );
+}

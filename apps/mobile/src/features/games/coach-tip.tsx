@@ -1,0 +1,20 @@
+import type { CharacterId } from '@money-quests/rules/curriculum';
+import type { ReactNode } from 'react';
+import { SpeakerTile } from '@/features/player/speech-panel';
+import { Appear } from '@/ui/appear';
+import { Row } from '@/ui/layout';
+import { Text } from '@/ui/text';
+import { useAnnouncement } from '@/ui/use-announcement';
+
+/** One line that teaches a mechanic at the turn where it first matters. */
+export function CoachTip({ speaker, text }: { speaker: CharacterId; text: string }): ReactNode {
+  useAnnouncement(text);
+  return (
+    <Appear key={text}>
+      <Row>
+        <SpeakerTile speaker={speaker} expression="happy" size={36} />
+        <Text variant="smallStrong">{text}</Text>
+      </Row>
+    </Appear>
+  );
+}

@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import Animated, { type CSSAnimationKeyframes } from 'react-native-reanimated';
+import { useKeyframeStyle } from '@/ui/motion';
+import { Tag } from '@/ui/tag';
+
+const FLOAT_KEYFRAMES: CSSAnimationKeyframes = {
+  from: { opacity: 1, transform: [{ translateY: 24 }] },
+  '75%': { opacity: 1, transform: [{ translateY: 0 }] },
+  to: { opacity: 0, transform: [{ translateY: -6 }] },
+};
+
+export function formatSignedChange(
+  change: number,
+  format: (value: number) => string = String,
+): string {
+  return `${change < 0 ? '−' : '+'}${format(Math.abs(change))}`;
+}
+
+interface FloatingChangeProps {
+  change: number;
+  format?: (value: number) => string;
+}
+
+/** A signed number that floats up over its parent and fades. Key it by the move count. */
+export function FloatingChange({ change, format }: FloatingChangeProps): ReactNode {
+  const animationStyle = useKeyframeStyle(FLOAT_KEYFRAMES, { durationMs: 1500 });
+  if (change === 0) return null;
+  return (
+    <Animated.View aria-hidden style={[styles.container, animationStyle]}>
+      <Tag
+        status={change > 0 ? 'positive' : 'negative'}
+        label={formatSignedChange(change, format)}
+      />
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    position: 'absolute',
+    top: 0,
+    alignSelf: 'center',
+    opacity: 0,
+    zIndex: 1,
+    pointerEvents: 'none',
+  },
+});

@@ -1,0 +1,118 @@
+import { useLingui } from '@lingui/react/macro';
+import { getItemAt } from '@money-quests/rules/collections';
+import { getStepRules } from '@money-quests/rules/steps';
+import { useMachine } from '@xstate/react';
+import { useCallback, useEffect, useRef, type ComponentRef, type ReactNode } from 'react';
+import { View, type ScrollView } from 'react-native';
+import { Banner } from '@/ui/banner';
+import { Button } from '@/ui/button';
+import { Screen } from '@/ui/screen';
+import { Text } from '@/ui/text';
+import { useIsForeground } from '@/ui/use-is-foreground';
+import { CurrentStep } from './current-step';
+import { getRemainingTimeMs, playerMachine, type PlayerInput } from './player-machine';
+import { ReadAloud } from './read-aloud';
+import { getStepMoves, getStepSeed } from './run';
+import { getSpokenText } from './spoken-text';
+import { TimerBar } from './timer-bar';
+import { useStepAction } from './use-step-action';
+
+interface PlayerProps {
+  title: string;
+  intro: ReactNode;
+  startLabel: string;
+  /** Read once, on mount. */
+  input: PlayerInput;
+}
+
+/** Plays a list of steps from the intro card to the call of `input.finishRun`. */
+export function Player({ title, intro, startLabel, input }: PlayerProps): ReactNode {
+  const { t } = useLingui();
+  const [snapshot, send] = useMachine(playerMachine, { input });
+  const { run, steps, stepTimeLimitsMs, showsFeedback } = snapshot.context;
+  const step = getItemAt(steps, run.stepIndex);
+  const isRevealed = showsFeedback && run.stepStatus !== 'answering';
+  const stepAction = useStepAction(step, run, showsFeedback);
+
+  const isForeground = useIsForeground();
+  useEffect(() => send({ type: 'setForeground', isForeground }), [isForeground, send]);
+
+  const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [run.stepIndex, isRevealed]);
+
+  const moveEventType = getStepRules(step).inputMode === 'draft' ? 'editDraft' : 'playTurn';
+  const handleMove = useCallback(
+    (move: unknown) => send({ type: moveEventType, move }),
+    [moveEventType, send],
+  );
+
+  if (snapshot.matches('intro') || snapshot.matches('starting')) {
+    return (
+      <Screen
+        title={title}
+        backHref="/home"
+        footer={<Button label={startLabel} onPress={() => send({ type: 'start' })} />}
+      >
+        {intro}
+      </Screen>
+    );
+  }
+
+  const stepNumber = run.stepIndex + 1;
+  const stepCount = steps.length;
+  const timeLimitMs = stepTimeLimitsMs?.[run.stepIndex];
+  const stepFooter = (timeLimitMs !== undefined || stepAction) && (
+    <>
+      {timeLimitMs !== undefined && (
+        <TimerBar limitMs={timeLimitMs} remainingMs={getRemainingTimeMs(snapshot.context)} />
+      )}
+      {stepAction && (
+        <Button
+          label={stepAction.label}
+          isDisabled={stepAction.isDisabled}
+          onPress={() => send({ type: stepAction.type })}
+        />
+      )}
+    </>
+  );
+  const failureFooter = (
+    <>
+      <Banner
+        status="negative"
+        title={t`That wasn't saved`}
+        message={t`This device may be out of space. Free some up, then try again.`}
+      />
+      <Button label={t`Try again`} onPress={() => send({ type: 'retry' })} />
+    </>
+  );
+
+  return (
+    <Screen
+      title={title}
+      backHref="/home"
+      width="medium"
+      scrollRef={scrollRef}
+      headerActions={
+        stepCount > 1 && <Text variant="smallStrong">{t`${stepNumber} of ${stepCount}`}</Text>
+      }
+      footer={snapshot.hasTag('failed') ? failureFooter : stepFooter}
+    >
+      <View testID={`step-${run.stepIndex}-${run.stepStatus}-${getStepMoves(run).length}`}>
+        <CurrentStep
+          key={run.stepIndex}
+          step={step}
+          seed={getStepSeed(run)}
+          moves={getStepMoves(run)}
+          isRevealed={isRevealed}
+          isTimedOut={run.stepStatus === 'timedOut'}
+          onMove={handleMove}
+        />
+      </View>
+      {(isRevealed || run.stepStatus === 'answering') && (
+        <ReadAloud text={getSpokenText(step, run)} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,40 @@
+import type { CharacterId, Expression } from '@money-quests/rules/curriculum';
+import { createContext, use, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { CharacterPortrait } from '@/features/cast/character-portrait';
+import { QuestScene } from '@/features/quests/quest-scene';
+import { Appear } from '@/ui/appear';
+import { BORDER_WIDTH, PAINT, RADIUS } from '@/ui/tokens';
+
+/** The Quest whose location is drawn behind speakers. */
+export const SceneQuestIdContext = createContext(1);
+
+interface SpeakerSceneProps {
+  speaker: CharacterId | undefined;
+  expression: Expression;
+  height: number;
+}
+
+export function SpeakerScene({ speaker, expression, height }: SpeakerSceneProps): ReactNode {
+  return (
+    <View aria-hidden style={[styles.frame, { height }]}>
+      <QuestScene questId={use(SceneQuestIdContext)} />
+      {speaker && (
+        <Appear key={speaker}>
+          <CharacterPortrait characterId={speaker} expression={expression} size={height * 0.88} />
+        </Appear>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    overflow: 'hidden',
+    borderRadius: RADIUS.large,
+    borderWidth: BORDER_WIDTH,
+    borderColor: PAINT.ink,
+  },
+});

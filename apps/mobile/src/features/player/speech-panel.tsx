@@ -1,0 +1,63 @@
+import type { CharacterId, Expression } from '@money-quests/rules/curriculum';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useCharacterName } from '@/features/cast/character-names';
+import { CharacterPortrait } from '@/features/cast/character-portrait';
+import { Column, Row } from '@/ui/layout';
+import { Panel } from '@/ui/panel';
+import { Text } from '@/ui/text';
+import { useEnamel } from '@/ui/theme';
+import { BORDER_WIDTH, PAINT, RADIUS } from '@/ui/tokens';
+
+interface SpeakerTileProps {
+  speaker: CharacterId;
+  expression: Expression;
+  size?: number;
+}
+
+export function SpeakerTile({ speaker, expression, size = 64 }: SpeakerTileProps): ReactNode {
+  const { tint } = useEnamel();
+  return (
+    <View style={[styles.tile, { backgroundColor: tint }]}>
+      <CharacterPortrait characterId={speaker} expression={expression} size={size} />
+    </View>
+  );
+}
+
+function SpeakerName({ speaker }: { speaker: CharacterId }): ReactNode {
+  return (
+    <Text variant="caption" tone="textMuted">
+      {useCharacterName(speaker)}
+    </Text>
+  );
+}
+
+interface SpeechPanelProps {
+  speaker: CharacterId | undefined;
+  /** Shows the speaker's face. Omit it when a SpeakerScene already does. */
+  expression?: Expression;
+  text: string;
+}
+
+export function SpeechPanel({ speaker, expression, text }: SpeechPanelProps): ReactNode {
+  return (
+    <Panel>
+      <Row gap="md" align="flex-start">
+        {speaker && expression && <SpeakerTile speaker={speaker} expression={expression} />}
+        <Column gap="none" fill>
+          {speaker && <SpeakerName speaker={speaker} />}
+          <Text>{text}</Text>
+        </Column>
+      </Row>
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    overflow: 'hidden',
+    borderRadius: RADIUS.small,
+    borderWidth: BORDER_WIDTH,
+    borderColor: PAINT.ink,
+  },
+});
