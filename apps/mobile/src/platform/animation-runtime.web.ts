@@ -2,12 +2,11 @@ import { setWasmUrl } from '@lottiefiles/dotlottie-react';
 import wasmUrl from '@lottiefiles/dotlottie-web/dist/dotlottie-player.wasm';
 
 /**
- * The player requests a CDN whenever its wasm URL fails to load. It therefore gets an in-memory copy
- * that is known to compile. Rejects if the bundled file cannot be fetched or compiled.
+ * Rejects if the bundled wasm cannot be fetched or compiled. The player must not be mounted in that
+ * case, because it would fall back to a CDN.
  */
 export async function prepareAnimationRuntime(): Promise<void> {
   const response = await fetch(wasmUrl);
-  const wasmBytes = await response.arrayBuffer();
-  await WebAssembly.compile(wasmBytes);
-  setWasmUrl(URL.createObjectURL(new Blob([wasmBytes], { type: 'application/wasm' })));
+  await WebAssembly.compile(await response.arrayBuffer());
+  setWasmUrl(wasmUrl);
 }

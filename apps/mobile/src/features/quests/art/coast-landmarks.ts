@@ -24,7 +24,7 @@ export const LIGHTHOUSE: Drawing = [
   drawShape(getRectPath(-10, -113, 20, 18), PAINT.gold),
   drawLine('M-3.500-113V-96M3.500-113V-96M0-126V-132', PAINT.ink, 1.4),
   drawShape(
-    `M-15-113Q0-138 15-113Z${getRectPath(-19, -96, 38, 6)}${getArchPath(-6, -18, 12, 18)}${getArchPath(-3, -56, 6, 9)}`,
+    `M-15-113L0-127L15-113Z${getRectPath(-19, -96, 38, 6)}${getArchPath(-6, -18, 12, 18)}${getArchPath(-3, -56, 6, 9)}`,
     blue.base,
   ),
 ];

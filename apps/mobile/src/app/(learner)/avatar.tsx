@@ -1,0 +1,1 @@
+export { AvatarBuilderScreen as default } from '@/features/avatar/avatar-builder-screen';

@@ -1,0 +1,1 @@
+export { MoneyRulesScreen as default } from '@/features/quests/money-rules/money-rules-screen';

@@ -1,0 +1,50 @@
+import { plural } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useAccount } from '@/features/account';
+import { AvatarImage } from '@/features/avatar/avatar-image';
+import { useLearnerProgress } from '@/sync';
+import { Column, Row } from '@/ui/layout';
+import { RollingNumber } from '@/ui/rolling-number';
+import { Text } from '@/ui/text';
+import { PAINT } from '@/ui/tokens';
+import { SceneSign } from '../scene-sign';
+import { TownScene } from '../town-scene';
+
+const AVATAR_SIZE = 80;
+const AVATAR_OVERLAP = 28;
+
+export function LearnerBanner(): ReactNode {
+  const { t } = useLingui();
+  const { avatar, nickname } = useAccount();
+  const { totalPoints } = useLearnerProgress();
+
+  function formatPoints(points: number): string {
+    return t`${plural(points, { one: '# point', other: '# points' })}`;
+  }
+
+  return (
+    <SceneSign scene={<TownScene />} sceneAspectRatio={2.4}>
+      <Row gap="md" align="flex-end">
+        <View style={styles.avatar}>
+          <AvatarImage avatar={avatar} size={AVATAR_SIZE} />
+        </View>
+        <Column gap="none" fill>
+          <Text variant="bodyStrong">{nickname}</Text>
+          <RollingNumber
+            testID="total-points"
+            variant="title"
+            color={PAINT.gold}
+            value={totalPoints}
+            format={formatPoints}
+          />
+        </Column>
+      </Row>
+    </SceneSign>
+  );
+}
+
+const styles = StyleSheet.create({
+  avatar: { marginTop: -AVATAR_OVERLAP },
+});

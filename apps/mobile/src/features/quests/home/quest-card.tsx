@@ -1,0 +1,81 @@
+import { useLingui } from '@lingui/react/macro';
+import type { Quest } from '@money-quests/rules/content';
+import { getQuestPercent } from '@money-quests/rules/progress';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useLearnerProgress } from '@/sync';
+import { Awning } from '@/ui/awning';
+import { Icon } from '@/ui/icon';
+import { Column, Row } from '@/ui/layout';
+import { OptionCard } from '@/ui/option-card';
+import { ProgressBar } from '@/ui/progress-bar';
+import { Sign } from '@/ui/sign';
+import { Text } from '@/ui/text';
+import { EnamelContext, getQuestEnamelName, useIsWideLayout } from '@/ui/theme';
+import { SPACING } from '@/ui/tokens';
+import { STATUS_LABELS } from '../activity-labels';
+import { QuestScene } from '../quest-scene';
+import { useQuestStatus } from '../use-quest-status';
+import { ShopShutter } from './shop-shutter';
+
+/** At a font scale of 1. Larger text moves each card to its own row. */
+const MIN_CARD_WIDTH = 136;
+const MAX_WIDTH_SCALE = 2;
+
+export function QuestCard({ quest }: { quest: Quest }): ReactNode {
+  const { t } = useLingui();
+  const { progress } = useLearnerProgress();
+  const { fontScale } = useWindowDimensions();
+  const isWide = useIsWideLayout();
+  const status = useQuestStatus(quest);
+  const percent = getQuestPercent(progress, quest);
+  const { id: questId, unlockAfterQuestId } = quest;
+  const sizeStyle = {
+    flexBasis: isWide ? '20%' : '40%',
+    minWidth: MIN_CARD_WIDTH * Math.min(fontScale, MAX_WIDTH_SCALE),
+  } as const;
+  return (
+    <EnamelContext value={getQuestEnamelName(questId)}>
+      <OptionCard
+        disabled={status === 'locked'}
+        onPress={() => router.push(`/quest/${questId}`)}
+        style={[styles.card, sizeStyle]}
+      >
+        <Sign gap="none" justify="center" style={styles.sign}>
+          <Text variant="caption" align="center">{t`Quest ${questId}`}</Text>
+          <Text variant="heading" align="center">
+            {quest.title}
+          </Text>
+        </Sign>
+        <Awning />
+        <View style={styles.sceneFrame}>
+          <QuestScene questId={questId} />
+          {status === 'locked' && unlockAfterQuestId !== null && (
+            <ShopShutter message={t`Finish Quest ${unlockAfterQuestId} first`} />
+          )}
+        </View>
+        <Column gap="xs" style={styles.footer}>
+          <Row gap="xs">
+            <Icon icon={STATUS_LABELS[status].icon} size={14} />
+            <Text variant="caption" style={styles.status}>
+              {t(STATUS_LABELS[status].label)}
+            </Text>
+            <Text variant="caption">{t`${percent}%`}</Text>
+          </Row>
+          <View aria-hidden>
+            <ProgressBar label={quest.title} value={percent} height={12} />
+          </View>
+        </Column>
+      </OptionCard>
+    </EnamelContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, gap: 0, paddingHorizontal: 0, paddingVertical: 0, overflow: 'hidden' },
+  sign: { flexGrow: 1, padding: SPACING.sm, borderRadius: 0, borderWidth: 0, borderBottomWidth: 0 },
+  sceneFrame: { width: '100%', aspectRatio: 1.6 },
+  footer: { padding: SPACING.sm },
+  status: { flexGrow: 1 },
+});
