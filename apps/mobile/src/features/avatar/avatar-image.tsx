@@ -10,8 +10,8 @@ import { OUTFIT_BACKGROUNDS } from './art/outfits';
 import { drawAvatar } from './art/portrait';
 
 const SILHOUETTE = [
-  drawShape(getEllipsePath(50, 100, 34, 30), PAINT.slate),
-  drawShape(getCirclePath(50, 44, 22), PAINT.slate),
+  drawShape(getEllipsePath(60, 122, 42, 34), PAINT.slate),
+  drawShape(getCirclePath(60, 54, 26), PAINT.slate),
 ];
 
 interface AvatarImageProps {

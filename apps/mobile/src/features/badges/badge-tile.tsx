@@ -3,6 +3,7 @@ import type { Badge } from '@money-quests/rules/badges';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { formatDate } from '@/features/budget/format';
 import { Panel } from '@/ui/panel';
 import { Tag } from '@/ui/tag';
 import { Text } from '@/ui/text';
@@ -17,8 +18,8 @@ interface BadgeTileProps {
 
 function EarnedTag({ earnedOn }: { earnedOn: string }): ReactNode {
   const { t } = useLingui();
-  const date = earnedOn;
-  return <Tag status="positive" label={t`Earned ${date}`} />;
+  const date = formatDate(earnedOn, 'full');
+  return <Text variant="caption" tone="positive" align="center">{t`Earned ${date}`}</Text>;
 }
 
 export function BadgeTile({ badge, earnedOn }: BadgeTileProps): ReactNode {

@@ -5,6 +5,7 @@ import Flag from 'lucide-react-native/icons/flag';
 import type { ReactNode } from 'react';
 import { useAccount } from '@/features/account';
 import { AvatarImage } from '@/features/avatar/avatar-image';
+import { getRealTaskHref } from '@/features/budget';
 import { Button } from '@/ui/button';
 import { Icon } from '@/ui/icon';
 import { Column, Row } from '@/ui/layout';
@@ -39,7 +40,10 @@ export function RealTaskCard({ realTask, isUnlocked }: RealTaskCardProps): React
         </Column>
       </Row>
       <Text>{realTask.text}</Text>
-      <Button label={realTask.actionLabel} onPress={() => router.navigate('/budget')} />
+      <Button
+        label={realTask.actionLabel}
+        onPress={() => router.navigate(getRealTaskHref(realTask.destination))}
+      />
     </Sign>
   );
 }
