@@ -15,7 +15,7 @@ import { AVATAR_PARTS, getOptionLabel } from './avatar-options';
 
 interface AvatarPreviewProps {
   avatar: Avatar;
-  nickname: string;
+  nickname: string | null;
   onShuffle: () => void;
 }
 

@@ -2,7 +2,7 @@ import type { Accessory } from '@/features/avatar/art/accessories';
 import { mirrorPath } from '@/features/avatar/art/geometry';
 import { HAIR_COLORS } from '@/features/avatar/art/hairstyle';
 import { getEllipsePath } from '@/ui/drawing/paths';
-import { drawFill, drawLine, drawOutlinedLine, drawShape } from '@/ui/drawing/shapes';
+import { drawFill, drawLine, drawShape } from '@/ui/drawing/shapes';
 import { PAINT } from '@/ui/tokens';
 
 const READING_LENSES_PATH = mirrorPath('M41 60L57 60C56 70 42 70 41 60Z');
