@@ -11,11 +11,13 @@ import {
 } from '@money-quests/rules/accounts';
 import { MAX_GROUP_NAME_LENGTH } from '@money-quests/rules/groups';
 import { isDiskFullError } from '@/storage/database';
+import { BUDGET_INPUT_MESSAGES } from './budget-input-messages';
 
 const UNEXPECTED_ERROR_MESSAGE = msg`Something went wrong. Try again.`;
 const UNREACHABLE_MESSAGE = msg`Can't reach the server, try again`;
 
 const MESSAGES_BY_CODE: Partial<Record<string, MessageDescriptor>> = {
+  ...BUDGET_INPUT_MESSAGES,
   nickname_too_short: msg`Use at least ${MIN_NICKNAME_LENGTH} characters.`,
   nickname_too_long: msg`Use ${MAX_NICKNAME_LENGTH} characters or fewer.`,
   nickname_invalid_characters: msg`Use only the letters A to Z, digits and _.`,
@@ -48,7 +50,7 @@ function getRetryMessage(retryAfterSec: number): MessageDescriptor {
   return msg`Too many tries. Try again in ${plural(minutes, { one: '# minute', other: '# minutes' })}.`;
 }
 
-/** `code` is an API error code, which is also the issue message of an input schema. */
+/** `code` is an API error code or the issue message of an input schema. */
 export function getCodeMessage(code: string): MessageDescriptor {
   return MESSAGES_BY_CODE[code] ?? UNEXPECTED_ERROR_MESSAGE;
 }

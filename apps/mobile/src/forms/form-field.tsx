@@ -11,17 +11,20 @@ import { TextField, type TextFieldProps } from '@/ui/text-field';
 import { getCodeMessage } from './error-messages';
 import { SUBMIT_ERROR_TYPE } from './use-schema-form';
 
-export interface FormFieldProps<Values extends FieldValues> extends TextFieldProps {
-  control: Control<Values>;
+export interface FormFieldProps<
+  Values extends FieldValues,
+  Output = Values,
+> extends TextFieldProps {
+  control: Control<Values, unknown, Output>;
   name: Path<Values>;
 }
 
 /** A TextField bound to one string value of a useSchemaForm form. */
-export function FormField<Values extends FieldValues>({
+export function FormField<Values extends FieldValues, Output = Values>({
   control,
   name,
   ...props
-}: FormFieldProps<Values>): ReactNode {
+}: FormFieldProps<Values, Output>): ReactNode {
   const { t } = useLingui();
   const {
     field: { ref, value, onChange, onBlur },

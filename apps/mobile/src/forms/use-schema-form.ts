@@ -14,16 +14,16 @@ import { getErrorMessage } from './error-messages';
 /** Marks a field error whose message is already translated. Other messages are error codes. */
 export const SUBMIT_ERROR_TYPE = 'submit';
 
-interface SchemaFormOptions<Values extends FieldValues> {
-  schema: z.ZodType<Values, Values>;
+interface SchemaFormOptions<Values extends FieldValues, Output> {
+  schema: z.ZodType<Output, Values>;
   defaultValues: DefaultValues<NoInfer<Values>>;
   /** The field that shows each API error. Any other error becomes `formError`. */
   errorFields?: Partial<Record<ApiErrorCode, Path<NoInfer<Values>>>>;
-  onSubmit: (values: NoInfer<Values>) => Promise<void>;
+  onSubmit: (values: NoInfer<Output>) => Promise<void>;
 }
 
-export interface SchemaForm<Values extends FieldValues> extends Pick<
-  UseFormReturn<Values>,
+export interface SchemaForm<Values extends FieldValues, Output = Values> extends Pick<
+  UseFormReturn<Values, unknown, Output>,
   'control' | 'setFocus' | 'setValue'
 > {
   submitForm: () => void;
@@ -32,20 +32,24 @@ export interface SchemaForm<Values extends FieldValues> extends Pick<
 }
 
 /** Validates with the schema that the server uses, and shows a rejection of `onSubmit` inline. */
-export function useSchemaForm<Values extends FieldValues>({
+export function useSchemaForm<Values extends FieldValues, Output = Values>({
   schema,
   defaultValues,
   errorFields = {},
   onSubmit,
-}: SchemaFormOptions<Values>): SchemaForm<Values> {
+}: SchemaFormOptions<Values, Output>): SchemaForm<Values, Output> {
   const { t } = useLingui();
-  const { control, formState, handleSubmit, setError, setFocus, setValue } = useForm<Values>({
+  const { control, formState, handleSubmit, setError, setFocus, setValue } = useForm<
+    Values,
+    unknown,
+    Output
+  >({
     resolver: zodResolver(schema),
     defaultValues,
   });
   const { errors, isSubmitting } = formState;
 
-  async function submitValues(values: Values): Promise<void> {
+  async function submitValues(values: Output): Promise<void> {
     try {
       await onSubmit(values);
     } catch (error) {

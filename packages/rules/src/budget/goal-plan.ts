@@ -1,7 +1,7 @@
 import { countDaysBetween } from './calendar.ts';
 import type { SavingsGoal } from './model.ts';
 
-const DAYS_PER_WEEK = 7;
+export const DAYS_PER_WEEK = 7;
 
 export interface FundedGoal extends SavingsGoal {
   savedCents: number;

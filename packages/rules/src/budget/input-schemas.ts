@@ -53,7 +53,9 @@ function cleanText(text: string): string {
 
 const textSchema = z.string().overwrite(cleanText);
 const shortTextSchema = textSchema.max(MAX_NAME_LENGTH, 'name_too_long');
-export const nameSchema = shortTextSchema.min(1, 'name_required');
+const nameSchema = shortTextSchema.min(1, 'name_required');
+
+export const newCategorySchema = z.object({ name: nameSchema });
 
 export const dateSchema = z.iso
   .date({ error: 'date_invalid', abort: true })

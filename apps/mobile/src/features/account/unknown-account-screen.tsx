@@ -2,9 +2,11 @@ import { useLingui } from '@lingui/react/macro';
 import { useMutation } from '@tanstack/react-query';
 import UserRoundSearch from 'lucide-react-native/icons/user-round-search';
 import { useState, type ReactNode } from 'react';
+import { ExportButton } from '@/features/budget/transfer/export-button';
 import { MessageScreen } from '@/features/shell/message-screen';
 import { ErrorText } from '@/forms/error-text';
 import { useServices } from '@/services';
+import { useSession } from '@/session/use-session';
 import { Button } from '@/ui/button';
 import { ConfirmDialog } from '@/ui/confirm-dialog';
 import { Column } from '@/ui/layout';
@@ -13,6 +15,7 @@ import { Column } from '@/ui/layout';
 export function UnknownAccountScreen(): ReactNode {
   const { t } = useLingui();
   const { sessionManager } = useServices();
+  const { role } = useSession();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const restore = useMutation({ mutationFn: () => sessionManager.restoreSession() });
   const signOut = useMutation({ mutationFn: () => sessionManager.signOut() });
@@ -23,6 +26,7 @@ export function UnknownAccountScreen(): ReactNode {
       message={t`The server no longer has it. Nothing on this device has been erased.`}
     >
       <Column gap="sm" style={{ alignSelf: 'stretch' }}>
+        {role === 'learner' && <ExportButton />}
         <Button variant="secondary" label={t`Check again`} onPress={() => restore.mutate()} />
         <ErrorText error={restore.error} />
         <Button variant="plain" label={t`Sign out`} onPress={() => setIsDialogOpen(true)} />

@@ -1,4 +1,4 @@
-import type { CurrencyCode, DecimalMark } from '../../money/index.ts';
+import type { DecimalMark } from '../../money/index.ts';
 import type { BudgetInputErrorCode } from '../input-schemas.ts';
 import type { Budget } from '../model.ts';
 import type { ColumnName } from './file-format.ts';
@@ -48,8 +48,6 @@ export interface FileProblem {
   rowNumber?: number;
   columnName?: ColumnName;
   value?: string;
-  /** The row's currency, if it has a valid one. */
-  currency?: CurrencyCode;
 }
 
 export interface InvalidResult {

@@ -57,7 +57,6 @@ export function findCurrency(row: TableRow): CurrencyCode | null {
 
 function convertParseResult<Value>(
   row: TableRow,
-  currency: CurrencyCode,
   result: z.ZodSafeParseResult<Value>,
 ): ReadResult<Value> {
   if (result.success) return { status: 'valid', value: result.data };
@@ -68,7 +67,6 @@ function convertParseResult<Value>(
       rowNumber: row.rowNumber,
       columnName,
       value: columnName && row.getCell(columnName),
-      currency,
     };
   });
   return { status: 'invalid', problems };
@@ -105,7 +103,7 @@ export function createRowReader({
         amount: row.getCell('Amount'),
         date: parseDateCell(row),
       });
-      return convertParseResult(row, currency, result);
+      return convertParseResult(row, result);
     },
 
     readEntry(row, type) {
@@ -124,7 +122,7 @@ export function createRowReader({
         note: row.getCell('Note'),
         goalId: null,
       });
-      return convertParseResult(row, currency, result);
+      return convertParseResult(row, result);
     },
   };
 }

@@ -1,0 +1,1 @@
+export { BudgetSettingsScreen as default } from '@/features/budget/settings/budget-settings-screen';

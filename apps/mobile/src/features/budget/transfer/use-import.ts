@@ -1,0 +1,70 @@
+import { useLingui } from '@lingui/react/macro';
+import {
+  MAX_BUDGET_FILE_BYTES,
+  planImport,
+  readBudgetFile,
+  type FileAnswers,
+  type FileQuestion,
+  type ImportPlan,
+  type InvalidResult,
+} from '@money-quests/rules/budget';
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import type { PickedFile } from '@/platform/file-types';
+import { getDeviceLocale } from '@/platform/locale';
+import { useServices } from '@/services';
+import { useSession } from '@/session/use-session';
+import { insertBudget, loadBudget } from '../storage/whole-budget';
+import { useBudgetMutation, type BudgetMutation } from '../use-budget-mutation';
+import { useToday } from '../use-today';
+import { useProgress } from './use-progress';
+
+interface ReviewRequest extends FileAnswers {
+  file: PickedFile;
+}
+
+type Review =
+  | { status: 'valid'; plan: ImportPlan }
+  | { status: 'ambiguous'; question: FileQuestion }
+  | InvalidResult;
+
+interface Import {
+  /** Reads a file and compares it with the stored budget. It writes nothing. */
+  review: UseMutationResult<Review, Error, ReviewRequest>;
+  commit: BudgetMutation<ImportPlan>;
+  percent: number;
+}
+
+export function useImport(): Import {
+  const { t } = useLingui();
+  const { database, createId } = useServices();
+  const { accountId } = useSession();
+  const today = useToday();
+  const { percent, startPhase } = useProgress();
+
+  async function reviewFile({ file, ...answers }: ReviewRequest): Promise<Review> {
+    if (file.sizeBytes > MAX_BUDGET_FILE_BYTES) {
+      return { status: 'invalid', problems: [{ code: 'file_too_large' }] };
+    }
+    const options = {
+      locale: getDeviceLocale(),
+      today,
+      createId,
+      reportProgress: startPhase(0, 70),
+    };
+    const result = await readBudgetFile(await file.readText(), { ...options, ...answers });
+    if (result.status !== 'valid') return result;
+    const storedBudget = await loadBudget(database, accountId, startPhase(70, 100));
+    return { status: 'valid', plan: planImport(result.value, storedBudget) };
+  }
+
+  const review = useMutation({ mutationFn: reviewFile, gcTime: 0 });
+  const commit = useBudgetMutation<ImportPlan>({
+    writeChange: (transaction, id, plan) => insertBudget(transaction, id, plan, startPhase(0, 100)),
+    getViewChanges: () => ({
+      month: null,
+      currency: null,
+      notice: { message: t`Budget imported` },
+    }),
+  });
+  return { review, commit, percent };
+}
