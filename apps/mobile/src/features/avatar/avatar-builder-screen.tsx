@@ -52,7 +52,6 @@ export function AvatarBuilderScreen(): ReactNode {
         start={
           <AvatarPreview
             avatar={avatar}
-            nickname={account.nickname}
             onShuffle={() => setAvatar(createRandomAvatar(createSeed()))}
           />
         }

@@ -2,7 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import type { Avatar } from '@money-quests/rules/avatars';
 import Shuffle from 'lucide-react-native/icons/shuffle';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Appear } from '@/ui/appear';
 import { Button } from '@/ui/button';
 import { Column } from '@/ui/layout';
@@ -13,15 +13,18 @@ import { useAnnouncement } from '@/ui/use-announcement';
 import { AvatarImage } from './avatar-image';
 import { AVATAR_PARTS, getOptionLabel } from './avatar-options';
 
+/** At a font scale of 1. Larger text moves the details under the avatar. */
+const MIN_DETAILS_WIDTH = 116;
+
 interface AvatarPreviewProps {
   avatar: Avatar;
-  nickname: string | null;
   onShuffle: () => void;
 }
 
-export function AvatarPreview({ avatar, nickname, onShuffle }: AvatarPreviewProps): ReactNode {
+export function AvatarPreview({ avatar, onShuffle }: AvatarPreviewProps): ReactNode {
   const { t } = useLingui();
   const isWide = useIsWideLayout();
+  const { fontScale } = useWindowDimensions();
   const optionNames = AVATAR_PARTS.map((part) => t(getOptionLabel(avatar[part]))).join(', ');
   const description = t`Preview: ${optionNames}`;
   useAnnouncement(description);
@@ -29,12 +32,12 @@ export function AvatarPreview({ avatar, nickname, onShuffle }: AvatarPreviewProp
     <Sign gap="md" align="center" justify="center" style={!isWide && styles.row}>
       <View accessible role="img" aria-label={description}>
         <Appear key={description} effect="pop">
-          <AvatarImage avatar={avatar} size={isWide ? 380 : 132} />
+          <AvatarImage avatar={avatar} size={isWide ? 380 : 124} />
         </Appear>
       </View>
-      <Column style={styles.details}>
-        <Text variant={isWide ? 'title' : 'bodyStrong'} align="center">
-          {nickname}
+      <Column style={!isWide && { flex: 1, minWidth: MIN_DETAILS_WIDTH * fontScale }}>
+        <Text variant={isWide ? 'title' : 'heading'} align="center">
+          {t`Pick your look`}
         </Text>
         <Button variant="secondary" icon={Shuffle} label={t`Shuffle`} onPress={onShuffle} />
       </Column>
@@ -44,5 +47,4 @@ export function AvatarPreview({ avatar, nickname, onShuffle }: AvatarPreviewProp
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap' },
-  details: { flexGrow: 1, maxWidth: '100%' },
 });

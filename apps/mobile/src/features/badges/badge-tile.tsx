@@ -16,10 +16,10 @@ interface BadgeTileProps {
   earnedOn: string | undefined;
 }
 
-function EarnedTag({ earnedOn }: { earnedOn: string }): ReactNode {
+function EarnedDate({ earnedOn }: { earnedOn: string }): ReactNode {
   const { t } = useLingui();
   const date = formatDate(earnedOn, 'full');
-  return <Text variant="caption" tone="positive" align="center">{t`Earned ${date}`}</Text>;
+  return <Text variant="caption" tone="positive" align="center">{t`Earned on ${date}`}</Text>;
 }
 
 export function BadgeTile({ badge, earnedOn }: BadgeTileProps): ReactNode {
@@ -40,7 +40,7 @@ export function BadgeTile({ badge, earnedOn }: BadgeTileProps): ReactNode {
       <Text variant="small" tone="textMuted" align="center" style={styles.condition}>
         {badge.condition}
       </Text>
-      {isLocked ? <Tag icon={Lock} label={t`Locked`} /> : <EarnedTag earnedOn={earnedOn} />}
+      {isLocked ? <Tag icon={Lock} label={t`Locked`} /> : <EarnedDate earnedOn={earnedOn} />}
     </Panel>
   );
 }

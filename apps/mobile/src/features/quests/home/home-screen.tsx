@@ -7,10 +7,10 @@ import { useLearnerProgress } from '@/sync';
 import { Row, SplitLayout } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
 import { useIsWideLayout } from '@/ui/theme';
+import { NextActivityCard } from '../next-activity-card';
 import { CollectionLinks } from './collection-links';
 import { CourseCompletedCard } from './course-completed-card';
 import { LearnerBanner } from './learner-banner';
-import { NextActivityCard } from './next-activity-card';
 import { QuestCard } from './quest-card';
 
 export function HomeScreen(): ReactNode {

@@ -1,7 +1,13 @@
-import type { Quest } from '@money-quests/rules/content';
+import type { Activity, Quest } from '@money-quests/rules/content';
 import { isActivityCompleted } from '@money-quests/rules/progress';
 import { Fragment, use, useRef, type ComponentRef, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type LayoutChangeEvent,
+} from 'react-native';
 import { DarkModeContext } from '@/ui/theme';
 import { SPACING } from '@/ui/tokens';
 import { useLearnerProgress } from '@/sync';
@@ -12,8 +18,6 @@ import { StraightRoad, Street } from './map-roads';
 import { RealTaskCard } from './real-task-card';
 
 const ACTIVITIES_PER_STREET = 2;
-/** The distance from the top of the viewport to the row that the map scrolls to. */
-const SCROLL_MARGIN = 280;
 
 function getRoadSide(activityIndex: number): MapSide {
   return Math.floor(activityIndex / ACTIVITIES_PER_STREET) % 2 === 0 ? 'left' : 'right';
@@ -21,21 +25,27 @@ function getRoadSide(activityIndex: number): MapSide {
 
 interface QuestMapProps {
   quest: Quest;
+  currentActivity: Activity | undefined;
   isCompleted: boolean;
   /** Scrolls with the map, above the first activity. */
   header?: ReactNode;
 }
 
-export function QuestMap({ quest, isCompleted, header }: QuestMapProps): ReactNode {
+export function QuestMap({
+  quest,
+  currentActivity,
+  isCompleted,
+  header,
+}: QuestMapProps): ReactNode {
   const { progress } = useLearnerProgress();
+  const { height: windowHeight } = useWindowDimensions();
   const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const { groundColors } = getQuestArt(quest.id);
   const backgroundColor = use(DarkModeContext) ? groundColors.dark : groundColors.light;
-  const currentActivity = quest.activities.find(({ id }) => !isActivityCompleted(progress, id));
 
   function scrollToRow({ nativeEvent }: LayoutChangeEvent): void {
     scrollRef.current?.scrollTo({
-      y: Math.max(0, nativeEvent.layout.y - SCROLL_MARGIN),
+      y: Math.max(0, nativeEvent.layout.y - windowHeight / 2),
       animated: false,
     });
   }

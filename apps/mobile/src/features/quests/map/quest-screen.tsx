@@ -1,18 +1,21 @@
 import { useLingui } from '@lingui/react/macro';
 import { COURSE } from '@money-quests/course';
 import type { Quest } from '@money-quests/rules/content';
+import { isActivityCompleted } from '@money-quests/rules/progress';
 import { router, useLocalSearchParams } from 'expo-router';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { NotFoundScreen } from '@/features/shell/not-found-screen';
+import { useLearnerProgress } from '@/sync';
 import { AWNING_HEIGHT } from '@/ui/awning';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
-import { Column, Row } from '@/ui/layout';
+import { Row } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
 import { createThemedStyles, EnamelContext, getQuestEnamelName, useIsWideLayout } from '@/ui/theme';
 import { BORDER_WIDTH, RADIUS, SPACING } from '@/ui/tokens';
+import { NextActivityCard } from '../next-activity-card';
 import { useQuestStatus } from '../use-quest-status';
 import { QuestMap } from './quest-map';
 import { QuestSummary } from './quest-summary';
@@ -22,7 +25,9 @@ function QuestContent({ quest }: { quest: Quest }): ReactNode {
   const styles = useStyles();
   const isWide = useIsWideLayout();
   const status = useQuestStatus(quest);
-  const isCompleted = status === 'completed';
+  const { progress } = useLearnerProgress();
+  const currentActivity = quest.activities.find(({ id }) => !isActivityCompleted(progress, id));
+  const mapProps = { quest, currentActivity, isCompleted: status === 'completed' };
 
   if (status === 'locked') {
     return (
@@ -46,20 +51,17 @@ function QuestContent({ quest }: { quest: Quest }): ReactNode {
     >
       {isWide ? (
         <Row gap="xl" align="stretch" fill>
-          <Column fill>
+          <ScrollView style={styles.sidebar} contentContainerStyle={styles.sidebarContent}>
             <QuestSummary quest={quest} />
-          </Column>
+            {currentActivity && <NextActivityCard activity={currentActivity} />}
+          </ScrollView>
           <View style={styles.framedMap}>
-            <QuestMap quest={quest} isCompleted={isCompleted} />
+            <QuestMap {...mapProps} />
           </View>
         </Row>
       ) : (
         <View style={styles.fullBleedMap}>
-          <QuestMap
-            quest={quest}
-            isCompleted={isCompleted}
-            header={<QuestSummary quest={quest} />}
-          />
+          <QuestMap {...mapProps} header={<QuestSummary quest={quest} />} />
         </View>
       )}
     </Screen>
@@ -79,6 +81,8 @@ export function QuestScreen(): ReactNode {
 
 const useStyles = createThemedStyles((colors) => ({
   fullBleedMap: { flex: 1, marginHorizontal: -SPACING.lg, marginTop: -AWNING_HEIGHT - SPACING.sm },
+  sidebar: { flex: 1 },
+  sidebarContent: { gap: SPACING.md, paddingBottom: SPACING.lg },
   framedMap: {
     flex: 1,
     overflow: 'hidden',

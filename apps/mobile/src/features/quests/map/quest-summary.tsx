@@ -17,7 +17,7 @@ export function QuestSummary({ quest }: { quest: Quest }): ReactNode {
   const completedCount = countCompletedActivities(progress, quest.activities);
   const activityCount = quest.activities.length;
   return (
-    <SceneSign scene={<QuestScene questId={quest.id} />} sceneAspectRatio={isWide ? 1.6 : 2.6}>
+    <SceneSign scene={<QuestScene questId={quest.id} />} sceneAspectRatio={isWide ? 2 : 2.6}>
       <Text variant={isWide ? 'display' : 'title'} headingLevel={2}>
         {quest.location}
       </Text>

@@ -11,7 +11,7 @@ import { Panel } from '@/ui/panel';
 import { Text } from '@/ui/text';
 import { useIsWideLayout } from '@/ui/theme';
 import { SPACING } from '@/ui/tokens';
-import { useActivitySummary } from '../activity-labels';
+import { useActivitySummary } from './activity-labels';
 
 export function NextActivityCard({ activity }: { activity: Activity }): ReactNode {
   const { t } = useLingui();
