@@ -1,4 +1,4 @@
-import { attemptSchema } from '@money-quests/rules/progress';
+import { attemptSchema, reviewSchema } from '@money-quests/rules/progress';
 import { z } from 'zod';
 import * as accounts from './schemas/accounts.ts';
 import * as groups from './schemas/groups.ts';
@@ -153,6 +153,14 @@ export const ENDPOINTS = {
     auth: 'learner',
     summary: 'Score and store an attempt, once per attempt id',
     body: attemptSchema,
+    response: progress.attemptReceiptSchema,
+  },
+  pushReview: {
+    method: 'POST',
+    path: '/api/reviews',
+    auth: 'learner',
+    summary: 'Store a practice round or a check-up, once per review id',
+    body: reviewSchema,
     response: progress.attemptReceiptSchema,
   },
   pushActivityStart: {

@@ -1,5 +1,5 @@
 import type { AvatarChange } from '@money-quests/api';
-import type { Attempt } from '@money-quests/rules/progress';
+import type { Attempt, Review } from '@money-quests/rules/progress';
 import { updateProfile } from '@/storage/accounts';
 import { deleteResult, upsertResult } from '@/storage/progress';
 import type { SyncContext } from './sync-context';
@@ -7,6 +7,7 @@ import type { SyncContext } from './sync-context';
 /** The payload of each queued entity. A new entity needs a line here and a handler below. */
 export interface SyncPayloads {
   attempt: Attempt;
+  review: Review;
   activityStart: { activityId: string };
   avatar: AvatarChange;
 }
@@ -26,6 +27,13 @@ const ENTITY_HANDLERS: { [Entity in SyncEntity]: EntityHandler<SyncPayloads[Enti
       await upsertResult(database, accountId, result);
     },
     revert: ({ accountId, database }, attempt) => deleteResult(database, accountId, attempt.id),
+  },
+  review: {
+    async push({ accountId, database, sharedStore }, review) {
+      const { result } = await sharedStore.pushReview({ body: review });
+      await upsertResult(database, accountId, result);
+    },
+    revert: ({ accountId, database }, review) => deleteResult(database, accountId, review.id),
   },
   activityStart: {
     async push({ sharedStore }, activityStart) {

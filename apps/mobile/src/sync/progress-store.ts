@@ -2,12 +2,14 @@ import { listEarnedBadges, type EarnedBadge } from '@money-quests/rules/badges';
 import { getItemById } from '@money-quests/rules/collections';
 import { listActivities, type Course } from '@money-quests/rules/content';
 import {
+  convertReviewToResult,
   getTotalPoints,
   scoreAttempt,
   summarizeProgress,
   type Attempt,
   type AttemptResult,
   type Progress,
+  type Review,
 } from '@money-quests/rules/progress';
 import type { Database } from '@/storage/database';
 import {
@@ -37,6 +39,8 @@ export interface ProgressStore {
   markActivityStarted(activityId: string): Promise<void>;
   /** In one transaction: stores the result, queues the attempt and deletes the activity's run. */
   recordAttempt(attempt: Attempt): Promise<AttemptResult>;
+  /** Like recordAttempt. The key of a review's run is its kind. */
+  recordReview(review: Review): Promise<void>;
 }
 
 interface ProgressStoreOptions {
@@ -82,5 +86,10 @@ export function createProgressStore({
       });
       return result;
     },
+    recordReview: (review) =>
+      syncEngine.enqueueWrite('review', review, async (transaction) => {
+        await upsertResult(transaction, accountId, convertReviewToResult(review));
+        await deleteRun(transaction, accountId, review.kind);
+      }),
   };
 }

@@ -71,7 +71,7 @@ export async function insertUser(context: Context, user: NewUser): Promise<strin
       ...user,
       isOnGlobalLeaderboard: user.role === 'learner',
       progress: JSON.stringify(EMPTY_PROGRESS),
-      summary: JSON.stringify(summarizeMember(context.course, EMPTY_PROGRESS, [])),
+      summary: JSON.stringify(summarizeMember(context.course, EMPTY_PROGRESS)),
       summaryCourseHash: context.courseHash,
       createdAt: now,
       lastActiveAt: now,

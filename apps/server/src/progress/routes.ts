@@ -2,11 +2,16 @@ import { sql } from 'kysely';
 import type { Handler } from '../http/handler.ts';
 import { applyAvatarChange } from './avatar.ts';
 import { loadProgressPage } from './progress-page.ts';
-import { requireActivity, scoreReceivedAttempt } from './scoring.ts';
+import { convertReceivedReview, requireActivity, scoreReceivedAttempt } from './scoring.ts';
 import { storeResult } from './store-result.ts';
 
 export const pushAttempt: Handler<'pushAttempt'> = async (context, { caller, body }) => {
   const result = scoreReceivedAttempt(context.course, body, context.clock.getCurrentTime());
+  return storeResult(context, caller, result);
+};
+
+export const pushReview: Handler<'pushReview'> = async (context, { caller, body }) => {
+  const result = convertReceivedReview(context.course, body, context.clock.getCurrentTime());
   return storeResult(context, caller, result);
 };
 

@@ -1,6 +1,12 @@
 import { ApiError } from '@money-quests/api';
 import { findActivity, type Activity, type Course } from '@money-quests/rules/content';
-import { scoreAttempt, type Attempt, type AttemptResult } from '@money-quests/rules/progress';
+import {
+  convertReviewToResult,
+  scoreAttempt,
+  type Attempt,
+  type AttemptResult,
+  type Review,
+} from '@money-quests/rules/progress';
 import { InvalidMovesError } from '@money-quests/rules/steps';
 import { min } from 'date-fns/min';
 
@@ -30,4 +36,21 @@ export function scoreReceivedAttempt(
     if (error instanceof InvalidMovesError) throw new ApiError('invalid_attempt', error.message);
     throw error;
   }
+}
+
+/** Refusing unknown misconception ids bounds the size of the learner's progress document. */
+export function convertReceivedReview(
+  course: Course,
+  review: Review,
+  receivedAt: Date,
+): AttemptResult {
+  const unknownId = review.answers
+    .flatMap((answer) => [answer.misconceptionId, answer.shownMisconceptionId])
+    .find((id) => id !== null && !course.misconceptions.some((known) => known.id === id));
+  if (unknownId)
+    throw new ApiError('unknown_activity', `course has no misconception "${unknownId}"`);
+  return convertReviewToResult({
+    ...review,
+    finishedAt: min([review.finishedAt, receivedAt]).toISOString(),
+  });
 }

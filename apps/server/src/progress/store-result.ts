@@ -1,8 +1,8 @@
 import type { AttemptReceipt } from '@money-quests/api';
-import { removeDuplicates } from '@money-quests/rules/collections';
-import { summarizeMember, type MemberSummary } from '@money-quests/rules/groups';
+import { summarizeMember } from '@money-quests/rules/groups';
 import {
   applyAttemptResult,
+  getTotalPoints,
   type AttemptResult,
   type Progress,
 } from '@money-quests/rules/progress';
@@ -13,7 +13,6 @@ import type { Caller } from '../sessions/token-service.ts';
 interface LearnerRow {
   rowVersion: string;
   progress: Progress;
-  summary: MemberSummary;
   /** The result already stored under the attempt's id, if any. */
   storedResult: AttemptResult | null;
 }
@@ -21,7 +20,7 @@ interface LearnerRow {
 const READ_STATEMENT: SessionStatement = {
   name: 'read-learner-progress',
   text: `
-    select row_version as "rowVersion", progress, summary, attempts.result as "storedResult"
+    select row_version as "rowVersion", progress, attempts.result as "storedResult"
     from sessions
     join users on users.id = sessions.user_id
     left join attempts on attempts.user_id = users.id and attempts.id = $2
@@ -53,12 +52,11 @@ export async function storeResult(
 ): Promise<AttemptReceipt> {
   const learner = await querySessionRow<LearnerRow>(context, caller, READ_STATEMENT, [result.id]);
   if (learner.storedResult) {
-    return { result: learner.storedResult, totalPoints: learner.summary.totalPoints };
+    return { result: learner.storedResult, totalPoints: getTotalPoints(learner.progress) };
   }
 
   const progress = applyAttemptResult(learner.progress, result);
-  const misconceptionIds = [...learner.summary.misconceptionIds, ...result.misconceptionIds];
-  const summary = summarizeMember(context.course, progress, removeDuplicates(misconceptionIds));
+  const summary = summarizeMember(context.course, progress);
   const { rowCount } = await context.pool.query({
     ...WRITE_STATEMENT,
     values: [

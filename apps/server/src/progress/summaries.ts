@@ -6,13 +6,12 @@ export async function rebuildSummary(context: Context, userId: string): Promise<
   await context.db.transaction().execute(async (transaction) => {
     const learner = await transaction
       .selectFrom('users')
-      .select(['progress', 'summary'])
+      .select('progress')
       .where('id', '=', userId)
       .forNoKeyUpdate()
       .executeTakeFirst();
     if (!learner) return;
-    const { misconceptionIds } = learner.summary;
-    const summary = summarizeMember(context.course, learner.progress, misconceptionIds);
+    const summary = summarizeMember(context.course, learner.progress);
     await transaction
       .updateTable('users')
       .set({ summary: JSON.stringify(summary), summaryCourseHash: context.courseHash })

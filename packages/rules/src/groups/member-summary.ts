@@ -8,12 +8,11 @@ import {
   countCompletedActivities,
   getQuestPercent,
   getTotalPoints,
-  isPassingScore,
+  isStuck,
+  listActiveMisconceptionIds,
   type Progress,
 } from '../progress/index.ts';
-
-/** A member is stuck on an activity after this many attempts without a pass. */
-export const STUCK_ATTEMPT_COUNT = 2;
+import { checkUpPairSchema, findCheckUpPair } from './check-up-report.ts';
 
 const scoreAveragesSchema = z.object({ bestScore: z.int(), firstTryScore: z.int() });
 export type ScoreAverages = z.infer<typeof scoreAveragesSchema>;
@@ -35,7 +34,9 @@ export const memberSummarySchema = z.object({
   conceptMastery: z.record(conceptIdSchema, scoreAveragesSchema.nullable()),
   badgeIds: z.array(z.string()),
   stuckActivity: stuckActivitySchema.nullable(),
+  /** Shown and not yet cleared in practice. */
   misconceptionIds: z.array(z.string()),
+  checkUpPair: checkUpPairSchema.nullable(),
 });
 export type MemberSummary = z.infer<typeof memberSummarySchema>;
 
@@ -81,19 +82,14 @@ function findStuckActivity(
 ): StuckActivity | null {
   for (const { id: activityId } of activities) {
     const entry = progress.activities[activityId];
-    if (entry && entry.attemptCount >= STUCK_ATTEMPT_COUNT && !isPassingScore(entry.bestScore)) {
+    if (entry && isStuck(entry)) {
       return { activityId, attemptCount: entry.attemptCount, bestScore: entry.bestScore };
     }
   }
   return null;
 }
 
-/** `misconceptionIds` holds the distinct misconceptions that the member has shown. */
-export function summarizeMember(
-  course: Course,
-  progress: Progress,
-  misconceptionIds: readonly string[],
-): MemberSummary {
+export function summarizeMember(course: Course, progress: Progress): MemberSummary {
   const activities = listActivities(course);
   const quizzes = activities.filter((activity) => activity.kind === 'quiz');
   const completedCount = countCompletedActivities(progress, activities);
@@ -105,6 +101,7 @@ export function summarizeMember(
     conceptMastery: calculateConceptMastery(progress, activities),
     badgeIds: listEarnedBadgeIds(course, progress),
     stuckActivity: findStuckActivity(progress, activities),
-    misconceptionIds: [...misconceptionIds].sort(),
+    misconceptionIds: listActiveMisconceptionIds(progress.misconceptions),
+    checkUpPair: findCheckUpPair(progress),
   };
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { MAX_STEPS_PER_ACTIVITY } from '../content/index.ts';
-import { idSchema } from '../curriculum/index.ts';
+import { conceptIdSchema, idSchema } from '../curriculum/index.ts';
 import { MAX_SEED } from '../random/index.ts';
 import { MAX_MOVES_PER_STEP } from '../steps/index.ts';
 
@@ -21,7 +21,17 @@ export const attemptSchema = z.strictObject({
 });
 export type Attempt = z.infer<typeof attemptSchema>;
 
-/** A scored attempt. A learner's progress is a function of the set of these. */
+export const reviewAnswerSchema = z.strictObject({
+  conceptId: conceptIdSchema,
+  /** The misconception that the question tests. */
+  misconceptionId: idSchema,
+  /** The misconception that the chosen wrong option names. */
+  shownMisconceptionId: idSchema.nullable(),
+  isCorrect: z.boolean(),
+});
+export type ReviewAnswer = z.infer<typeof reviewAnswerSchema>;
+
+/** A scored attempt or review. A learner's progress is a function of the set of these. */
 export const attemptResultSchema = attemptSchema
   .pick({ id: true, activityId: true, score: true, finishedAt: true, localDate: true })
   .extend({
@@ -29,6 +39,8 @@ export const attemptResultSchema = attemptSchema
     points: z.int().nonnegative(),
     misconceptionIds: z.array(idSchema),
     achievementIds: z.array(idSchema),
+    /** Present only in the result of a review. */
+    reviewAnswers: z.array(reviewAnswerSchema).optional(),
   });
 export type AttemptResult = z.infer<typeof attemptResultSchema>;
 

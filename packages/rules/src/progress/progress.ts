@@ -2,6 +2,11 @@ import { z } from 'zod';
 import { removeDuplicates } from '../collections/index.ts';
 import { sumBy } from '../math/index.ts';
 import { attemptResultSchema, compareAttempts, type AttemptResult } from './attempt.ts';
+import { checkUpProgressSchema, updateCheckUpProgress } from './check-up-progress.ts';
+import {
+  misconceptionProgressSchema,
+  updateMisconceptionProgress,
+} from './misconception-progress.ts';
 import { isPassingScore } from './points.ts';
 
 const attemptSummarySchema = attemptResultSchema.pick({ id: true, finishedAt: true, score: true });
@@ -23,10 +28,21 @@ export const progressSchema = z.object({
   /** Local calendar dates with a finished activity, sorted. */
   activeDates: z.array(z.string()),
   achievementIds: z.array(z.string()),
+  misconceptions: misconceptionProgressSchema,
+  checkUps: checkUpProgressSchema,
 });
 export type Progress = z.infer<typeof progressSchema>;
 
-export const EMPTY_PROGRESS: Progress = { activities: {}, activeDates: [], achievementIds: [] };
+export const EMPTY_PROGRESS: Progress = {
+  activities: {},
+  activeDates: [],
+  achievementIds: [],
+  misconceptions: {},
+  checkUps: { before: null, after: null },
+};
+
+/** A learner is stuck on an activity after this many attempts without a pass. */
+const STUCK_ATTEMPT_COUNT = 2;
 
 function getEarlierAttempt(
   current: AttemptSummary | null,
@@ -62,7 +78,12 @@ function updateActivityProgress(
 
 /** Commutative, so results may arrive in any order. The caller applies each result id once. */
 export function applyAttemptResult(progress: Progress, result: AttemptResult): Progress {
+  const misconceptions = updateMisconceptionProgress(progress.misconceptions, result);
+  const checkUps = updateCheckUpProgress(progress.checkUps, result);
+  if (result.reviewAnswers) return { ...progress, misconceptions, checkUps };
   return {
+    misconceptions,
+    checkUps,
     activities: {
       ...progress.activities,
       [result.activityId]: updateActivityProgress(progress.activities[result.activityId], result),
@@ -78,4 +99,8 @@ export function summarizeProgress(results: readonly AttemptResult[]): Progress {
 
 export function getTotalPoints(progress: Progress): number {
   return sumBy(Object.values(progress.activities), (activity) => activity.pointsAwarded);
+}
+
+export function isStuck({ attemptCount, bestScore }: ActivityProgress): boolean {
+  return attemptCount >= STUCK_ATTEMPT_COUNT && !isPassingScore(bestScore);
 }

@@ -8,6 +8,8 @@ const optionSchema = z.strictObject({
   id: idSchema,
   text: textSchema,
   mistake: mistakeSchema.optional(),
+  /** Stays at the end when the options are shuffled. */
+  isLast: z.boolean().optional(),
 });
 export type ChoiceOption = z.infer<typeof optionSchema>;
 
@@ -33,7 +35,10 @@ export const choiceRules: StepRules<ChoiceStep, ChoiceState, ChoiceMove> = {
   moveSchema,
   createInitialState: (step, seed) => ({
     step,
-    shuffledOptions: createRandom(seed).shuffleItems(step.options),
+    shuffledOptions: [
+      ...createRandom(seed).shuffleItems(step.options.filter((option) => !option.isLast)),
+      ...step.options.filter((option) => option.isLast),
+    ],
     selectedOption: undefined,
   }),
   isLegalMove: ({ step }, move) => step.options.some((option) => option.id === move.optionId),

@@ -1,0 +1,35 @@
+import { z } from 'zod';
+import { conceptIdSchema } from '../curriculum/index.ts';
+import { attemptResultSchema, compareAttempts, type AttemptResult } from './attempt.ts';
+
+const checkUpRecordSchema = attemptResultSchema
+  .pick({ id: true, finishedAt: true })
+  .extend({ correctConceptIds: z.array(conceptIdSchema) });
+
+export const checkUpProgressSchema = z.object({
+  before: checkUpRecordSchema.nullable(),
+  after: checkUpRecordSchema.nullable(),
+});
+export type CheckUpProgress = z.infer<typeof checkUpProgressSchema>;
+export type CheckUpStage = keyof CheckUpProgress;
+
+const STAGE_BY_KIND: Record<string, CheckUpStage> = {
+  'check-up-before': 'before',
+  'check-up-after': 'after',
+};
+
+/** If two devices recorded the same stage, the earlier record counts. */
+export function updateCheckUpProgress(
+  current: CheckUpProgress,
+  result: AttemptResult,
+): CheckUpProgress {
+  const { id, finishedAt, reviewAnswers = [] } = result;
+  const stage = STAGE_BY_KIND[result.activityId];
+  if (stage === undefined || reviewAnswers.length === 0) return current;
+  const existingRecord = current[stage];
+  if (existingRecord && compareAttempts(existingRecord, result) < 0) return current;
+  const correctConceptIds = reviewAnswers
+    .filter((answer) => answer.isCorrect)
+    .map((answer) => answer.conceptId);
+  return { ...current, [stage]: { id, finishedAt, correctConceptIds } };
+}
