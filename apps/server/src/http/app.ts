@@ -5,6 +5,19 @@ import { sendError, throwNotFound } from './errors.ts';
 
 export const MAX_BODY_BYTES = 256 * 1024;
 const REQUEST_TIMEOUT_MS = 60_000;
+const IDLE_CHECK_INTERVAL_MS = 100;
+
+/**
+ * Node.js closes idle connections only once, when the shutdown starts. A keep-alive connection that
+ * finishes its request after that would delay the shutdown until it times out.
+ */
+function closeConnectionsWhenIdle(app: FastifyInstance): void {
+  let timer: NodeJS.Timeout | undefined;
+  app.addHook('preClose', async () => {
+    timer = setInterval(() => app.server.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS);
+  });
+  app.addHook('onClose', async () => clearInterval(timer));
+}
 
 export async function buildApp(
   context: Context,
@@ -19,6 +32,7 @@ export async function buildApp(
     frameworkErrors: sendError,
   });
   app.setErrorHandler(sendError);
+  closeConnectionsWhenIdle(app);
   await app.register(apiPlugin, { context });
   if (browserApp) await app.register(browserApp);
   else app.setNotFoundHandler(throwNotFound);
