@@ -1,5 +1,5 @@
 import '@expo/metro-runtime';
-import '@/platform/polyfills';
+import '@/platform/runtime-setup';
 import { i18n } from '@lingui/core';
 import { I18nProvider } from '@lingui/react';
 import { registerRootComponent } from 'expo';

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import type { Activity } from '@money-quests/rules/content';
+import { getItemById } from '@money-quests/rules/collections';
+import { listActivities, type Activity, type Course } from '@money-quests/rules/content';
 import { scoreRun, type Attempt } from '@money-quests/rules/progress';
 import { simulateMoves, type SimulatedPlayer } from '@money-quests/rules/steps';
 
@@ -22,4 +23,11 @@ export function simulateAttempt(
     finishedAt,
     localDate: finishedAt.slice(0, 10),
   };
+}
+
+/** Returns one sensible attempt for each activity that precedes `activityId` in the course. */
+export function simulateAttemptsBefore(course: Course, activityId: string): Attempt[] {
+  const activities = listActivities(course);
+  const activityIndex = activities.indexOf(getItemById(activities, activityId));
+  return activities.slice(0, activityIndex).map((activity) => simulateAttempt(activity));
 }

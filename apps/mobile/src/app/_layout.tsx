@@ -4,6 +4,7 @@ import { DiskFullDialog } from '@/features/shell/disk-full-dialog';
 import { ScreenStack } from '@/features/shell/screen-stack';
 import { SessionGate } from '@/features/shell/session-gate';
 import { StorageGate } from '@/features/shell/storage-gate';
+import { useBackgroundLoading } from '@/features/shell/use-background-loading';
 import { useAccessLevel } from '@/session/use-session';
 import { UiRoot } from '@/ui/ui-root';
 
@@ -11,6 +12,7 @@ export { RootErrorBoundary as ErrorBoundary } from '@/features/shell/error-scree
 
 function GuardedStack(): ReactNode {
   const accessLevel = useAccessLevel();
+  useBackgroundLoading();
   return (
     <ScreenStack>
       <Stack.Screen name="index" />

@@ -3,7 +3,7 @@ import type { Role } from '@money-quests/rules/accounts';
 import { QueryClient } from '@tanstack/react-query';
 import type { DeviceServices } from '@/services/device-services';
 import { SERVER_QUERY_KEY, SYNCED_QUERY_KEY } from '@/sync/query-keys';
-import { interceptErrors, type SharedStore } from '@/sync/shared-store';
+import { interceptCalls, type SharedStore } from '@/sync/shared-store';
 import { SyncEngine } from '@/sync/sync-engine';
 import type { SessionCredentials } from './session-credentials';
 
@@ -35,7 +35,17 @@ export function createAccountSession(
   credentials: SessionCredentials,
   handleRequestError: (error: unknown) => Promise<void>,
 ): AccountSession {
-  const sharedStore = interceptErrors(services.createSharedStore(credentials), handleRequestError);
+  const sharedStore = interceptCalls(
+    services.createSharedStore(credentials),
+    async (sendRequest) => {
+      try {
+        return await sendRequest();
+      } catch (error) {
+        await handleRequestError(error);
+        throw error;
+      }
+    },
+  );
   const queryClient = createQueryClient();
   const syncEngine = new SyncEngine({
     ...services,

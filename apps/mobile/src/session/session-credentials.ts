@@ -2,6 +2,10 @@ import type { RefreshCredential, Tokens, TokenStorage } from '@money-quests/api'
 import { Mutex } from 'async-mutex';
 import type { StoredSession, TokenStore } from '@/services/device-services';
 
+export function createReadOnlyTokenStorage(tokens: Partial<Tokens> | null): TokenStorage {
+  return { loadTokens: () => Promise.resolve(tokens), saveTokens: () => Promise.resolve() };
+}
+
 /**
  * The in-memory copy of one StoredSession. Once deleted it ignores all writes, so that a late
  * refresh response cannot undo a sign-out or overwrite the next account's tokens.

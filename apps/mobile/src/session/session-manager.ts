@@ -2,9 +2,10 @@ import { hasErrorCode, type EndpointRequest, type Profile, type Session } from '
 import { createStore } from 'zustand/vanilla';
 import type { DeviceServices, StoredSession } from '@/services/device-services';
 import { eraseAccount, findProfile, upsertProfile } from '@/storage/accounts';
+import { pullProgress } from '@/sync/pull';
 import type { SharedStore } from '@/sync/shared-store';
 import { createAccountSession, type AccountSession } from './account-session';
-import { SessionCredentials } from './session-credentials';
+import { createReadOnlyTokenStorage, SessionCredentials } from './session-credentials';
 
 export type SignOutReason = 'requested' | 'expired' | 'deleted';
 
@@ -27,10 +28,7 @@ export class SessionManager {
 
   constructor(services: DeviceServices) {
     this.services = services;
-    this.anonymousStore = services.createSharedStore({
-      loadTokens: () => Promise.resolve(null),
-      saveTokens: () => Promise.resolve(),
-    });
+    this.anonymousStore = services.createSharedStore(createReadOnlyTokenStorage(null));
   }
 
   /** Makes no request. A storage error rejects and deletes nothing, so the caller can retry. */
@@ -53,6 +51,7 @@ export class SessionManager {
     const storedSession = { accountId: profile.id, tokens, unconfirmedRecoveryCode: recoveryCode };
     await upsertProfile(this.services.database, profile);
     await this.services.tokenStore.saveSession(storedSession);
+    if (profile.totalPoints > 0) await this.prefetchProgress(storedSession);
     this.activateSession(storedSession, profile);
   }
 
@@ -92,6 +91,13 @@ export class SessionManager {
     );
     const { unconfirmedRecoveryCode } = storedSession;
     this.replaceState({ isRestored: true, session, unconfirmedRecoveryCode });
+  }
+
+  /** Keeps a new device from first showing zero points. The SyncEngine retries after a failure. */
+  private async prefetchProgress({ accountId, tokens }: StoredSession): Promise<void> {
+    const { database, createSharedStore } = this.services;
+    const sharedStore = createSharedStore(createReadOnlyTokenStorage(tokens));
+    await pullProgress({ accountId, database, sharedStore }).catch(() => undefined);
   }
 
   private deactivateSession(session: AccountSession, signOutReason: SignOutReason): void {

@@ -8,7 +8,11 @@ import {
 import type { SyncContext } from './sync-context';
 
 /** Results merge by id into a grow-only set, so a pull never lowers a best score. */
-async function pullProgress({ accountId, database, sharedStore }: SyncContext): Promise<void> {
+export async function pullProgress({
+  accountId,
+  database,
+  sharedStore,
+}: SyncContext): Promise<void> {
   let hasMore = true;
   while (hasMore) {
     const cursor = await findProgressCursor(database, accountId);

@@ -11,21 +11,14 @@ export interface SharedStore extends Omit<
 /** Each session gets its own store, so that a request can never use another account's tokens. */
 export type SharedStoreFactory = (tokenStorage: TokenStorage) => SharedStore;
 
-/** Returns a store that awaits `handleError` before it rethrows an error of `store`. */
-export function interceptErrors(
+/** Returns a store that passes every call through `interceptor`. */
+export function interceptCalls(
   store: SharedStore,
-  handleError: (error: unknown) => Promise<void>,
+  interceptor: (sendRequest: () => Promise<unknown>) => Promise<unknown>,
 ): SharedStore {
   const methods = Object.entries(store).map(([name, method]) => [
     name,
-    async (request: unknown) => {
-      try {
-        return await method(request);
-      } catch (error) {
-        await handleError(error);
-        throw error;
-      }
-    },
+    (request: unknown) => interceptor(() => method(request)),
   ]);
   return Object.fromEntries(methods) as SharedStore;
 }

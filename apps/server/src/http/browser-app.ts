@@ -8,7 +8,7 @@ import { SECURITY_HEADERS } from './security-headers.ts';
 export const BROWSER_APP_DIRECTORY = path.join(import.meta.dirname, '../../../mobile/dist');
 
 /** Expo puts an MD5 hash of the content into the name of each bundle and asset. */
-const CONTENT_HASH_PATTERN = /[.-][0-9a-f]{32}[.@]/;
+export const CONTENT_HASH_PATTERN = /[.-][0-9a-f]{32}[.@]/;
 
 function setCacheHeader(reply: FastifyReply, filePath: string): void {
   const isImmutable = CONTENT_HASH_PATTERN.test(path.basename(filePath));

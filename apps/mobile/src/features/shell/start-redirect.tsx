@@ -1,5 +1,5 @@
-import { Redirect } from 'expo-router';
-import type { ReactNode } from 'react';
+import { router, useIsFocused, type Href } from 'expo-router';
+import { useEffect, type ReactNode } from 'react';
 import { useAccount } from '@/features/account';
 import { useAccessLevel } from '@/session/use-session';
 import { AccountGate } from './account-gate';
@@ -10,6 +10,15 @@ const START_HREFS = {
   'unknown-account': '/unknown-account',
   leader: '/groups',
 };
+
+/** expo-router's Redirect misses the focus event of a screen that a guard mounts as its fallback. */
+function Redirect({ href }: { href: Href }): ReactNode {
+  const isFocused = useIsFocused();
+  useEffect(() => {
+    if (isFocused) router.replace(href);
+  }, [isFocused, href]);
+  return null;
+}
 
 function LearnerRedirect(): ReactNode {
   const { avatar } = useAccount();

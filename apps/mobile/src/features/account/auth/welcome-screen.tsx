@@ -1,9 +1,8 @@
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useServices } from '@/services';
 import { useSessionState } from '@/session/use-session';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
@@ -30,14 +29,9 @@ function SignOutNotice(): ReactNode {
 
 export function WelcomeScreen(): ReactNode {
   const { t } = useLingui();
-  const { database } = useServices();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isWide = useIsWideLayout();
-
-  // Loads SQLite while the user reads. A failure recurs at sign-in, where the form shows it.
-  useEffect(() => void database.open().catch(() => undefined), [database]);
-
   return (
     <ScrollView role="main" contentContainerStyle={[styles.content, isWide && styles.wideContent]}>
       <WelcomeHero />

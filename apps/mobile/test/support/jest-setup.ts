@@ -1,0 +1,9 @@
+import './remove-non-hermes-builtins';
+import '@/platform/runtime-setup';
+import { i18n } from '@lingui/core';
+import { configure } from '@testing-library/react-native';
+
+// With an empty catalog, Lingui shows each message's source text.
+i18n.loadAndActivate({ locale: 'en', messages: {} });
+
+configure({ asyncUtilTimeout: 5000 });

@@ -1,0 +1,5 @@
+export { createLeader, generateNickname, PASSWORD, PIN } from '@money-quests/server/test';
+export { expect } from '@playwright/test';
+export * from './accounts.ts';
+export * from './controls.ts';
+export * from './fixtures.ts';

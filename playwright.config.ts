@@ -1,0 +1,26 @@
+import { defineConfig } from '@playwright/test';
+import { findChromium } from './e2e/support/chromium.ts';
+
+export default defineConfig({
+  testDir: 'e2e',
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  workers: 2,
+  reporter: 'list',
+  timeout: 180_000,
+  expect: { timeout: 30_000 },
+  use: {
+    launchOptions: { executablePath: findChromium() },
+    viewport: { width: 360, height: 640 },
+    locale: 'en-US',
+    actionTimeout: 30_000,
+    screenshot: 'only-on-failure',
+    // Tests of animation and of offline start-up override these two with `test.use`.
+    contextOptions: { reducedMotion: 'reduce' },
+    serviceWorkers: 'block',
+  },
+  projects: [
+    { name: 'default', testIgnore: 'e2e/full/**' },
+    { name: 'full', testDir: 'e2e/full', timeout: 30 * 60_000 },
+  ],
+});
