@@ -13,7 +13,7 @@ const HERMES_RESTRICTIONS = [
 ];
 
 const APP_IMPORT_RESTRICTIONS = [
-  { group: ['node:*', '@money-quests/server', '@money-quests/course/*', '**/test/**'] },
+  { group: ['node:*', '@money-quests/server', '**/test/**'] },
   {
     regex: '^(lucide-react-native|date-fns|echarts)$',
     allowTypeImports: true,

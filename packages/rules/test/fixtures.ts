@@ -1,3 +1,4 @@
+import { convertReviewToResult } from '../src/progress/index.ts';
 import { stepSchema } from '../src/steps/index.ts';
 
 export function createMistake(misconception: string) {
@@ -15,6 +16,7 @@ export function createActivity(overrides = {}) {
     id: 'a1',
     revision: 2,
     kind: 'quiz',
+    concepts: ['saving'],
     questId: 1,
     order: 1,
     maxPoints: 100,
@@ -58,4 +60,23 @@ export function createResults(...pairs: [string, number][]) {
       achievementIds: [],
     };
   });
+}
+
+function getDayFields(day: number, hour: number) {
+  const finishedAt = new Date(Date.UTC(2027, 2, day, hour)).toISOString();
+  return { id: `result-${finishedAt}`, finishedAt, localDate: finishedAt.slice(0, 10) };
+}
+
+/** A failed attempt at a1 on `day` of March 2027. */
+export function createMistakeResult(day: number, misconceptionIds = ['myth']) {
+  return { ...createResults(['a1', 40])[0], ...getDayFields(day, 9), misconceptionIds };
+}
+
+/** A review with one answer on `day` of March 2027. */
+export function createReviewResult(
+  day: number,
+  { isCorrect = true, kind = 'practice', hour = 12, misconceptionId = 'myth' } = {},
+) {
+  const answers = [{ conceptId: 'saving', misconceptionId, shownMisconceptionId: null, isCorrect }];
+  return convertReviewToResult({ ...getDayFields(day, hour), kind, answers });
 }

@@ -8,6 +8,7 @@ import {
   type Course,
   type Quest,
 } from '@money-quests/rules/content';
+import { questionSchema, type Question, type QuestionBank } from '@money-quests/rules/review';
 import { z } from 'zod';
 import { divideTimeLimit } from './time-model.ts';
 
@@ -63,5 +64,17 @@ export function loadCourse(courseDirectory: string = COURSE_DIRECTORY): Course {
     misconceptions: listFiles(courseDirectory, 'misconceptions/*.json').flatMap((filePath) =>
       readJsonFile(filePath, z.array(misconceptionSchema)),
     ),
+  };
+}
+
+export function loadQuestionFiles(): Omit<QuestionBank, 'templates'> {
+  function readQuestionFiles(pattern: string): Question[][] {
+    return listFiles(COURSE_DIRECTORY, pattern).map((filePath) =>
+      readJsonFile(filePath, z.array(questionSchema)),
+    );
+  }
+  return {
+    situations: readQuestionFiles('practice/*.json').flat(),
+    checkUpForms: readQuestionFiles('check-up/*.json'),
   };
 }

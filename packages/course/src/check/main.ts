@@ -1,6 +1,8 @@
-import { CourseFileError, loadCourse } from '../build/load-course.ts';
+import { CourseFileError, loadCourse, loadQuestionFiles } from '../build/load-course.ts';
+import { QUESTION_TEMPLATES } from '../practice/templates.ts';
 import { checkCourse } from './check-course.ts';
 import { formatReport } from './format-report.ts';
+import { checkQuestionBank } from './questions/check-question-bank.ts';
 
 /** Returns the exit code. */
 function runChecks(questArgument: string | undefined): number {
@@ -12,6 +14,10 @@ function runChecks(questArgument: string | undefined): number {
     return 1;
   }
   const report = checkCourse(course, questId);
+  if (report.isWholeCourse) {
+    const bank = { ...loadQuestionFiles(), templates: QUESTION_TEMPLATES };
+    report.faults.push(...checkQuestionBank(course, bank));
+  }
   console.log(formatReport(report));
   return report.faults.length === 0 ? 0 : 1;
 }

@@ -17,17 +17,19 @@ function listWords(text: string): string[] {
     .map(({ segment }) => segment);
 }
 
-/** The Flesch-Kincaid grade of the activity's prose. A number counts as one syllable. */
-export function calculateReadingGrade(activity: Activity): number {
-  const texts = removeDuplicates([
-    activity.intro.text,
-    activity.ruleOfThumb,
-    ...activity.steps.flatMap(listStepTexts),
-  ]).filter((text) => listWords(text).length >= MIN_PROSE_WORD_COUNT);
+/** The Flesch-Kincaid grade of the prose in `allTexts`. A number counts as one syllable. */
+export function calculateProseGrade(allTexts: readonly string[]): number {
+  const texts = removeDuplicates(allTexts).filter(
+    (text) => listWords(text).length >= MIN_PROSE_WORD_COUNT,
+  );
   const words = texts.flatMap(listWords);
   return fleschKincaid({
     sentence: sumBy(texts, (text) => [...sentenceSegmenter.segment(text)].length),
     word: words.length,
     syllable: sumBy(words, (word) => Math.max(1, syllable(word))),
   });
+}
+
+export function calculateReadingGrade({ intro, ruleOfThumb, steps }: Activity): number {
+  return calculateProseGrade([intro.text, ruleOfThumb, ...steps.flatMap(listStepTexts)]);
 }

@@ -6,6 +6,7 @@ import Target from 'lucide-react-native/icons/target';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactNode } from 'react';
 import { IntroCard } from '@/features/player/intro-card';
+import { WorkedExampleOffer } from '@/features/review/worked-example-offer';
 import { Icon } from '@/ui/icon';
 import { Row } from '@/ui/layout';
 import { Sign } from '@/ui/sign';
@@ -28,6 +29,7 @@ export function ActivityIntro({ activity }: { activity: Activity }): ReactNode {
           </Row>
         </Sign>
       )}
+      <WorkedExampleOffer activity={activity} />
       <Row justify="center" wrap>
         <Tag icon={Clock} label={t`About ${estMinutes} min`} />
         <Tag icon={Star} label={t`${maxPoints} points`} />

@@ -9,6 +9,7 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactNode } from 'react';
 import { BadgeReveal } from '@/features/badges/badge-reveal';
 import { ResultAnimation } from '@/features/badges/result-animation';
+import { WorkedExampleOffer } from '@/features/review/worked-example-offer';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { Row } from '@/ui/layout';
@@ -57,6 +58,7 @@ export function ResultsScreen({ activity, outcome, onReplay }: ResultsScreenProp
             message={t`Score ${PASSING_SCORE} to open what comes next. You keep the points you just earned.`}
           />
         )}
+        <WorkedExampleOffer activity={activity} />
         {outcome.newBadgeIds.length > 0 && (
           <Row justify="center" align="flex-start" wrap>
             {outcome.newBadgeIds.map((badgeId) => (

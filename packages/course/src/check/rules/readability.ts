@@ -1,6 +1,6 @@
 import type { Fault, MeasuredScope } from '../rule.ts';
 
-const MAX_READING_GRADE = 7;
+export const MAX_READING_GRADE = 7;
 
 export function checkReadability({ metrics }: MeasuredScope): Fault[] {
   return metrics

@@ -51,8 +51,8 @@ export const checkIntroWordCount = createActivityRule(({ title, intro }) =>
   describeExcess('the intro', [title, intro.text]),
 );
 
-export const checkStepWordCount = createStepRule((step) =>
-  removeDuplicates([
+export function describeExcessWords(step: Step): string[] {
+  return removeDuplicates([
     ...listTurns(step).flatMap(({ name, items }) =>
       describeExcess(name, [...listPromptTexts(step), ...items.map(({ text }) => text)]),
     ),
@@ -60,5 +60,7 @@ export const checkStepWordCount = createStepRule((step) =>
     ...listMistakes(step).flatMap(({ explanation }) =>
       describeExcess('the feedback and an explanation', [step.feedback, explanation]),
     ),
-  ]),
-);
+  ]);
+}
+
+export const checkStepWordCount = createStepRule(describeExcessWords);

@@ -4,7 +4,7 @@ import type { Step } from '@money-quests/rules/steps';
 import { createStepRule, type CheckScope, type Fault } from '../rule.ts';
 import { listMistakes } from '../step-content.ts';
 
-function listExplanations(step: Step): string[] {
+export function listExplanations(step: Step): string[] {
   return listMistakes(step).map((mistake) => mistake.explanation);
 }
 

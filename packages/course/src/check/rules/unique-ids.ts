@@ -37,7 +37,7 @@ function describeStepDuplicates(step: Step): string[] {
   }
 }
 
-function checkCollectionIds(source: string, items: IdentifiedItems): Fault[] {
+export function checkCollectionIds(source: string, items: IdentifiedItems): Fault[] {
   return describeDuplicates(source, items).map((message) => ({ source, message }));
 }
 

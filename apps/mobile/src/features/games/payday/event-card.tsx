@@ -43,10 +43,13 @@ export function EventCard({ observation }: { observation: PaydayObservation }): 
               <Text variant="heading" headingLevel={2}>
                 {event.title}
               </Text>
-              <Tag icon={EVENT_ICONS[event.icon]} label={label} />
+              <Tag
+                icon={EVENT_ICONS[event.icon]}
+                label={`${label} ${formatDollars(event.costCents)}`}
+              />
             </Row>
             <Row>
-              <SpeakerTile speaker={event.speaker} expression={expression} size={56} />
+              <SpeakerTile speaker={event.speaker} expression={expression} size={68} />
               <Column fill>
                 <Text variant="small">{event.text}</Text>
               </Column>

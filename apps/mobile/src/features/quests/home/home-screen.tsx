@@ -3,6 +3,7 @@ import { COURSE } from '@money-quests/course';
 import { findNextActivity } from '@money-quests/rules/progress';
 import type { ReactNode } from 'react';
 import { RenewalBanner } from '@/features/account/recovery-code/renewal-banner';
+import { ReviewCards } from '@/features/review/review-cards';
 import { useLearnerProgress } from '@/sync';
 import { Row, SplitLayout } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
@@ -25,6 +26,7 @@ export function HomeScreen(): ReactNode {
         end={nextActivity ? <NextActivityCard activity={nextActivity} /> : <CourseCompletedCard />}
       />
       <RenewalBanner />
+      <ReviewCards />
       <Row gap="md" align="stretch" wrap>
         {COURSE.quests.map((quest) => (
           <QuestCard key={quest.id} quest={quest} />

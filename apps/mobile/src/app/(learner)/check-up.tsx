@@ -1,0 +1,1 @@
+export { CheckUpScreen as default } from '@/features/review/check-up-screen';

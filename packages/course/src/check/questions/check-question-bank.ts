@@ -1,0 +1,27 @@
+import type { Course } from '@money-quests/rules/content';
+import type { QuestionBank } from '@money-quests/rules/review';
+import type { Fault, Rule } from '../rule.ts';
+import { checkCollectionIds } from '../rules/unique-ids.ts';
+import { checkCheckUpCoverage, checkPracticeCoverage } from './coverage.ts';
+import { checkQuestionGuessing } from './guessing.ts';
+import { checkQuestionOriginality } from './originality.ts';
+import { createQuestionScope, type QuestionScope } from './question-scope.ts';
+import { checkQuestionReferences, checkReservedIds } from './references.ts';
+import { checkQuestionReadability, checkQuestionWordCount } from './wording.ts';
+
+const QUESTION_RULES: Rule<QuestionScope>[] = [
+  ({ questions }) => checkCollectionIds('practice', questions),
+  checkReservedIds,
+  checkQuestionReferences,
+  checkPracticeCoverage,
+  checkCheckUpCoverage,
+  checkQuestionOriginality,
+  checkQuestionGuessing,
+  checkQuestionWordCount,
+  checkQuestionReadability,
+];
+
+export function checkQuestionBank(course: Course, bank: QuestionBank): Fault[] {
+  const scope = createQuestionScope(course, bank);
+  return QUESTION_RULES.flatMap((checkRule) => checkRule(scope));
+}
