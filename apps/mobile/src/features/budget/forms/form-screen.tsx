@@ -1,9 +1,16 @@
 import { useLingui } from '@lingui/react/macro';
 import { router, usePreventRemove } from 'expo-router';
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
+import {
+  useEffect,
+  useRef,
+  useState,
+  type ComponentRef,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
 import { useFormState, type FieldValues } from 'react-hook-form';
-import { Keyboard } from 'react-native';
+import { Keyboard, type ScrollView } from 'react-native';
 import { ErrorText } from '@/forms/error-text';
 import type { SchemaForm } from '@/forms/use-schema-form';
 import { Button, IconButton } from '@/ui/button';
@@ -28,7 +35,9 @@ export function FormScreen<Values extends FieldValues, Output>({
   children,
 }: FormScreenProps<Values, Output>): ReactNode {
   const { t } = useLingui();
-  const { isDirty } = useFormState({ control: form.control });
+  const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
+  const { isDirty, errors } = useFormState({ control: form.control });
+  const hasOnlyDateError = Object.keys(errors).join() === 'date';
   const [blockedExit, setBlockedExit] = useState<{ repeat: () => void } | null>(null);
   const [isDiscarded, setIsDiscarded] = useState(false);
   usePreventRemove(isDirty && !isFinished && !isDiscarded, setBlockedExit);
@@ -36,6 +45,11 @@ export function FormScreen<Values extends FieldValues, Output>({
   useEffect(() => {
     if (isFinished) router.dismissTo(BUDGET_HREF);
   }, [isFinished]);
+
+  // An invalid text input takes focus and scrolls into view. The date, near the end, does not.
+  useEffect(() => {
+    if (hasOnlyDateError) scrollRef.current?.scrollToEnd({ animated: false });
+  }, [hasOnlyDateError]);
 
   function submitForm(): void {
     // The keyboard could hide the error of a field that does not use it.
@@ -52,6 +66,7 @@ export function FormScreen<Values extends FieldValues, Output>({
   return (
     <Screen
       title={title}
+      scrollRef={scrollRef}
       backHref={BUDGET_HREF}
       headerActions={
         deletion && <IconButton icon={Trash2} label={deletion.label} onPress={deletion.onPress} />
