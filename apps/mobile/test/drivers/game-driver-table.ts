@@ -1,7 +1,11 @@
 import type { GameId, MoveOf, ObservationOf } from '@money-quests/rules/games';
 import type { GameDriver } from './control.ts';
+import { listDebtHydraPresses } from './games/debt-hydra.ts';
 import { listPaydayPresses } from './games/payday.ts';
+import { listTheDealPresses } from './games/the-deal.ts';
 
 export const GAME_DRIVERS: { [Id in GameId]: GameDriver<ObservationOf<Id>, MoveOf<Id>> } = {
   payday: listPaydayPresses,
+  'the-deal': listTheDealPresses,
+  'debt-hydra': listDebtHydraPresses,
 };

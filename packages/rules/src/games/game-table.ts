@@ -1,8 +1,12 @@
 import type { UnknownGameRules } from './game-rules.ts';
+import { debtHydraRules } from './debt-hydra/index.ts';
 import { paydayRules } from './payday/index.ts';
+import { theDealRules } from './the-deal/index.ts';
 
 const gameRulesById = {
   payday: paydayRules,
+  'the-deal': theDealRules,
+  'debt-hydra': debtHydraRules,
 };
 
 export type GameId = keyof typeof gameRulesById;

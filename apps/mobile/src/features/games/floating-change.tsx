@@ -20,16 +20,23 @@ export function formatSignedChange(
 interface FloatingChangeProps {
   change: number;
   format?: (value: number) => string;
+  /** Pass false for an amount that the player wants to reduce, such as a debt. */
+  isIncreaseGood?: boolean;
 }
 
 /** A signed number that floats up over its parent and fades. Key it by the move count. */
-export function FloatingChange({ change, format }: FloatingChangeProps): ReactNode {
+export function FloatingChange({
+  change,
+  format,
+  isIncreaseGood = true,
+}: FloatingChangeProps): ReactNode {
   const animationStyle = useKeyframeStyle(FLOAT_KEYFRAMES, { durationMs: 1500 });
   if (change === 0) return null;
+  const isGoodChange = isIncreaseGood ? change > 0 : change < 0;
   return (
     <Animated.View aria-hidden style={[styles.container, animationStyle]}>
       <Tag
-        status={change > 0 ? 'positive' : 'negative'}
+        status={isGoodChange ? 'positive' : 'negative'}
         label={formatSignedChange(change, format)}
       />
     </Animated.View>

@@ -1,0 +1,85 @@
+import { useLingui } from '@lingui/react/macro';
+import { sumCharges, type Debt, type HydraObservation } from '@money-quests/rules/games/debt-hydra';
+import { formatDollars } from '@money-quests/rules/money';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Row } from '@/ui/layout';
+import { Text } from '@/ui/text';
+import { useIsWideLayout } from '@/ui/theme';
+import { BORDER_WIDTH, ENAMELS, PAINT, RADIUS, SPACING } from '@/ui/tokens';
+import { SEA_COLOR } from './art/harbour';
+import { DebtTarget } from './debt-target';
+import { DEBT_ROW_MAX_WIDTH, getBalanceChangeCents, HydraFigure } from './hydra-figure';
+import { describeMoment } from './hydra-text';
+import { Pier } from './pier';
+
+const FIGURE_HEIGHTS = { narrow: 170, wide: 260 };
+
+interface HarbourSceneProps {
+  observation: HydraObservation;
+  previous: HydraObservation;
+  onPressDebt: (debt: Debt) => void;
+}
+
+export function HarbourScene({ observation, previous, onPressDebt }: HarbourSceneProps): ReactNode {
+  const { t } = useLingui();
+  const figureHeight = useIsWideLayout() ? FIGURE_HEIGHTS.wide : FIGURE_HEIGHTS.narrow;
+  const [rowSize, setRowSize] = useState({ width: 0, height: 0 });
+  const { debts, charges, phase } = observation;
+  const cost = formatDollars(sumCharges(charges).totalCents);
+  const paidIndex = debts.findIndex((debt) => getBalanceChangeCents(previous, debt) < 0);
+  const shotOffset = {
+    x: rowSize.width * ((paidIndex + 0.5) / debts.length - 0.5),
+    y: figureHeight / 2 - rowSize.height,
+  };
+
+  return (
+    <View style={styles.frame}>
+      <Row justify="space-between" gap="xs" wrap style={styles.header}>
+        <Text variant="smallStrong" headingLevel={2} color={PAINT.cream}>
+          {describeMoment(observation)}
+        </Text>
+        <Text variant="caption" color={PAINT.gold}>{t`Interest + fees: ${cost}`}</Text>
+      </Row>
+      <View style={styles.sea}>
+        <HydraFigure observation={observation} previous={previous} height={figureHeight} />
+        <Row
+          gap="none"
+          align="stretch"
+          style={styles.targets}
+          onLayout={(event) => setRowSize(event.nativeEvent.layout)}
+        >
+          {debts.map((debt) => (
+            <DebtTarget
+              key={debt.id}
+              observation={observation}
+              debt={debt}
+              balanceChangeCents={getBalanceChangeCents(previous, debt)}
+              figureHeight={figureHeight}
+              onPress={() => onPressDebt(debt)}
+            />
+          ))}
+        </Row>
+      </View>
+      {phase !== 'refinance' && (
+        <Pier observation={observation} shotOffset={paidIndex < 0 ? null : shotOffset} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    overflow: 'hidden',
+    borderRadius: RADIUS.large,
+    borderWidth: BORDER_WIDTH,
+    borderColor: PAINT.ink,
+  },
+  header: {
+    paddingHorizontal: SPACING.sm,
+    paddingVertical: 2,
+    backgroundColor: ENAMELS.plum.shade,
+  },
+  sea: { alignItems: 'center', paddingBottom: SPACING.sm, backgroundColor: SEA_COLOR },
+  targets: { width: '100%', maxWidth: DEBT_ROW_MAX_WIDTH },
+});

@@ -1,0 +1,48 @@
+import { t } from '@lingui/core/macro';
+import {
+  COMPARISON_MONTHS,
+  findRivalQuote,
+  isFinanced,
+  isOfferOpen,
+  type DealObservation,
+  type Offer,
+} from '@money-quests/rules/games/the-deal';
+
+function getFirstPurchaseTip(offer: Offer): string {
+  if (!offer.isInspected) return t`Each thing you try takes a turn. Start with the small print.`;
+  if (offer.fee?.status === 'undisputed')
+    return t`Challenge a silly fee and it goes. Real costs stay.`;
+  return {
+    large: t`A grin means lots of room. A push is safe. Cheeky is a gamble.`,
+    small: t`Thinking means a little room. Only a nudge is safe.`,
+    none: t`Sweating means rock bottom. Does it beat plan B?`,
+  }[offer.margin];
+}
+
+function getFirstLevelTip({ purchaseIndex, offers }: DealObservation, offer: Offer): string | null {
+  if (purchaseIndex === 0) return getFirstPurchaseTip(offer);
+  if (purchaseIndex === 2) return t`Some days every shop is too dear. Keep an eye on plan B.`;
+  if (purchaseIndex > 2) return null;
+  if (offers.some(({ isInspected }) => !isInspected))
+    return t`Read the small print in both shops. Each gives you a quote.`;
+  if (!findRivalQuote(offers, offer))
+    return t`The best quote so far. Is the other seller still grinning?`;
+  return offer.margin === 'large'
+    ? t`Show the cheaper quote. It can do the work of many nudges.`
+    : null;
+}
+
+export function getTip(observation: DealObservation, offer: Offer): string | null {
+  const { level, purchase, purchaseIndex, remainingTurnCount } = observation;
+  if (!isOfferOpen(offer))
+    return t`Two refusals and the shutter comes down. There is always plan B.`;
+  if (remainingTurnCount === 0)
+    return t`Closing time. Take the best deal on the street, or walk away.`;
+  if (level.number === 1) return getFirstLevelTip(observation, offer);
+  if (purchaseIndex > 0) return null;
+  if (!isFinanced(purchase))
+    return level.keepsUnusedTurns ? t`A turn saved here is worth more on a bigger buy.` : null;
+  return offer.isInspected
+    ? t`APR is the yearly interest. The tag now shows the total over ${COMPARISON_MONTHS} months.`
+    : t`So little a month! But for how many months?`;
+}
