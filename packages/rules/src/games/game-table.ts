@@ -1,12 +1,16 @@
 import type { UnknownGameRules } from './game-rules.ts';
 import { debtHydraRules } from './debt-hydra/index.ts';
+import { kitchenTableRules } from './kitchen-table/index.ts';
 import { paydayRules } from './payday/index.ts';
+import { stormSeasonRules } from './storm-season/index.ts';
 import { theDealRules } from './the-deal/index.ts';
 
 const gameRulesById = {
   payday: paydayRules,
   'the-deal': theDealRules,
   'debt-hydra': debtHydraRules,
+  'kitchen-table': kitchenTableRules,
+  'storm-season': stormSeasonRules,
 };
 
 export type GameId = keyof typeof gameRulesById;

@@ -1,0 +1,106 @@
+import {
+  RELATIVE_IDS,
+  type KitchenTableObservation,
+} from '@money-quests/rules/games/kitchen-table';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Illustration } from '@/ui/drawing/illustration';
+import { Column, Row } from '@/ui/layout';
+import { useIsWideLayout } from '@/ui/theme';
+import { BORDER_WIDTH, ENAMELS, PAINT, RADIUS, SPACING } from '@/ui/tokens';
+import { AfternoonCalendar } from './afternoon-calendar';
+import { IdeaNote } from './idea-note';
+import { ROOM, ROOM_VIEW_BOX, WOOD_GRAIN, WOOD_GRAIN_VIEW_BOX } from './kitchen-art';
+import { RelativeSeat } from './relative-seat';
+import type { Selection } from './selection';
+import { TableObjects } from './table-objects';
+
+const WIDE_SCALE = 1.65;
+const NAMEPLATE_OVERLAP = 25;
+
+interface KitchenSceneProps {
+  observation: KitchenTableObservation;
+  previous: KitchenTableObservation;
+  moveCount: number;
+  selection: Selection | null;
+  onSelect: (selection: Selection) => void;
+}
+
+export function KitchenScene({ selection, onSelect, ...turn }: KitchenSceneProps): ReactNode {
+  const isWide = useIsWideLayout();
+  const scale = isWide ? WIDE_SCALE : 1;
+  const { level, phase, ideas } = turn.observation;
+  const hasCalendar = phase !== 'finished' && level.worries.some((worry) => worry.idea?.commitment);
+  return (
+    <View style={styles.scene}>
+      <View style={styles.seats}>
+        <Illustration
+          drawing={ROOM}
+          viewBox={ROOM_VIEW_BOX}
+          preserveAspectRatio="xMidYMin slice"
+          style={styles.room}
+        />
+        {RELATIVE_IDS.map((relativeId) => (
+          <RelativeSeat
+            key={relativeId}
+            {...turn}
+            relativeId={relativeId}
+            scale={scale}
+            isSelected={selection?.type === 'relative' && selection.relativeId === relativeId}
+            onPress={() => onSelect({ type: 'relative', relativeId })}
+          />
+        ))}
+      </View>
+      <Column gap={isWide ? 'md' : 'xs'} style={styles.table}>
+        <Illustration
+          drawing={WOOD_GRAIN}
+          viewBox={WOOD_GRAIN_VIEW_BOX}
+          preserveAspectRatio="none"
+          style={StyleSheet.absoluteFill}
+        />
+        <TableObjects
+          {...turn}
+          scale={scale}
+          isJarSelected={selection?.type === 'jar'}
+          onPressJar={() => onSelect({ type: 'jar' })}
+        />
+        <Row gap="xs" align="stretch" justify="center" style={isWide && styles.wideNotes}>
+          {ideas.map((idea) => (
+            <IdeaNote
+              key={idea.id}
+              idea={idea}
+              isSelected={selection?.type === 'idea' && selection.ideaId === idea.id}
+              isDisabled={phase !== 'talk'}
+              onPress={() => onSelect({ type: 'idea', ideaId: idea.id })}
+            />
+          ))}
+        </Row>
+        {hasCalendar && <AfternoonCalendar observation={turn.observation} />}
+      </Column>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  scene: {
+    overflow: 'hidden',
+    borderRadius: RADIUS.large,
+    borderWidth: BORDER_WIDTH,
+    borderColor: PAINT.ink,
+    backgroundColor: ENAMELS.blue.shade,
+  },
+  seats: { zIndex: 1, flexDirection: 'row', paddingTop: SPACING.xs },
+  room: { position: 'absolute', top: 0, left: 0, right: 0, bottom: NAMEPLATE_OVERLAP },
+  table: {
+    marginTop: -NAMEPLATE_OVERLAP,
+    paddingTop: NAMEPLATE_OVERLAP,
+    paddingHorizontal: SPACING.xs,
+    paddingBottom: SPACING.xs,
+    borderTopWidth: BORDER_WIDTH,
+    borderTopColor: PAINT.ink,
+    borderBottomWidth: SPACING.xs,
+    borderBottomColor: PAINT.woodShade,
+    backgroundColor: PAINT.wood,
+  },
+  wideNotes: { minHeight: 84 },
+});

@@ -1,0 +1,124 @@
+import { t } from '@lingui/core/macro';
+import type { Expression } from '@money-quests/rules/curriculum';
+import {
+  MAX_TRUST,
+  type Feeling,
+  type KitchenTableObservation,
+  type RelativeId,
+} from '@money-quests/rules/games/kitchen-table';
+import { formatDollars } from '@money-quests/rules/money';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { type CSSAnimationKeyframes } from 'react-native-reanimated';
+import { CharacterPortrait } from '@/features/cast/character-portrait';
+import { useKeyframeStyle } from '@/ui/motion';
+import { Text } from '@/ui/text';
+import { Touchable } from '@/ui/touchable';
+import { FloatingChange } from '../floating-change';
+import { describeHearts, getRelativeName } from './kitchen-table-text';
+import { TableLabel } from './table-label';
+import { TrustHearts } from './trust-hearts';
+import { CloudBurst, WorryCloud } from './worry-cloud';
+
+const FEELING_EXPRESSIONS: Record<Feeling, Expression> = {
+  puzzled: 'thinking',
+  ashamed: 'sad',
+  scared: 'worried',
+};
+/** Indexed by trust. */
+const TRUST_EXPRESSIONS: Expression[] = ['annoyed', 'annoyed', 'neutral', 'happy', 'happy'];
+
+const POSTURE_KEYFRAMES: Record<Feeling | 'calm', CSSAnimationKeyframes> = {
+  puzzled: {
+    '30%': { transform: [{ rotate: '7deg' }] },
+    '65%': { transform: [{ rotate: '7deg' }] },
+  },
+  ashamed: { '35%': { transform: [{ translateY: 9 }] }, '70%': { transform: [{ translateY: 9 }] } },
+  scared: {
+    '4%': { transform: [{ translateX: -2 }] },
+    '8%': { transform: [{ translateX: 2 }] },
+    '12%': { transform: [{ translateX: -2 }] },
+    '16%': { transform: [{ translateX: 2 }] },
+    '20%': { transform: [{ translateX: 0 }] },
+  },
+  calm: { '50%': { transform: [{ translateY: 1.5 }] } },
+};
+
+function describeSeat(
+  { cues, relatives }: KitchenTableObservation,
+  relativeId: RelativeId,
+): string {
+  const name = getRelativeName(relativeId);
+  const hearts = describeHearts(relatives[relativeId].trust);
+  const cue = cues[relativeId];
+  if (!cue) return t`${name}, ${hearts}, no worries`;
+  if (cue.requestCents === 0) return t`${name}, ${hearts}, has a worry`;
+  const amount = formatDollars(cue.requestCents);
+  return t`${name}, ${hearts}, has a worry and will ask for ${amount}`;
+}
+
+interface RelativeSeatProps {
+  observation: KitchenTableObservation;
+  previous: KitchenTableObservation;
+  relativeId: RelativeId;
+  moveCount: number;
+  scale: number;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+export function RelativeSeat({
+  observation,
+  previous,
+  relativeId,
+  moveCount,
+  scale,
+  isSelected,
+  onPress,
+}: RelativeSeatProps): ReactNode {
+  const cue = observation.cues[relativeId];
+  const { trust } = observation.relatives[relativeId];
+  const postureStyle = useKeyframeStyle(POSTURE_KEYFRAMES[cue?.feeling ?? 'calm'], {
+    durationMs: 2800,
+    isLooping: true,
+  });
+  const expression = cue
+    ? FEELING_EXPRESSIONS[cue.feeling]
+    : (TRUST_EXPRESSIONS[trust] ?? 'excited');
+  const trustChange = trust - previous.relatives[relativeId].trust;
+  const wasHeard =
+    observation.counts.heardWorries > previous.counts.heardWorries &&
+    observation.lastRevealedWorry?.relativeId === relativeId;
+
+  return (
+    <Touchable
+      aria-label={describeSeat(observation, relativeId)}
+      aria-expanded={isSelected}
+      disabled={observation.phase !== 'talk'}
+      onPress={onPress}
+      style={styles.seat}
+    >
+      <View style={[styles.cloudSlot, { minHeight: 36 * scale, minWidth: 80 * scale }]}>
+        <WorryCloud observation={observation} relativeId={relativeId} />
+        {wasHeard && <CloudBurst key={moveCount} />}
+      </View>
+      <View style={styles.portrait}>
+        <Animated.View style={postureStyle}>
+          <CharacterPortrait characterId={relativeId} expression={expression} size={82 * scale} />
+        </Animated.View>
+        <FloatingChange key={moveCount} change={trustChange} format={describeHearts} />
+      </View>
+      <TableLabel isSelected={isSelected} style={styles.nameplate}>
+        <Text variant="caption">{getRelativeName(relativeId)}</Text>
+        <TrustHearts filledCount={trust} totalCount={MAX_TRUST} size={11 * scale} />
+      </TableLabel>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  seat: { flex: 1, alignItems: 'center' },
+  cloudSlot: { zIndex: 1, maxWidth: '100%', marginBottom: -4 },
+  portrait: { alignSelf: 'stretch', alignItems: 'center', overflow: 'hidden' },
+  nameplate: { minHeight: 24, borderBottomWidth: 4, alignContent: 'center' },
+});

@@ -1,0 +1,154 @@
+import { t } from '@lingui/core/macro';
+import { getItemAt, getItemById } from '@money-quests/rules/collections';
+import {
+  canKeepCommitment,
+  DEEP_WORRY_MIN_TRUST,
+  getPendingRequest,
+  getSpareCents,
+  isWorryLocked,
+  type Idea,
+  type KitchenTableMove,
+  type KitchenTableObservation,
+  type RelativeId,
+} from '@money-quests/rules/games/kitchen-table';
+import { formatDollars } from '@money-quests/rules/money';
+import type { BoardProps } from '../game-view';
+import { getFeelingName, getRelativeName } from './kitchen-table-text';
+import { describeIdeaCost } from './move-effects';
+import type { Selection } from './selection';
+
+export interface Speech {
+  heading: string;
+  text: string;
+}
+
+function createQuote(relativeId: RelativeId, text: string): Speech {
+  return { heading: getRelativeName(relativeId), text: t`“${text}”` };
+}
+
+function getAgreementReply(idea: Idea): string {
+  if (idea.commitment) return t`You will? Then I am counting on you.`;
+  if (idea.feeBasisPoints > 0) return t`That fixes tonight. Let's not think about next week.`;
+  return idea.trustCost > 1
+    ? t`Ouch. That one hurts. But all right.`
+    : t`I can live with that. Pass the tea.`;
+}
+
+function getRequestReply(
+  { isLimitDisclosed }: KitchenTableObservation,
+  isAccepted: boolean,
+): string {
+  if (isAccepted) return t`Really? Thank you!`;
+  return isLimitDisclosed
+    ? t`Fair enough. You did say. It was worth a try.`
+    : t`Oh. I had got my hopes up. I wish I had known.`;
+}
+
+/** Returns null for a move that has no spoken reply. */
+function getReply(previous: KitchenTableObservation, move: KitchenTableMove): Speech | null {
+  switch (move.type) {
+    case 'agree': {
+      const idea = getItemById(previous.ideas, move.ideaId);
+      return createQuote(idea.relativeId, getAgreementReply(idea));
+    }
+    case 'contribute':
+      return move.amountCents > getSpareCents(previous)
+        ? createQuote(
+            'nana',
+            t`That was for your goal, love. It is kind, but this is not yours to carry.`,
+          )
+        : createQuote('nana', t`Thank you. That is a fair share, and not a cent more.`);
+    case 'discloseLimit':
+      return {
+        heading: t`You`,
+        text: t`“I can share my spare money. The rest is for my goal, and I am keeping it.”`,
+      };
+    case 'answerRequest':
+      return createQuote(
+        getPendingRequest(previous).relativeId,
+        getRequestReply(previous, move.isAccepted),
+      );
+    default:
+      return null;
+  }
+}
+
+function getCommitmentSpeech(observation: KitchenTableObservation): Speech {
+  const { relativeId, dueText } = getItemAt(observation.commitments, 0);
+  const name = getRelativeName(relativeId);
+  const pay = formatDollars(observation.shiftPayCents);
+  return {
+    heading: t`Your promise to ${name} is due`,
+    text: canKeepCommitment(observation)
+      ? t`“${dueText}” Just then, Rosa offers you ${pay} to scrub trays instead.`
+      : t`“${dueText}” But you do not have enough afternoons left.`,
+  };
+}
+
+/** What is said at the table while nothing is selected. */
+export function getTurnSpeech(
+  observation: KitchenTableObservation,
+  lastTurn: BoardProps<KitchenTableObservation, KitchenTableMove>['lastTurn'],
+): Speech {
+  const { phase, level, roundIndex, lastRevealedWorry } = observation;
+  if (phase === 'commitment') return getCommitmentSpeech(observation);
+  if (lastTurn?.move.type === 'talk' && lastRevealedWorry) {
+    return createQuote(lastRevealedWorry.relativeId, lastRevealedWorry.text);
+  }
+  const reply = lastTurn && getReply(lastTurn.observation, lastTurn.move);
+  if (reply) return reply;
+  const weekNumber = roundIndex + 1;
+  const weekCount = level.rounds.length;
+  return {
+    ...createQuote('nana', getItemAt(level.rounds, roundIndex).text),
+    heading: t`Nana, week ${weekNumber} of ${weekCount}`,
+  };
+}
+
+function describeRelative(observation: KitchenTableObservation, relativeId: RelativeId): Speech {
+  const name = getRelativeName(relativeId);
+  const cue = observation.cues[relativeId];
+  if (!cue) return { heading: name, text: t`${name} has said it all for tonight.` };
+  if (observation.remainingTurnCount === 0) {
+    return { heading: name, text: t`The pot is empty, and ${name} keeps the worry for now.` };
+  }
+  if (isWorryLocked(observation, relativeId)) {
+    return {
+      heading: name,
+      text: t`${name} has a deeper worry, but needs ${DEEP_WORRY_MIN_TRUST} hearts to share it.`,
+    };
+  }
+  if (observation.relatives[relativeId].failedApproaches.length > 0) {
+    return { heading: t`“I'm fine,” says ${name}. Look again.`, text: cue.cueText };
+  }
+  const feeling = getFeelingName(cue.feeling);
+  return {
+    heading: observation.areFeelingsLabelled ? t`${name}: ${feeling}` : t`How does ${name} feel?`,
+    text: cue.cueText,
+  };
+}
+
+function describeIdea(observation: KitchenTableObservation, idea: Idea): string {
+  if (observation.gapCents === 0) return t`The gap is closed, so nobody needs to do this.`;
+  if (observation.remainingTurnCount === 0) return t`There is no tea left to talk this over.`;
+  const name = getRelativeName(idea.relativeId);
+  const cost = describeIdeaCost(idea);
+  const saving = formatDollars(idea.savingCents);
+  return observation.relatives[idea.relativeId].trust < idea.trustCost
+    ? t`${cost} That is more than ${name} has left.`
+    : t`This takes ${saving} off the gap. ${cost}`;
+}
+
+export function getSelectionSpeech(
+  observation: KitchenTableObservation,
+  selection: Selection,
+): Speech {
+  if (selection.type === 'relative') return describeRelative(observation, selection.relativeId);
+  if (selection.type === 'idea') {
+    const idea = getItemById(observation.ideas, selection.ideaId);
+    return { heading: idea.title, text: describeIdea(observation, idea) };
+  }
+  const savings = formatDollars(observation.savingsCents);
+  const goal = formatDollars(observation.level.goalCents);
+  return { heading: t`Your jar`, text: t`It holds ${savings}. Your own goal needs ${goal}.` };
+}

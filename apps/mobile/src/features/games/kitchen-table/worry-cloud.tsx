@@ -1,0 +1,90 @@
+import {
+  DEEP_WORRY_MIN_TRUST,
+  isWorryLocked,
+  type KitchenTableObservation,
+  type RelativeId,
+} from '@money-quests/rules/games/kitchen-table';
+import { formatDollars } from '@money-quests/rules/money';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Lock from 'lucide-react-native/icons/lock';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import Animated, { type CSSAnimationKeyframes } from 'react-native-reanimated';
+import { Appear } from '@/ui/appear';
+import { Coin } from '@/ui/coin';
+import { Illustration } from '@/ui/drawing/illustration';
+import { Icon } from '@/ui/icon';
+import { useKeyframeStyle } from '@/ui/motion';
+import { Text } from '@/ui/text';
+import { DURATION_MS, PAINT } from '@/ui/tokens';
+import { CLOUD_VIEW_BOX, drawCloud, SPARKLES } from './kitchen-art';
+import { getFeelingName } from './kitchen-table-text';
+import { TableLabel } from './table-label';
+import { TrustHearts } from './trust-hearts';
+
+const FIRST_CLOUD = drawCloud(PAINT.white);
+const DEEP_CLOUD = drawCloud(PAINT.lilac);
+const BURST_KEYFRAMES: CSSAnimationKeyframes = {
+  from: { opacity: 1, transform: [{ scale: 0.4 }] },
+  '60%': { opacity: 1, transform: [{ scale: 1.2 }] },
+  to: { opacity: 0, transform: [{ scale: 1.5 }] },
+};
+
+/** Plays once on mount, where a cloud has just been removed. */
+export function CloudBurst(): ReactNode {
+  const animationStyle = useKeyframeStyle(BURST_KEYFRAMES, { durationMs: DURATION_MS.slow });
+  return (
+    <Animated.View style={[styles.burst, animationStyle]}>
+      <Illustration drawing={SPARKLES} viewBox={CLOUD_VIEW_BOX} style={StyleSheet.absoluteFill} />
+    </Animated.View>
+  );
+}
+
+interface WorryCloudProps {
+  observation: KitchenTableObservation;
+  relativeId: RelativeId;
+}
+
+export function WorryCloud({ observation, relativeId }: WorryCloudProps): ReactNode {
+  const cue = observation.cues[relativeId];
+  if (!cue) return null;
+  const isLocked = isWorryLocked(observation, relativeId);
+  const isLabelled = observation.areFeelingsLabelled && !isLocked;
+  return (
+    <Appear key={cue.cueText} effect="pop" delayMs={DURATION_MS.medium} style={styles.cloud}>
+      <Illustration
+        drawing={cue.isDeep ? DEEP_CLOUD : FIRST_CLOUD}
+        viewBox={CLOUD_VIEW_BOX}
+        preserveAspectRatio="none"
+        style={styles.outline}
+      />
+      {isLabelled ? (
+        <Text variant="caption" color={PAINT.ink}>
+          {getFeelingName(cue.feeling)}
+        </Text>
+      ) : (
+        <Icon icon={isLocked ? Lock : Ellipsis} size={18} color={PAINT.ink} />
+      )}
+      {isLocked && <TrustHearts filledCount={DEEP_WORRY_MIN_TRUST} size={12} />}
+      {cue.requestCents > 0 && (
+        <TableLabel style={styles.request}>
+          <Coin size={12} />
+          <Text variant="caption">{formatDollars(cue.requestCents)}?</Text>
+        </TableLabel>
+      )}
+    </Appear>
+  );
+}
+
+const styles = StyleSheet.create({
+  cloud: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingBottom: 2,
+  },
+  outline: { position: 'absolute', inset: 0 },
+  burst: { position: 'absolute', inset: 0, opacity: 0 },
+  request: { position: 'absolute', top: '80%', right: -8 },
+});

@@ -1,0 +1,97 @@
+import type { Asset, WeatherId, Zone } from '@money-quests/rules/games/storm-season';
+import { Fragment, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Illustration } from '@/ui/drawing/illustration';
+import { useIsWideLayout } from '@/ui/theme';
+import { BORDER_WIDTH, PAINT, RADIUS, SPACING } from '@/ui/tokens';
+import { CLIFF, GROUND_VIEW_BOX, LIGHTHOUSE, LIGHTHOUSE_VIEW_BOX, QUAY } from './headland-art';
+import { Sea, Sky } from './weather-layers';
+
+const WIDE_SCALE = 1.55;
+/** Each asset stands on the ground, and its tag hangs below the ground line. */
+export const ASSET_TAG_HEIGHT = 54;
+const GROUND_HEIGHTS: Record<Zone, number> = { quay: 66, cliff: 112 };
+
+export function useHeadlandScale(): number {
+  return useIsWideLayout() ? WIDE_SCALE : 1;
+}
+
+interface HeadlandProps {
+  assets: readonly Asset[];
+  weatherId?: WeatherId | null;
+  /** Shown in the sky above the quay. */
+  status?: ReactNode;
+  renderAsset: (asset: Asset) => ReactNode;
+}
+
+export function Headland({
+  assets,
+  weatherId = null,
+  status,
+  renderAsset,
+}: HeadlandProps): ReactNode {
+  const isWide = useIsWideLayout();
+  const scale = useHeadlandScale();
+  const cliffHeight = GROUND_HEIGHTS.cliff * scale;
+
+  function renderZone(zone: Zone): ReactNode {
+    return (
+      <View
+        style={[styles.assets, { paddingBottom: GROUND_HEIGHTS[zone] * scale - ASSET_TAG_HEIGHT }]}
+      >
+        {assets
+          .filter((asset) => asset.zone === zone)
+          .map((asset) => (
+            <Fragment key={asset.id}>{renderAsset(asset)}</Fragment>
+          ))}
+      </View>
+    );
+  }
+
+  return (
+    <View style={[styles.scene, { minHeight: isWide ? 380 : 198 }]}>
+      <Sky weatherId={weatherId} />
+      <Illustration
+        drawing={QUAY}
+        viewBox={GROUND_VIEW_BOX}
+        preserveAspectRatio="xMinYMin slice"
+        style={[styles.quay, { height: GROUND_HEIGHTS.quay * scale }]}
+      />
+      <Illustration
+        drawing={LIGHTHOUSE}
+        viewBox={LIGHTHOUSE_VIEW_BOX}
+        style={[styles.lighthouse, { bottom: cliffHeight - 2, width: isWide ? 68 : 35 }]}
+      />
+      <Illustration
+        drawing={CLIFF}
+        viewBox={GROUND_VIEW_BOX}
+        preserveAspectRatio="none"
+        style={[styles.cliff, { height: cliffHeight }]}
+      />
+      <Sea weatherId={weatherId} scale={scale} />
+      <View style={styles.quayColumn}>
+        <View style={styles.status}>{status}</View>
+        {renderZone('quay')}
+      </View>
+      <View style={styles.cliffColumn}>{renderZone('cliff')}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  scene: {
+    flexDirection: 'row',
+    overflow: 'hidden',
+    borderRadius: RADIUS.large,
+    borderWidth: BORDER_WIDTH,
+    borderColor: PAINT.ink,
+    backgroundColor: PAINT.sky,
+  },
+  quay: { position: 'absolute', left: 0, bottom: 0, width: '48%' },
+  cliff: { position: 'absolute', right: 0, bottom: 0, width: '55%' },
+  lighthouse: { position: 'absolute', right: 0, aspectRatio: 36 / 84 },
+  quayColumn: { width: '45%', justifyContent: 'space-between' },
+  cliffColumn: { width: '45%', justifyContent: 'flex-end' },
+  status: { paddingTop: SPACING.xs, paddingHorizontal: SPACING.xs },
+  assets: { flexDirection: 'row', alignItems: 'flex-end', justifyContent: 'space-evenly' },
+});
