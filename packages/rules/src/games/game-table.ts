@@ -1,6 +1,8 @@
 import type { UnknownGameRules } from './game-rules.ts';
 import { debtHydraRules } from './debt-hydra/index.ts';
 import { kitchenTableRules } from './kitchen-table/index.ts';
+import { futureMeRules } from './future-me/index.ts';
+import { marketStallRules } from './market-stall/index.ts';
 import { paydayRules } from './payday/index.ts';
 import { stormSeasonRules } from './storm-season/index.ts';
 import { theDealRules } from './the-deal/index.ts';
@@ -11,6 +13,8 @@ const gameRulesById = {
   'debt-hydra': debtHydraRules,
   'kitchen-table': kitchenTableRules,
   'storm-season': stormSeasonRules,
+  'market-stall': marketStallRules,
+  'future-me': futureMeRules,
 };
 
 export type GameId = keyof typeof gameRulesById;

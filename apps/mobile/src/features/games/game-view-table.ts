@@ -2,6 +2,8 @@ import type { GameId, MoveOf, ObservationOf } from '@money-quests/rules/games';
 import { debtHydraView } from './debt-hydra/debt-hydra-view';
 import type { GameView } from './game-view';
 import { kitchenTableView } from './kitchen-table/kitchen-table-view';
+import { futureMeView } from './future-me/future-me-view';
+import { marketStallView } from './market-stall/market-stall-view';
 import { paydayView } from './payday/payday-view';
 import { stormSeasonView } from './storm-season/storm-season-view';
 import { theDealView } from './the-deal/the-deal-view';
@@ -12,6 +14,8 @@ const GAME_VIEWS: { [Id in GameId]: GameView<ObservationOf<Id>, MoveOf<Id>> } = 
   'debt-hydra': debtHydraView,
   'kitchen-table': kitchenTableView,
   'storm-season': stormSeasonView,
+  'market-stall': marketStallView,
+  'future-me': futureMeView,
 };
 
 /** The table's type guarantees that the view matches the rules of the same `gameId`. */

@@ -1,0 +1,73 @@
+import { useLingui } from '@lingui/react/macro';
+import { MONTHS_PER_PERIOD, type FutureMeObservation } from '@money-quests/rules/games/future-me';
+import { formatDollars } from '@money-quests/rules/money';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Icon } from '@/ui/icon';
+import { Column, Row } from '@/ui/layout';
+import { createThemedStyles, useIsWideLayout } from '@/ui/theme';
+import { PAINT, SPACING } from '@/ui/tokens';
+import { GOAL_ICONS } from './goal-icons';
+
+interface YearTimelineProps {
+  observation: FutureMeObservation;
+  currentMonthIndex: number;
+}
+
+/** One bar per month's pay, with each goal above the month in which it is due. */
+export function YearTimeline({ observation, currentMonthIndex }: YearTimelineProps): ReactNode {
+  const { t } = useLingui();
+  const styles = useStyles();
+  const isWide = useIsWideLayout();
+  const { payCentsByMonth, goals } = observation;
+  const maxBarHeight = isWide ? 48 : 22;
+  const iconSize = isWide ? 24 : 15;
+  const maxPayCents = Math.max(...payCentsByMonth);
+  const payList = payCentsByMonth.map(formatDollars).join(', ');
+  return (
+    <Row
+      accessible
+      role="img"
+      aria-label={t`Pay for each month: ${payList}`}
+      gap="none"
+      align="flex-end"
+    >
+      {payCentsByMonth.map((payCents, monthIndex) => {
+        const goal = goals.find(({ dueMonthIndex }) => dueMonthIndex === monthIndex);
+        const startsPeriod = monthIndex > 0 && monthIndex % MONTHS_PER_PERIOD === 0;
+        return (
+          <Column
+            key={monthIndex}
+            gap="none"
+            align="center"
+            fill
+            style={startsPeriod && styles.periodStart}
+          >
+            {goal && <Icon icon={GOAL_ICONS[goal.icon]} size={iconSize} />}
+            <View
+              style={[
+                styles.bar,
+                { height: (maxBarHeight * payCents) / maxPayCents },
+                monthIndex < currentMonthIndex && styles.pastBar,
+                monthIndex === currentMonthIndex && styles.currentBar,
+              ]}
+            />
+          </Column>
+        );
+      })}
+    </Row>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  periodStart: { marginLeft: SPACING.sm },
+  bar: {
+    width: '86%',
+    borderRadius: 3,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: PAINT.sea,
+  },
+  pastBar: { borderColor: colors.divider, backgroundColor: colors.surfaceSunken },
+  currentBar: { borderWidth: 2, borderColor: colors.text, backgroundColor: PAINT.gold },
+}));

@@ -1,0 +1,100 @@
+import { useLingui } from '@lingui/react/macro';
+import { getItemAt } from '@money-quests/rules/collections';
+import type {
+  MarketStallMove,
+  MarketStallObservation,
+  TradePlan,
+} from '@money-quests/rules/games/market-stall';
+import { useState, type ReactNode } from 'react';
+import { Button } from '@/ui/button';
+import { CoachTip } from '../coach-tip';
+import type { BoardProps } from '../game-view';
+import { SceneFrame, SceneLayout } from '../scene-layout';
+import { CashCalendar } from './cash-calendar';
+import { ClosingSign } from './closing-sign';
+import { DayHeader } from './day-header';
+import { DayReceipt } from './day-receipt';
+import { getTip } from './market-tips';
+import { OrderPanel } from './order-panel';
+import { StallScene } from './stall-scene';
+import { TradePanel } from './trade-panel';
+
+const INITIAL_PLAN: TradePlan = { crateCount: 0, priceCents: 400 };
+
+export function MarketStallBoard({
+  observation,
+  lastTurn,
+  moveCount,
+  onMove,
+}: BoardProps<MarketStallObservation, MarketStallMove>): ReactNode {
+  const { t } = useLingui();
+  const { isFinished, pendingOrder, cashCents } = observation;
+  const [draft, setDraft] = useState({ moveCount, plan: INITIAL_PLAN });
+  const [dismissedReportCount, setDismissedReportCount] = useState(0);
+  const plan = draft.moveCount === moveCount ? draft.plan : INITIAL_PLAN;
+
+  // A trade move advances the state to the next day. The board stays on the day that was traded
+  // until the player dismisses its report.
+  const isReportOpen =
+    lastTurn?.move.type === 'trade' && dismissedReportCount < observation.reports.length;
+  const report = isReportOpen ? getItemAt(observation.reports, -1) : null;
+  const shownObservation = isReportOpen ? lastTurn.observation : observation;
+
+  function renderControls(): ReactNode {
+    if (report) {
+      return (
+        <>
+          <DayReceipt report={report} />
+          {isFinished ? (
+            <ClosingSign ending={observation} />
+          ) : (
+            <Button
+              label={t`Next morning`}
+              onPress={() => setDismissedReportCount(observation.reports.length)}
+            />
+          )}
+        </>
+      );
+    }
+    const tip = getTip(observation, lastTurn?.move);
+    const coachTip = tip && <CoachTip {...tip} />;
+    if (pendingOrder) {
+      return (
+        <>
+          {coachTip}
+          <OrderPanel
+            order={pendingOrder}
+            cashCents={cashCents}
+            onSelect={(sharePercent) => onMove({ type: 'credit', sharePercent })}
+          />
+        </>
+      );
+    }
+    return (
+      <TradePanel
+        key={moveCount}
+        observation={observation}
+        plan={plan}
+        tip={coachTip}
+        onChange={(nextPlan) => setDraft({ moveCount, plan: nextPlan })}
+        onMove={onMove}
+      />
+    );
+  }
+
+  return (
+    <SceneLayout
+      scene={
+        <SceneFrame>
+          <DayHeader
+            observation={shownObservation}
+            cashCents={report?.closingCashCents ?? cashCents}
+          />
+          <StallScene observation={shownObservation} plan={report?.plan ?? plan} report={report} />
+          {!isFinished && <CashCalendar observation={shownObservation} />}
+        </SceneFrame>
+      }
+      controls={renderControls()}
+    />
+  );
+}

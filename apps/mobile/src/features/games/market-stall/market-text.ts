@@ -1,0 +1,89 @@
+import { i18n } from '@lingui/core';
+import { plural, t } from '@lingui/core/macro';
+import { getItemAt, getItemById } from '@money-quests/rules/collections';
+import {
+  RESCHEDULE_DAY_COUNT,
+  scaleOrder,
+  type MarketStallMove,
+  type MarketStallObservation,
+  type Order,
+  type WeatherId,
+} from '@money-quests/rules/games/market-stall';
+import { formatDollars } from '@money-quests/rules/money';
+import { CHARACTER_NAMES } from '@/features/cast/character-names';
+
+export function getDayName(dayIndex: number): string {
+  const names = [
+    t`Monday`,
+    t`Tuesday`,
+    t`Wednesday`,
+    t`Thursday`,
+    t`Friday`,
+    t`Saturday`,
+    t`Sunday`,
+  ];
+  return getItemAt(names, dayIndex % names.length);
+}
+
+export function getShortDayName(dayIndex: number): string {
+  const names = [t`Mon`, t`Tue`, t`Wed`, t`Thu`, t`Fri`, t`Sat`, t`Sun`];
+  return getItemAt(names, dayIndex % names.length);
+}
+
+export function getWeatherName(weather: WeatherId): string {
+  return { rain: t`Rain`, cloud: t`Cloudy`, sun: t`Sunny`, festival: t`Festival` }[weather];
+}
+
+export function getCustomerName({ customer }: Order): string {
+  return i18n.t(CHARACTER_NAMES[customer]);
+}
+
+export function formatCrateCount(crateCount: number): string {
+  return plural(crateCount, { one: '# crate', other: '# crates' });
+}
+
+export function formatMangoCount(mangoCount: number): string {
+  return plural(mangoCount, { one: '# mango', other: '# mangoes' });
+}
+
+export function formatBuyerCount(buyerCount: number): string {
+  return plural(buyerCount, { one: '# buyer', other: '# buyers' });
+}
+
+export function describeMove(observation: MarketStallObservation, move: MarketStallMove): string {
+  switch (move.type) {
+    case 'trade': {
+      const crates = formatCrateCount(move.crateCount);
+      const cost = formatDollars(move.crateCount * observation.market.cratePriceCents);
+      const price = formatDollars(move.priceCents);
+      return t`Buy ${crates} for ${cost} and sell at ${price}`;
+    }
+    case 'credit': {
+      if (!observation.pendingOrder || move.sharePercent === 0) return t`Turn the order down`;
+      const order = scaleOrder(observation.pendingOrder, move.sharePercent);
+      const name = getCustomerName(order);
+      const cost = formatDollars(order.costCents);
+      const payment = formatDollars(order.paymentCents);
+      return t`Spend ${cost} for a ${payment} IOU from ${name}`;
+    }
+    case 'chase': {
+      const order = getItemById(observation.receivables, move.receivableId);
+      const name = getCustomerName(order);
+      const payment = formatDollars(order.paymentCents);
+      const dayNumber = order.dueDayIndex + 1;
+      return t`Chase ${name} for ${payment}, due on day ${dayNumber}`;
+    }
+    case 'reschedule': {
+      const { title, dueDayIndex } = getItemById(observation.unpaidBills, move.billId);
+      const day = getDayName(dueDayIndex + RESCHEDULE_DAY_COUNT);
+      return t`Move ${title} to ${day}`;
+    }
+  }
+}
+
+export function describeMoment({ dayIndex, market, cashCents }: MarketStallObservation): string {
+  const dayNumber = dayIndex + 1;
+  const weather = getWeatherName(market.weather);
+  const cash = formatDollars(cashCents);
+  return t`Day ${dayNumber}: ${weather}, with ${cash} in cash`;
+}

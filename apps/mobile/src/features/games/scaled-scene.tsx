@@ -1,0 +1,100 @@
+import {
+  createContext,
+  use,
+  useState,
+  type ComponentProps,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
+import { View } from 'react-native';
+import Animated from 'react-native-reanimated';
+import { Illustration } from '@/ui/drawing/illustration';
+import type { Drawing } from '@/ui/drawing/shapes';
+import { Text } from '@/ui/text';
+import { PAINT } from '@/ui/tokens';
+
+/** A rectangle in scene units. */
+export interface SceneRect {
+  x: number;
+  y: number;
+  width: number;
+  height: number;
+}
+
+const SceneScaleContext = createContext(1);
+
+/** Returns the number of points per scene unit. */
+export function useSceneScale(): number {
+  return use(SceneScaleContext);
+}
+
+interface ScaledSceneProps extends PropsWithChildren {
+  /** The text alternative of the whole scene. */
+  label: string;
+  width: number;
+  height: number;
+}
+
+/** Scales a `width` by `height` coordinate system to the width of its parent. */
+export function ScaledScene({ label, width, height, children }: ScaledSceneProps): ReactNode {
+  const [scale, setScale] = useState(1);
+  return (
+    <View accessible role="img" aria-label={label}>
+      <View
+        aria-hidden
+        style={{ aspectRatio: width / height, overflow: 'hidden', pointerEvents: 'none' }}
+        onLayout={(event) => setScale(event.nativeEvent.layout.width / width)}
+      >
+        <SceneScaleContext value={scale}>{children}</SceneScaleContext>
+      </View>
+    </View>
+  );
+}
+
+interface SpriteProps extends SceneRect, PropsWithChildren {
+  /** Drawn behind `children`, with its origin at the sprite's top left corner. */
+  drawing?: Drawing;
+  style?: ComponentProps<typeof Animated.View>['style'];
+}
+
+/** An animatable part of a ScaledScene. It centres its children. */
+export function Sprite({ x, y, width, height, drawing, style, children }: SpriteProps): ReactNode {
+  const scale = useSceneScale();
+  const size = { width: width * scale, height: height * scale };
+  return (
+    <Animated.View
+      style={[
+        { position: 'absolute', alignItems: 'center', justifyContent: 'center' },
+        { left: x * scale, top: y * scale, ...size },
+        style,
+      ]}
+    >
+      {drawing && (
+        <Illustration drawing={drawing} viewBox={`0 0 ${width} ${height}`} style={FILL_STYLE} />
+      )}
+      {children}
+    </Animated.View>
+  );
+}
+
+const FILL_STYLE = { position: 'absolute', inset: 0 } as const;
+
+interface SceneTextProps extends PropsWithChildren {
+  fontSize: number;
+  color?: string;
+}
+
+/** Lettering that is part of the picture. It scales with the scene instead of the font setting. */
+export function SceneText({ fontSize, color = PAINT.ink, children }: SceneTextProps): ReactNode {
+  const scaledSize = fontSize * useSceneScale();
+  return (
+    <Text
+      variant="heading"
+      color={color}
+      allowFontScaling={false}
+      style={{ fontSize: scaledSize, lineHeight: scaledSize * 1.3, flexShrink: 0 }}
+    >
+      {children}
+    </Text>
+  );
+}
