@@ -54,6 +54,7 @@ export function SliderTrack({
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <View
         aria-hidden
+        testID="slider-track"
         collapsable={false}
         style={styles.target}
         onLayout={(event) => setTrackWidth(event.nativeEvent.layout.width)}

@@ -1,10 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
+import { pressControl } from '../support/controls';
 import type { ScreenAdapter } from './play-steps.ts';
 
 export const nativeAdapter: ScreenAdapter = {
-  async pressControl({ role, name }) {
-    await fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
-  },
+  pressControl,
   async waitForTestId(testId) {
     await screen.findByTestId(testId);
   },

@@ -33,12 +33,12 @@ export async function playMoves(
   }
 }
 
-/** Plays from the intro card to the last Continue. By default every move is the sensible one. */
+/** Plays from the intro card to the last Continue, and returns the seed. */
 export async function playSteps(
   screen: ScreenAdapter,
   steps: readonly Step[],
   chooseMoves = (seed: number) => simulateMoves(steps, seed, { strategy: 'sensible' }),
-): Promise<void> {
+): Promise<number> {
   const seed = await readSeed(screen);
   await screen.pressControl(createButton('Start'));
   for (const [stepIndex, moves] of chooseMoves(seed).entries()) {
@@ -48,4 +48,16 @@ export async function playSteps(
     await screen.waitForTestId(`step-${stepIndex}-submitted-${moves.length}`);
     await screen.pressControl(createButton('Continue'));
   }
+  return seed;
+}
+
+/** Plays from the intro card to the start of the step at `stepIndex`, and returns the seed. */
+export async function playUntilStep(
+  screen: ScreenAdapter,
+  steps: readonly Step[],
+  stepIndex: number,
+): Promise<number> {
+  const seed = await playSteps(screen, steps.slice(0, stepIndex));
+  await screen.waitForTestId(`step-${stepIndex}-answering-0`);
+  return seed;
 }
