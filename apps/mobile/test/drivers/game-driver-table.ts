@@ -4,6 +4,7 @@ import { listDebtHydraPresses } from './games/debt-hydra.ts';
 import { listKitchenTablePresses } from './games/kitchen-table.ts';
 import { listFutureMePresses } from './games/future-me.ts';
 import { listMarketStallPresses } from './games/market-stall.ts';
+import { listLeakDetectivePresses } from './games/leak-detective.ts';
 import { listPaydayPresses } from './games/payday.ts';
 import { listStormSeasonPresses } from './games/storm-season.ts';
 import { listTheDealPresses } from './games/the-deal.ts';
@@ -16,4 +17,5 @@ export const GAME_DRIVERS: { [Id in GameId]: GameDriver<ObservationOf<Id>, MoveO
   'storm-season': listStormSeasonPresses,
   'market-stall': listMarketStallPresses,
   'future-me': listFutureMePresses,
+  'leak-detective': listLeakDetectivePresses,
 };

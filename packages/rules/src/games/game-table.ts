@@ -3,6 +3,7 @@ import { debtHydraRules } from './debt-hydra/index.ts';
 import { kitchenTableRules } from './kitchen-table/index.ts';
 import { futureMeRules } from './future-me/index.ts';
 import { marketStallRules } from './market-stall/index.ts';
+import { leakDetectiveRules } from './leak-detective/index.ts';
 import { paydayRules } from './payday/index.ts';
 import { stormSeasonRules } from './storm-season/index.ts';
 import { theDealRules } from './the-deal/index.ts';
@@ -15,6 +16,7 @@ const gameRulesById = {
   'storm-season': stormSeasonRules,
   'market-stall': marketStallRules,
   'future-me': futureMeRules,
+  'leak-detective': leakDetectiveRules,
 };
 
 export type GameId = keyof typeof gameRulesById;

@@ -4,6 +4,7 @@ import type { GameView } from './game-view';
 import { kitchenTableView } from './kitchen-table/kitchen-table-view';
 import { futureMeView } from './future-me/future-me-view';
 import { marketStallView } from './market-stall/market-stall-view';
+import { leakDetectiveView } from './leak-detective/leak-detective-view';
 import { paydayView } from './payday/payday-view';
 import { stormSeasonView } from './storm-season/storm-season-view';
 import { theDealView } from './the-deal/the-deal-view';
@@ -16,6 +17,7 @@ const GAME_VIEWS: { [Id in GameId]: GameView<ObservationOf<Id>, MoveOf<Id>> } = 
   'storm-season': stormSeasonView,
   'market-stall': marketStallView,
   'future-me': futureMeView,
+  'leak-detective': leakDetectiveView,
 };
 
 /** The table's type guarantees that the view matches the rules of the same `gameId`. */
