@@ -84,3 +84,7 @@ export async function signInLeader(page: Page, leader: { email: string }): Promi
   await pressButton(page, 'Sign in');
   await page.waitForURL('/groups');
 }
+
+export async function getServerTotal(learner: TestLearner): Promise<number> {
+  return (await learner.client.getProfile()).totalPoints;
+}

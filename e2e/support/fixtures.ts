@@ -2,6 +2,7 @@ import { BROWSER_APP_DIRECTORY, startTestServer, type TestServer } from '@money-
 import { expect, test as baseTest, type BrowserContext, type Page } from '@playwright/test';
 
 interface Fixtures {
+  browserAppDirectory: string;
   /**
    * The real server with the built app, on a free port and a database of its own. When
    * E2E_SERVER_URL names a running server, such as `npm run dev`, only `url` is defined.
@@ -14,12 +15,15 @@ interface Fixtures {
 }
 
 export const test = baseTest.extend<Fixtures>({
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from the pattern.
-  server: async ({}, use) => {
+  browserAppDirectory: BROWSER_APP_DIRECTORY,
+  server: async ({ browserAppDirectory }, use) => {
     if (process.env.E2E_SERVER_URL) return use({ url: process.env.E2E_SERVER_URL } as TestServer);
-    const server = await startTestServer({ browserAppDirectory: BROWSER_APP_DIRECTORY });
-    await use(server);
-    await server.close();
+    const server = await startTestServer({ browserAppDirectory });
+    // A test may close the server itself.
+    let closing: Promise<void> | undefined;
+    const close = () => (closing ??= server.close());
+    await use({ ...server, close });
+    await close();
   },
   baseURL: ({ server }, use) => use(server.url),
   uncaughtErrors: [

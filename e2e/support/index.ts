@@ -3,3 +3,5 @@ export { expect } from '@playwright/test';
 export * from './accounts.ts';
 export * from './controls.ts';
 export * from './fixtures.ts';
+export * from './first-income.ts';
+export * from './offline.ts';

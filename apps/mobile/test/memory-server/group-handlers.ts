@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import { ApiError, type Group } from '@money-quests/api';
-import { removeDuplicates } from '@money-quests/rules/collections';
 import {
   calculateAverage,
   JOIN_CODE_LENGTH,
@@ -49,11 +48,8 @@ function isGroupFull(state: ServerState, groupId: string): boolean {
 }
 
 function convertToGroupMember(state: ServerState, user: User): GroupMember {
-  const misconceptionIds = removeDuplicates(
-    user.results.flatMap((result) => result.misconceptionIds),
-  );
   return {
-    ...summarizeMember(state.course, summarizeProgress(user.results), misconceptionIds),
+    ...summarizeMember(state.course, summarizeProgress(user.results)),
     id: user.id,
     nickname: user.nickname!,
     avatar: user.avatarChange?.avatar ?? null,

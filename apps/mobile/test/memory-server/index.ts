@@ -8,6 +8,7 @@ import {
 } from '@money-quests/api';
 import { COURSE } from '@money-quests/course';
 import type { Course } from '@money-quests/rules/content';
+import { attemptSchema } from '@money-quests/rules/progress';
 import type { z } from 'zod';
 import type { SharedStore } from '@/sync/shared-store';
 import { accountHandlers } from './account-handlers';
@@ -21,6 +22,7 @@ const HANDLERS: Handlers = { ...accountHandlers, ...progressHandlers, ...groupHa
 function parseRequestPart(schema: z.ZodType | undefined, value: unknown): unknown {
   const parsed = schema?.safeParse(value);
   if (!parsed?.error) return parsed?.data;
+  if (schema === attemptSchema) throw new ApiError('invalid_attempt');
   const inputErrorCode = inputErrorCodeSchema.safeParse(parsed.error.issues[0]?.message).data;
   throw new ApiError(inputErrorCode ?? 'invalid_request');
 }

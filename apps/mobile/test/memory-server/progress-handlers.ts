@@ -1,12 +1,18 @@
 import {
   LEADERBOARD_SIZE,
   PROGRESS_PAGE_SIZE,
+  type AttemptReceipt,
   type AvatarChange,
   type LeaderboardScope,
 } from '@money-quests/api';
 import { removeDuplicates } from '@money-quests/rules/collections';
+import type { AttemptResult } from '@money-quests/rules/progress';
 import { min } from 'date-fns/min';
-import { requireActivity, scoreReceivedAttempt } from '../../../server/src/progress/scoring.ts';
+import {
+  convertReceivedReview,
+  requireActivity,
+  scoreReceivedAttempt,
+} from '../../../server/src/progress/scoring.ts';
 import {
   convertToProfile,
   getNextPointsSequence,
@@ -30,19 +36,23 @@ function listRankedUsers(state: ServerState, scope: LeaderboardScope, caller: Us
   return caller.membership ? listMembers(state, caller.membership.group.id) : [];
 }
 
-export const progressHandlers = {
-  pushAttempt(state, { body }, caller) {
-    const result = scoreReceivedAttempt(state.course, body, new Date());
-    const previousTotal = convertToProfile(caller).totalPoints;
-    const storedResult = caller.results.find(({ id }) => id === result.id);
-    if (storedResult) return { result: storedResult, totalPoints: previousTotal };
+function storeResult(state: ServerState, caller: User, result: AttemptResult): AttemptReceipt {
+  const previousTotal = convertToProfile(caller).totalPoints;
+  const storedResult = caller.results.find(({ id }) => id === result.id);
+  if (storedResult) return { result: storedResult, totalPoints: previousTotal };
 
-    caller.results.push(result);
-    caller.lastActiveAt = new Date().toISOString();
-    const { totalPoints } = convertToProfile(caller);
-    if (totalPoints !== previousTotal) caller.pointsSequence = getNextPointsSequence(state);
-    return { result, totalPoints };
-  },
+  caller.results.push(result);
+  caller.lastActiveAt = new Date().toISOString();
+  const { totalPoints } = convertToProfile(caller);
+  if (totalPoints !== previousTotal) caller.pointsSequence = getNextPointsSequence(state);
+  return { result, totalPoints };
+}
+
+export const progressHandlers = {
+  pushAttempt: (state, { body }, caller) =>
+    storeResult(state, caller, scoreReceivedAttempt(state.course, body, new Date())),
+  pushReview: (state, { body }, caller) =>
+    storeResult(state, caller, convertReceivedReview(state.course, body, new Date())),
   pushActivityStart(state, { body }, caller) {
     const { id } = requireActivity(state.course, body.activityId);
     caller.startedActivityIds = removeDuplicates([...caller.startedActivityIds, id]);

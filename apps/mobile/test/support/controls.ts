@@ -1,17 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-
-type Role = 'button' | 'radio' | 'tab' | 'checkbox' | 'switch';
+import { nativeAdapter } from '../drivers/native-adapter';
 
 /** Waits until the control exists and is enabled. */
-export async function pressControl({
-  role,
-  name,
-}: {
-  role: Role;
-  name: string | RegExp;
-}): Promise<void> {
-  await fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
-}
+export const { pressControl } = nativeAdapter;
 
 export function pressButton(name: string | RegExp): Promise<void> {
   return pressControl({ role: 'button', name });

@@ -1,0 +1,34 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
+    <meta name="description" content="A free game about earning, saving and spending." />
+    <meta name="theme-color" content="#0b6470" />
+    <meta name="color-scheme" content="light dark" />
+    <title>Money Quests</title>
+    <link rel="manifest" href="/manifest.webmanifest" />
+    <link rel="apple-touch-icon" href="/icons/icon-192.png" />
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        overflow: hidden;
+        background: light-dark(#fbe8d8, #0e2027);
+      }
+      #root {
+        display: flex;
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>Money Quests needs JavaScript. Turn it on, then reload this page.</noscript>
+    <div id="root"></div>
+  </body>
+</html>
