@@ -46,7 +46,7 @@ function MatchActions({
         />
       )}
       <Button
-        label={charge ? t`Pin ${charge}` : t`Pick a tag`}
+        label={charge ? t`Pin ${charge}` : t`Pick a charge`}
         isDisabled={!selectedCharge || selectedCharge.excludedSuspectIds.includes(suspectId)}
         onPress={() =>
           selectedCharge && onMove({ type: 'match', suspectId, chargeIndex: selectedCharge.index })
@@ -63,7 +63,7 @@ function DisputeButton({ selectedCharge, onMove }: AppActionsProps): ReactNode {
   return (
     <Button
       icon={Flag}
-      label={charge ? t`Report ${charge}` : t`Pick a tag`}
+      label={charge ? t`Report ${charge}` : t`Pick a charge`}
       isDisabled={!selectedCharge || selectedCharge.isDisputeRejected}
       onPress={() =>
         selectedCharge && onMove({ type: 'dispute', chargeIndex: selectedCharge.index })

@@ -19,7 +19,7 @@ export function CaseSummary({ observation }: { observation: LeakDetectiveObserva
     listUnexplainedCharges(observation).length === 0 && !observation.suspects.some(needsVerdict);
   const yearlyAmount = formatYearlyAmount(observation.stoppedCents);
   const title = isClosed ? t`Case closed!` : t`Out of power`;
-  const detail = isClosed ? t`${yearlyAmount} a year saved` : t`Answers are below`;
+  const detail = isClosed ? t`${yearlyAmount} a year saved` : t`Apps show answers`;
   useAnnouncement(`${title} ${detail}`);
   return (
     <Appear effect="pop">

@@ -8,31 +8,38 @@ import {
 } from '@money-quests/rules/games/leak-detective';
 import { formatTransaction } from './leak-detective-text';
 
+function hasUnexplainedLeak(observation: LeakDetectiveObservation): boolean {
+  return listUnexplainedCharges(observation).some((charge) => charge.isLeaking);
+}
+
 function getTutorialTip(
   observation: LeakDetectiveObservation,
   selectedCharge: Charge | undefined,
 ): string {
-  const hasOpenLeak = listUnexplainedCharges(observation).some((charge) => charge.isLeaking);
   if (observation.caseIndex === 1) {
-    return hasOpenLeak
+    return hasUnexplainedLeak(observation)
       ? t`Two leaks! They drip on every move, and the bigger one drips faster.`
       : t`Does a clue fit two charges? Another clue may rule one out.`;
   }
   if (observation.caseIndex > 1)
     return t`Stuck? Find the receipt. It costs 1 battery, and that pin earns no star.`;
-  if (!hasOpenLeak) return t`Now explain the rest. Get a pin right first time to earn a star.`;
-  if (!selectedCharge) return t`One of those charges is dripping! Pick it to start.`;
+  if (!hasUnexplainedLeak(observation))
+    return t`Now the rest. A pin uses 1 battery. Right first time earns a star.`;
+  if (!selectedCharge) return t`That is your statement. One charge is dripping! Pick it to start.`;
   const charge = formatTransaction(selectedCharge);
   return t`Which clue fits ${charge}? Open each app below. Reading is free.`;
 }
 
 function getLevelTip(observation: LeakDetectiveObservation): string {
-  if (observation.canDispute) {
-    return observation.caseIndex === 0
-      ? t`Seeing double? Pin one of the twins. Report the other in the Bank app.`
-      : t`A thief has your card number. Which leak can no one explain?`;
+  const { canDispute, caseIndex, charges } = observation;
+  if (canDispute && charges.every((charge) => charge.status !== 'refunded')) {
+    if (caseIndex > 0) return t`A thief has your card number. Which leak can no one explain?`;
+    if (!hasUnexplainedLeak(observation))
+      return t`Seeing double? Pin one of the twins. Report the other in the Bank app.`;
   }
-  return t`Leaks first. But if you spend cash, note it before it fades.`;
+  return hasUnexplainedLeak(observation)
+    ? t`Leaks first. But if you spend cash, note it before it fades.`
+    : t`Start with the clue you are sure of. Each pin rules a charge out.`;
 }
 
 export function getTip(

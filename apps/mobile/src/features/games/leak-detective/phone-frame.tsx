@@ -22,7 +22,7 @@ export function PhoneFrame({ observation, dock, children }: PhoneFrameProps): Re
   const { t } = useLingui();
   const styles = useStyles();
   const isWide = useIsWideLayout();
-  const { battery, maxBattery, caseIndex, caseCount } = observation;
+  const { battery, maxBattery, caseIndex, caseCount, phase } = observation;
   const caseNumber = caseIndex + 1;
   const chargeColor = battery <= LOW_BATTERY ? PAINT.coral : PAINT.mint;
   return (
@@ -45,12 +45,16 @@ export function PhoneFrame({ observation, dock, children }: PhoneFrameProps): Re
       </Row>
       <View style={styles.screen}>
         {dock}
+        <Illustration drawing={CRACK} viewBox={CRACK_VIEW_BOX} style={styles.crack} />
         <Column
           gap="sm"
           justify="space-between"
-          style={[styles.content, isWide && styles.wideContent]}
+          style={[
+            styles.content,
+            phase !== 'finished' && styles.contentWithActions,
+            isWide && styles.wideContent,
+          ]}
         >
-          <Illustration drawing={CRACK} viewBox={CRACK_VIEW_BOX} style={styles.crack} />
           {children}
         </Column>
       </View>
@@ -96,7 +100,8 @@ const useStyles = createThemedStyles((colors) => ({
   cell: { width: 6, height: 10 },
   terminal: { width: 2, height: 6, backgroundColor: PAINT.cream },
   screen: { overflow: 'hidden', borderRadius: 16, backgroundColor: colors.surface },
-  content: { minHeight: 204, padding: SPACING.sm },
+  content: { padding: SPACING.sm },
+  contentWithActions: { minHeight: 204 },
   wideContent: { minHeight: 340, padding: SPACING.md },
-  crack: { position: 'absolute', top: 0, right: 0, width: 64, height: 64 },
+  crack: { position: 'absolute', top: 0, right: 0, width: 60, height: 60 },
 }));

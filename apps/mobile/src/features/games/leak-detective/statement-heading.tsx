@@ -75,7 +75,7 @@ const styles = StyleSheet.create({
   row: { paddingHorizontal: SPACING.sm },
   wideRow: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
   piggyBankPosition: { alignSelf: 'flex-end' },
-  piggyBank: { width: 53, height: 40 },
+  piggyBank: { width: 63, height: 48 },
   widePiggyBank: { width: 116, height: 88 },
   amount: { flex: 1 },
   star: { width: 24, height: 24 },

@@ -54,9 +54,9 @@ export function StatementScene({
               isDisabled={phase !== 'investigation' || charge.status !== 'unexplained'}
               onSelect={() => onSelectCharge(charge.index)}
             />
-            <View style={{ height: isWide ? 56 : 22 }}>
+            <View style={{ height: isWide ? 56 : 36 }}>
               {charge.isLeaking && (
-                <FallingDrops amountCents={charge.amountCents} size={isWide ? 24 : 15} />
+                <FallingDrops amountCents={charge.amountCents} size={isWide ? 24 : 17} />
               )}
             </View>
           </View>
