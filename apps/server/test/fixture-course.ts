@@ -1,7 +1,8 @@
+import { randomUUID } from 'node:crypto';
 import { COURSE } from '@money-quests/course';
 import { createRange } from '@money-quests/rules/collections';
 import type { Activity, Course, Quest } from '@money-quests/rules/content';
-import type { Attempt } from '@money-quests/rules/progress';
+import type { Attempt, Review } from '@money-quests/rules/progress';
 import type { Step } from '@money-quests/rules/steps';
 import { simulateAttempt } from './attempts.ts';
 
@@ -54,4 +55,20 @@ export function createQuizAttempt(score: number, overrides: Partial<Attempt> = {
     { optionId: index < correctCount ? 'correct' : 'incorrect' },
   ]);
   return { ...simulateAttempt(createQuiz(1)), moves, score, ...overrides };
+}
+
+/** Returns a practice round with one correct answer about `misconceptionId`. */
+export function createPracticeReview(
+  localDate: string,
+  misconceptionId = QUIZ_MISCONCEPTION_ID,
+): Review {
+  return {
+    id: randomUUID(),
+    kind: 'practice',
+    answers: [
+      { conceptId: 'saving', misconceptionId, shownMisconceptionId: null, isCorrect: true },
+    ],
+    finishedAt: `${localDate}T12:00:00.000Z`,
+    localDate,
+  };
 }

@@ -2,13 +2,15 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
+import rootManifest from '../../../package.json' with { type: 'json' };
 import { TEST_ENVIRONMENT } from './services.ts';
 
-const PRODUCTION_ENTRY_POINT = path.join(import.meta.dirname, '../src/main.ts');
+const ROOT_DIRECTORY = path.join(import.meta.dirname, '../../..');
 const TEST_ENTRY_POINT = path.join(import.meta.dirname, 'serve.ts');
 
 export interface ServerProcess {
   url: string;
+  pid: number;
   /** The lines of stdout and stderr so far. */
   outputLines: string[];
   /** Returns the exit code, or null if `signal` killed the process. */
@@ -16,7 +18,7 @@ export interface ServerProcess {
 }
 
 async function spawnServer(args: string[], env: NodeJS.ProcessEnv): Promise<ServerProcess> {
-  const child = spawn(process.execPath, args, { env });
+  const child = spawn(process.execPath, args, { cwd: ROOT_DIRECTORY, env });
   const exit = once(child, 'close');
   const outputLines: string[] = [];
   const url = await new Promise<string>((resolve, reject) => {
@@ -33,6 +35,7 @@ async function spawnServer(args: string[], env: NodeJS.ProcessEnv): Promise<Serv
   });
   return {
     url,
+    pid: child.pid!,
     outputLines,
     async stop(signal = 'SIGTERM') {
       child.kill(signal);
@@ -42,12 +45,13 @@ async function spawnServer(args: string[], env: NodeJS.ProcessEnv): Promise<Serv
   };
 }
 
-/** Runs main.ts, as `npm start` does. `environment` must include DATABASE_URL. */
+/** Runs the command of `npm start`. `environment` must include DATABASE_URL. */
 export function startProductionProcess(
   environment: Record<string, string>,
 ): Promise<ServerProcess> {
   const env = { ...process.env, ...TEST_ENVIRONMENT, ...environment };
-  return spawnServer([PRODUCTION_ENTRY_POINT], env);
+  const nodeArguments = rootManifest.scripts.start.replace('exec node ', '').split(' ');
+  return spawnServer(nodeArguments, env);
 }
 
 /** Runs serve.ts. The first groups that it creates get `joinCodes`. */

@@ -81,7 +81,7 @@ test('only the tombstones remain in the database', async () => {
   const { leader, member } = await createGroupWithMember(emptyServer);
   await member.client.pushAttempt({ body: createQuizAttempt(80) });
   await member.client.createGroup({ body: { name: 'Peer group' } });
-  // Counters for the shared address belong to no account, and expire within an hour.
+  // Counters for the shared address belong to no account, and maintenance deletes them.
   await emptyServer.context.db.deleteFrom('rateLimitCounters').execute();
   await Promise.all(Array.from({ length: REQUEST_BATCH_SIZE }, () => member.client.getProfile()));
 

@@ -27,6 +27,7 @@ export interface UsersTable {
   startedActivityIds: Generated<string[]>;
   summary: JSONColumnType<MemberSummary>;
   summaryCourseHash: string;
+  coursePercent: GeneratedAlways<number>;
   totalPoints: Generated<number>;
   /** Renewed by a trigger when `totalPoints` changes. The lower value wins a tie. */
   pointsSequence: GeneratedBigint;

@@ -47,9 +47,9 @@ export async function listOwnedGroups(db: Database, leaderId: string): Promise<G
     .selectFrom('groups')
     .select(GROUP_COLUMNS)
     .select(
-      sql<number[]>`array(
-        select (summary ->> 'coursePercent')::integer from users where group_id = groups.id
-      )`.as('coursePercents'),
+      sql<number[]>`array(select course_percent from users where group_id = groups.id)`.as(
+        'coursePercents',
+      ),
     )
     .where((eb) => eb.and({ leaderId, status: 'open' }))
     .orderBy('createdAt', 'desc')

@@ -20,6 +20,7 @@ const KNOWN_VALUES: Record<string, unknown> = {
   code: group.joinCode,
   groupId: group.id,
   memberId: learner.id,
+  misconceptionId: COURSE.misconceptions[0]!.id,
   nickname: learner.nickname,
   revision: 1,
 };
