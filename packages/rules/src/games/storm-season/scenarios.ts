@@ -8,7 +8,7 @@ const DOLLAR_CENTS = 100;
 const LOAN_FEE_BASIS_POINTS = 5000;
 /** A premium is this percentage of the mean claim, plus PREMIUM_FIXED_CENTS. */
 const PREMIUM_PERCENT = 125;
-const PREMIUM_FIXED_CENTS = 400;
+const PREMIUM_FIXED_CENTS = 300;
 
 const DAMAGE_PERCENTS: Record<WeatherId, Record<Zone, number>> = {
   sun: { quay: 0, cliff: 0 },

@@ -2,8 +2,19 @@ import { findMaxBy, getItemAt } from '../../collections/index.ts';
 import { sumBy } from '../../math/index.ts';
 import type { Job } from './level.ts';
 import { isJobAvailable, listLegalMoves, toggleInsurance } from './moves.ts';
-import { getShiftPayCents, getShortfallCents, listScenarios } from './scenarios.ts';
-import type { Protection, RecoveryMove, StormSeasonMove, StormSeasonObservation } from './state.ts';
+import {
+  countLoanScenarios,
+  getShiftPayCents,
+  getShortfallCents,
+  listScenarios,
+} from './scenarios.ts';
+import type {
+  Protection,
+  RecoveryMove,
+  Scenario,
+  StormSeasonMove,
+  StormSeasonObservation,
+} from './state.ts';
 
 const REINFORCEMENT_MIN_VALUE_CENTS = 12_000;
 const REINFORCEMENT_MIN_WEEK_COUNT = 3;
@@ -42,6 +53,13 @@ function distributeShifts(
   return { type: 'work', shiftCounts: level.jobs.map(getShiftCount) };
 }
 
+function isSafer(candidate: readonly Scenario[], baseline: readonly Scenario[]): boolean {
+  return (
+    countLoanScenarios(candidate) <= countLoanScenarios(baseline) &&
+    sumBy(candidate, getShortfallCents) < sumBy(baseline, getShortfallCents)
+  );
+}
+
 /**
  * Reinforces the most valuable asset early in the season. Then insures assets, in descending order
  * of value, where that reduces the amount that might have to be borrowed.
@@ -57,21 +75,19 @@ function chooseSensibleProtection(observation: StormSeasonObservation): Protecti
       asset.valueCents >= REINFORCEMENT_MIN_VALUE_CENTS &&
       remainingWeekCount >= REINFORCEMENT_MIN_WEEK_COUNT,
   );
-  const getTotalShortfallCents = (protection: Protection): number =>
-    sumBy(listScenarios(observation, protection), getShortfallCents);
 
   let protection: Protection = {
     insuredAssetIds: [],
     reinforcedAssetId: assetToReinforce?.id ?? null,
   };
-  let shortfallCents = getTotalShortfallCents(protection);
+  let scenarios = listScenarios(observation, protection);
   for (const asset of assets) {
-    if (shortfallCents === 0) break;
+    if (countLoanScenarios(scenarios) === 0) break;
     const candidate = toggleInsurance(observation, protection, asset.id);
-    const candidateShortfallCents = getTotalShortfallCents(candidate);
-    if (candidateShortfallCents < shortfallCents) {
+    const candidateScenarios = listScenarios(observation, candidate);
+    if (isSafer(candidateScenarios, scenarios)) {
       protection = candidate;
-      shortfallCents = candidateShortfallCents;
+      scenarios = candidateScenarios;
     }
   }
   return protection;

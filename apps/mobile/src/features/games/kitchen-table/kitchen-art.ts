@@ -7,6 +7,7 @@ import {
   repeatPath,
 } from '@/ui/drawing/paths';
 import {
+  drawDottedLine,
   drawFill,
   drawLine,
   drawOutlinedLine,
@@ -18,8 +19,8 @@ import {
 import { ENAMELS, PAINT } from '@/ui/tokens';
 
 const LAMP: Drawing = [
-  drawFill('M-13 30L-78 150H78L13 30Z', PAINT.gold, 0.2),
-  drawFill('M-9 30L-42 150H42L9 30Z', PAINT.gold, 0.16),
+  drawFill('M-13 30L-78 150H78L13 30Z', PAINT.orange, 0.35),
+  drawFill('M-9 30L-42 150H42L9 30Z', PAINT.gold, 0.5),
   drawLine('M0 -40V14'),
   drawShape(getCirclePath(0, 30, 5), PAINT.cream, 1.5),
   drawShape('M-15 30Q-14 14 0 13Q14 14 15 30Z', PAINT.orange),
@@ -59,6 +60,25 @@ export const WOOD_GRAIN_VIEW_BOX = '0 0 330 180';
 export const WOOD_GRAIN: Drawing = [
   drawFill(getEllipsePath(165, 50, 150, 56), PAINT.gold, 0.28),
   drawShade(repeatPath(5, (index) => getRectPath(0, 24 + index * 34, 330, 1.5))),
+];
+
+const TEACUP: Drawing = [
+  drawShape(getEllipsePath(0, 12, 24, 7), PAINT.white),
+  ...drawOutlinedLine('M14 -5q11 -1 8 7q-2 4 -10 3', ENAMELS.blue.tint, 1.5),
+  drawShape('M-16 -10Q-15 13 0 13Q15 13 16 -10Z', ENAMELS.blue.tint),
+  drawShape(getEllipsePath(0, -10, 16, 5), PAINT.woodShade),
+];
+
+const BISCUIT_PLATE: Drawing = [
+  drawShape(getEllipsePath(0, 6, 36, 12), PAINT.white),
+  ...[-14, 14, 0].map((x) => drawShape(getEllipsePath(x, Math.abs(x) / 4, 12, 6), PAINT.gold, 1.5)),
+  drawDottedLine('M-19 4L-4 -1L4 1L19 4', PAINT.woodShade, 2.4, 7.5),
+];
+
+export const PLACE_SETTING_VIEW_BOX = '0 0 200 56';
+export const PLACE_SETTING: Drawing = [
+  placeDrawing(BISCUIT_PLATE, { x: 60, y: 28 }),
+  placeDrawing(TEACUP, { x: 146, y: 28 }),
 ];
 
 export const CLOUD_VIEW_BOX = '0 0 100 44';

@@ -10,12 +10,20 @@ import { useIsWideLayout } from '@/ui/theme';
 import { BORDER_WIDTH, ENAMELS, PAINT, RADIUS, SPACING } from '@/ui/tokens';
 import { AfternoonCalendar } from './afternoon-calendar';
 import { IdeaNote } from './idea-note';
-import { ROOM, ROOM_VIEW_BOX, WOOD_GRAIN, WOOD_GRAIN_VIEW_BOX } from './kitchen-art';
+import {
+  ROOM,
+  ROOM_VIEW_BOX,
+  PLACE_SETTING,
+  PLACE_SETTING_VIEW_BOX,
+  WOOD_GRAIN,
+  WOOD_GRAIN_VIEW_BOX,
+} from './kitchen-art';
 import { RelativeSeat } from './relative-seat';
 import type { Selection } from './selection';
 import { TableObjects } from './table-objects';
 
-const WIDE_SCALE = 1.65;
+const WIDE_SCALE = 1.55;
+const NOTE_HEIGHT = 57;
 const NAMEPLATE_OVERLAP = 25;
 
 interface KitchenSceneProps {
@@ -64,7 +72,14 @@ export function KitchenScene({ selection, onSelect, ...turn }: KitchenSceneProps
           isJarSelected={selection?.type === 'jar'}
           onPressJar={() => onSelect({ type: 'jar' })}
         />
-        <Row gap="xs" align="stretch" justify="center" style={isWide && styles.wideNotes}>
+        <Row gap="xs" align="stretch" justify="center" style={{ minHeight: NOTE_HEIGHT * scale }}>
+          {ideas.length === 0 && (
+            <Illustration
+              drawing={PLACE_SETTING}
+              viewBox={PLACE_SETTING_VIEW_BOX}
+              style={StyleSheet.absoluteFill}
+            />
+          )}
           {ideas.map((idea) => (
             <IdeaNote
               key={idea.id}
@@ -102,5 +117,4 @@ const styles = StyleSheet.create({
     borderBottomColor: PAINT.woodShade,
     backgroundColor: PAINT.wood,
   },
-  wideNotes: { minHeight: 84 },
 });

@@ -4,20 +4,18 @@ import {
   type KitchenTableObservation,
 } from '@money-quests/rules/games/kitchen-table';
 import { useState, type ReactNode } from 'react';
-import { Appear } from '@/ui/appear';
-import { FocusTarget } from '@/ui/focus-target';
 import { Column, SplitLayout } from '@/ui/layout';
-import { Panel } from '@/ui/panel';
-import { Text } from '@/ui/text';
 import { useIsWideLayout } from '@/ui/theme';
-import { SPACING } from '@/ui/tokens';
 import { CoachTip } from '../coach-tip';
 import type { BoardProps } from '../game-view';
+import { EndRoundButton } from './end-round-button';
 import { KitchenScene } from './kitchen-scene';
 import { getTip } from './kitchen-table-tips';
 import { MoveCards } from './move-cards';
+import { getRecap } from './recap';
 import { getRetrySelection, isMoveShown, type Selection } from './selection';
 import { getSelectionSpeech, getTurnSpeech } from './speech';
+import { SpeechCard } from './speech-card';
 import { TableSummary } from './table-summary';
 
 export function KitchenTableBoard({
@@ -34,6 +32,8 @@ export function KitchenTableBoard({
     ? getSelectionSpeech(observation, selection)
     : getTurnSpeech(observation, lastTurn);
   const isRetry = selection !== null && selection === retrySelection;
+  const recap =
+    lastTurn && (!selection || isRetry) ? getRecap(lastTurn.observation, lastTurn.move) : null;
   const tip = selection ? null : getTip(observation);
 
   return (
@@ -52,22 +52,19 @@ export function KitchenTableBoard({
           <TableSummary observation={observation} />
         ) : (
           <Column gap={isWide ? 'md' : 'sm'}>
-            <Appear key={`${moveCount}-${speech.heading}`} effect={isRetry ? 'shake' : 'rise'}>
-              <FocusTarget>
-                <Panel gap="none" style={{ paddingVertical: isWide ? SPACING.lg : SPACING.sm }}>
-                  <Text variant={isWide ? 'heading' : 'caption'} tone="link" headingLevel={2}>
-                    {speech.heading}
-                  </Text>
-                  <Text variant={isWide ? 'body' : 'small'}>{speech.text}</Text>
-                </Panel>
-              </FocusTarget>
-            </Appear>
+            <SpeechCard
+              key={`${moveCount}-${speech.heading}`}
+              speech={speech}
+              recap={recap}
+              isRejection={isRetry}
+            />
             <MoveCards
               observation={observation}
               moves={listLegalMoves(observation).filter((move) => isMoveShown(move, selection))}
               onMove={onMove}
             />
             {tip ? <CoachTip speaker="pip" text={tip} /> : null}
+            <EndRoundButton observation={observation} onMove={onMove} />
           </Column>
         )
       }

@@ -19,7 +19,9 @@ function getFirstRoundTip(observation: KitchenTableObservation): string | null {
       : null;
   }
   if (counts.heardWorries === 0) return t`Press someone with a cloud. Each try uses a cup of tea.`;
-  return ideas.length > 0 ? t`Keep listening. Purple clouds hide the big ideas.` : null;
+  return ideas.length > 0
+    ? t`Keep listening. Purple clouds hide the big ideas.`
+    : t`Listening earns a heart. Now try Nana or Kofi.`;
 }
 
 export function getTip(observation: KitchenTableObservation): string | null {

@@ -66,9 +66,10 @@ function listCommitmentEffects({
 
 function listRoundEndEffects({ gapCents, cues }: KitchenTableObservation): string[] {
   const lateFee = formatDollars(LATE_FEE_CENTS);
-  const effects = [gapCents > 0 ? t`The gap carries over, plus ${lateFee}` : t`The bills are paid`];
-  if (RELATIVE_IDS.some((relativeId) => cues[relativeId]))
-    effects.push(t`Anyone unheard loses a heart`);
+  const effects = gapCents > 0 ? [t`The gap would stay, plus a ${lateFee} late fee`] : [];
+  if (RELATIVE_IDS.some((relativeId) => cues[relativeId])) {
+    effects.push(t`Anyone unheard would lose a heart`);
+  }
   return effects;
 }
 

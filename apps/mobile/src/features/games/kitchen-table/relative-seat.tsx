@@ -14,6 +14,7 @@ import { CharacterPortrait } from '@/features/cast/character-portrait';
 import { useKeyframeStyle } from '@/ui/motion';
 import { Text } from '@/ui/text';
 import { Touchable } from '@/ui/touchable';
+import { useAnnouncement } from '@/ui/use-announcement';
 import { FloatingChange } from '../floating-change';
 import { describeHearts, getRelativeName } from './kitchen-table-text';
 import { TableLabel } from './table-label';
@@ -43,6 +44,14 @@ const POSTURE_KEYFRAMES: Record<Feeling | 'calm', CSSAnimationKeyframes> = {
   },
   calm: { '50%': { transform: [{ translateY: 1.5 }] } },
 };
+
+/** After the first level, the face hides a deep worry until Pip has labelled it. */
+function getExpression(observation: KitchenTableObservation, relativeId: RelativeId): Expression {
+  const cue = observation.cues[relativeId];
+  if (!cue) return TRUST_EXPRESSIONS[observation.relatives[relativeId].trust] ?? 'excited';
+  const isMasked = cue.isDeep && observation.level.number > 1 && !observation.areFeelingsLabelled;
+  return isMasked ? 'neutral' : FEELING_EXPRESSIONS[cue.feeling];
+}
 
 function describeSeat(
   { cues, relatives }: KitchenTableObservation,
@@ -82,10 +91,9 @@ export function RelativeSeat({
     durationMs: 2800,
     isLooping: true,
   });
-  const expression = cue
-    ? FEELING_EXPRESSIONS[cue.feeling]
-    : (TRUST_EXPRESSIONS[trust] ?? 'excited');
+  const expression = getExpression(observation, relativeId);
   const trustChange = trust - previous.relatives[relativeId].trust;
+  useAnnouncement(trustChange === 0 ? '' : describeSeat(observation, relativeId));
   const wasHeard =
     observation.counts.heardWorries > previous.counts.heardWorries &&
     observation.lastRevealedWorry?.relativeId === relativeId;
@@ -104,7 +112,7 @@ export function RelativeSeat({
       </View>
       <View style={styles.portrait}>
         <Animated.View style={postureStyle}>
-          <CharacterPortrait characterId={relativeId} expression={expression} size={82 * scale} />
+          <CharacterPortrait characterId={relativeId} expression={expression} size={92 * scale} />
         </Animated.View>
         <FloatingChange key={moveCount} change={trustChange} format={describeHearts} />
       </View>

@@ -20,7 +20,7 @@ export function getRetrySelection(
     : null;
 }
 
-/** A move that concerns no object on the board is shown whatever the selection. */
+/** Whether `move` gets a card under `selection`. Ending the round has its own button. */
 export function isMoveShown(move: KitchenTableMove, selection: Selection | null): boolean {
   switch (move.type) {
     case 'talk':
@@ -30,7 +30,10 @@ export function isMoveShown(move: KitchenTableMove, selection: Selection | null)
     case 'contribute':
     case 'discloseLimit':
       return selection?.type === 'jar';
-    default:
+    case 'answerRequest':
+    case 'resolveCommitment':
       return true;
+    case 'endRound':
+      return false;
   }
 }

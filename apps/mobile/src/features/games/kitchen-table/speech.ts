@@ -59,10 +59,7 @@ function getReply(previous: KitchenTableObservation, move: KitchenTableMove): Sp
           )
         : createQuote('nana', t`Thank you. That is a fair share, and not a cent more.`);
     case 'discloseLimit':
-      return {
-        heading: t`You`,
-        text: t`“I can share my spare money. The rest is for my goal, and I am keeping it.”`,
-      };
+      return createQuote('nana', t`Good. Now we all know where we stand.`);
     case 'answerRequest':
       return createQuote(
         getPendingRequest(previous).relativeId,

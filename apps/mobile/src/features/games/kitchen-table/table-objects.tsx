@@ -99,7 +99,8 @@ export function TableObjects({
         </TableLabel>
         <FloatingChange
           key={`gap-${moveCount}`}
-          change={Math.max(0, previous.gapCents - gapCents)}
+          change={gapCents - previous.gapCents}
+          isIncreaseGood={false}
           format={formatDollars}
         />
       </View>

@@ -1,6 +1,7 @@
 import {
   getArchPath,
   getCirclePath,
+  getEllipsePath,
   getRaysPath,
   getRectPath,
   repeatPath,
@@ -32,6 +33,23 @@ export const QUAY: Drawing = [
   drawShape(getRectPath(-4, 1, 188, 8), PAINT.wood),
 ];
 
+const GULL: Drawing = [
+  drawLine('M10 14v6M14 14v6', PAINT.ink, 1.2),
+  drawShape('M3 3L-2 5L3 6Z', PAINT.gold, 1),
+  drawShape('M3 4Q5 -2 10 3L11 7L23 9Q16 17 8 15Q2 12 3 4Z', PAINT.white, 1.3),
+  drawFill(getCirclePath(6, 4, 0.9), PAINT.ink),
+];
+
+const CRAB: Drawing = [
+  drawLine('M-6 1l-5 4M6 1l5 4M-5 -2l-5 -5M5 -2l5 -5', PAINT.ink, 1.4),
+  drawShape(
+    getEllipsePath(0, 0, 7, 4.5) + getCirclePath(-10, -8, 2.6) + getCirclePath(10, -8, 2.6),
+    PAINT.coral,
+    1.3,
+  ),
+  drawShape(getCirclePath(-2.4, -5, 1.6) + getCirclePath(2.4, -5, 1.6), PAINT.white, 1),
+];
+
 export const CLIFF: Drawing = [
   drawShape('M2 2H184V124H-2L3 84L0 60L5 34Z', PAINT.wood),
   drawShade('M0 78L40 70L84 82L130 68L180 78V92L126 84L80 96L36 84L0 92ZM150 10H180V62L160 56Z'),
@@ -39,6 +57,12 @@ export const CLIFF: Drawing = [
     'M1 1H184V12Q170 20 156 12Q140 20 124 12Q108 20 92 12Q76 20 60 12Q44 20 30 12Q14 20 1 12Z',
     PAINT.leaf,
   ),
+  drawShape(getArchPath(96, 76, 34, 48), PAINT.woodShade),
+  drawFill(getArchPath(102, 83, 22, 41), PAINT.ink),
+  drawShape('M150 62H184V68H156Z', PAINT.woodShade, 1.5),
+  placeDrawing(GULL, { x: 154, y: 42 }),
+  drawShape('M22 124Q22 94 44 96Q66 94 70 124Z', PAINT.slate),
+  placeDrawing(CRAB, { x: 45, y: 91 }),
 ];
 
 export const LIGHTHOUSE_VIEW_BOX = '0 0 36 84';
@@ -84,7 +108,7 @@ export const SUN: Drawing = [
 
 export const RAIN: Drawing = [
   drawLine(
-    repeatPath(70, (index) => `M${(index * 47) % 340} ${(index * 31) % 200}l-4 11`),
+    repeatPath(70, (index) => `M${(index * 47) % 340} ${(index * index * 13) % 197}l-4 11`),
     PAINT.white,
     1.2,
   ),
