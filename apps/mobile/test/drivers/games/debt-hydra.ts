@@ -12,8 +12,10 @@ function listButtonPrefixes(move: HydraMove): string[] {
   switch (move.type) {
     case 'pay':
       return [`${DEBT_NAMES[move.debtId]}:`];
+    case 'payMinimums':
+      return ['Feed all'];
     case 'defer':
-      return ['Call (', `${DEBT_NAMES[move.debtId]}:`];
+      return ['Call', `${DEBT_NAMES[move.debtId]}:`];
     case 'acceptRefinance':
       return ['Swap:'];
     case 'declineRefinance':

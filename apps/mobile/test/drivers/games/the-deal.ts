@@ -13,7 +13,7 @@ const BUTTON_NAMES = {
   inspect: 'Read the small print',
   disputeFee: 'Challenge the fee',
   showQuote: matchPrefix('Show quote'),
-  accept: 'Deal',
+  accept: /^(Deal|Final deal)$/,
   declineAll: matchPrefix('Walk away'),
   payCash: matchPrefix('Pay $'),
   cancelCheckout: matchPrefix('Not yet'),

@@ -30,9 +30,27 @@ export function getMinimumPaymentCents(debt: Debt): number {
   return Math.min(debt.minimumCents, debt.balanceCents);
 }
 
+/** With one debt left and no bill ahead there is nothing to divide, so a payment has no cap. */
+export function isPaymentUncapped(observation: HydraObservation): boolean {
+  return !observation.nextBill && listOutstandingDebts(observation).length === 1;
+}
+
 /** The amount of one `pay` move. It is 0 when the move is illegal. */
-export function getPaymentCents({ cashCents }: HydraObservation, debt: Debt): number {
-  return Math.min(PAYMENT_INCREMENT_CENTS, cashCents, debt.balanceCents);
+export function getPaymentCents(observation: HydraObservation, debt: Debt): number {
+  const payableCents = Math.min(observation.cashCents, debt.balanceCents);
+  return isPaymentUncapped(observation)
+    ? payableCents
+    : Math.min(PAYMENT_INCREMENT_CENTS, payableCents);
+}
+
+/** The first level has no `payMinimums` move, so that the player learns each minimum by paying it. */
+export function hasMinimumsShortcut({ level }: HydraObservation): boolean {
+  return level.number > 1;
+}
+
+export function canPayMinimums(observation: HydraObservation): boolean {
+  const dueCents = getTotalDueCents(observation);
+  return hasMinimumsShortcut(observation) && dueCents > 0 && dueCents <= observation.cashCents;
 }
 
 export function canDeferDebt({ remainingDeferralCount }: HydraObservation, debt: Debt): boolean {

@@ -1,7 +1,5 @@
 import { getItemById } from '../../collections/index.ts';
-import { sumBy } from '../../math/index.ts';
 import {
-  getInterestCents,
   getPriorityDebt,
   getRequiredReserveCents,
   getTotalBalanceCents,
@@ -12,8 +10,8 @@ import {
 import { sumCharges } from './months.ts';
 import type { ChargeType, HydraMove, HydraObservation, HydraState } from './state.ts';
 
-/** A balance left at the end counts as this many more months of its interest. */
-const PROJECTED_INTEREST_MONTHS = 3;
+/** This share of a balance left at the end counts as interest still to come. */
+const FUTURE_INTEREST_PERCENT = 10;
 
 /** How many moves must show a misconception before it is reported. Fewer count as slips. */
 const EVIDENCE_THRESHOLDS = {
@@ -24,10 +22,11 @@ const EVIDENCE_THRESHOLDS = {
 };
 type MoveMisconceptionId = keyof typeof EVIDENCE_THRESHOLDS;
 
-export function getOutcome({ charges, debts }: HydraObservation): number {
-  return (
-    -sumCharges(charges).totalCents - PROJECTED_INTEREST_MONTHS * sumBy(debts, getInterestCents)
+export function getOutcome(ending: HydraObservation): number {
+  const futureInterestCents = Math.floor(
+    (getTotalBalanceCents(ending) * FUTURE_INTEREST_PERCENT) / 100,
   );
+  return -sumCharges(ending.charges).totalCents - futureInterestCents;
 }
 
 export function findMisconceptionId(

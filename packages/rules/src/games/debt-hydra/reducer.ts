@@ -2,6 +2,7 @@ import { getItemAt, getItemById } from '../../collections/index.ts';
 import { createRandom, type Random } from '../../random/index.ts';
 import {
   canDeferDebt,
+  canPayMinimums,
   getPaymentCents,
   getRefinanceTarget,
   getTotalBalanceCents,
@@ -64,8 +65,7 @@ function replaceDebt(state: HydraState, nextDebt: Debt): HydraState {
   };
 }
 
-function payDebt(state: HydraState, debt: Debt): HydraState {
-  const paymentCents = getPaymentCents(state, debt);
+function payDebt(state: HydraState, debt: Debt, paymentCents: number): HydraState {
   const balanceCents = debt.balanceCents - paymentCents;
   const dueCents = Math.max(0, debt.dueCents - paymentCents);
   const nextState = {
@@ -74,6 +74,10 @@ function payDebt(state: HydraState, debt: Debt): HydraState {
     monthMoveCount: state.monthMoveCount + 1,
   };
   return getTotalBalanceCents(nextState) === 0 ? { ...nextState, phase: 'finished' } : nextState;
+}
+
+function payMinimums(state: HydraState): HydraState {
+  return state.debts.reduce((nextState, debt) => payDebt(nextState, debt, debt.dueCents), state);
 }
 
 function deferDebt(state: HydraState, debt: Debt): HydraState {
@@ -107,8 +111,12 @@ function recordMisconception(state: HydraState, move: HydraMove): HydraState {
 export function applyMove(previousState: HydraState, move: HydraMove): HydraState {
   const state = recordMisconception(previousState, move);
   switch (move.type) {
-    case 'pay':
-      return payDebt(state, getItemById(state.debts, move.debtId));
+    case 'pay': {
+      const debt = getItemById(state.debts, move.debtId);
+      return payDebt(state, debt, getPaymentCents(state, debt));
+    }
+    case 'payMinimums':
+      return payMinimums(state);
     case 'defer':
       return deferDebt(state, getItemById(state.debts, move.debtId));
     case 'acceptRefinance':
@@ -125,6 +133,7 @@ export function listLegalMoves(observation: HydraObservation): HydraMove[] {
   if (observation.phase === 'refinance')
     return [{ type: 'acceptRefinance' }, { type: 'declineRefinance' }];
   const moves: HydraMove[] = [{ type: 'endMonth' }];
+  if (canPayMinimums(observation)) moves.push({ type: 'payMinimums' });
   for (const debt of observation.debts) {
     if (getPaymentCents(observation, debt) > 0) moves.push({ type: 'pay', debtId: debt.id });
     if (canDeferDebt(observation, debt)) moves.push({ type: 'defer', debtId: debt.id });

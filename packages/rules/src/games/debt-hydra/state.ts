@@ -19,7 +19,7 @@ export interface Charge {
 
 export type HydraMove =
   | { type: 'pay' | 'defer'; debtId: DebtId }
-  | { type: 'acceptRefinance' | 'declineRefinance' | 'endMonth' };
+  | { type: 'payMinimums' | 'acceptRefinance' | 'declineRefinance' | 'endMonth' };
 
 export interface HydraObservation {
   level: HydraLevel;

@@ -1,6 +1,7 @@
 import { findMaxBy } from '../../collections/index.ts';
 import {
   canDeferDebt,
+  canPayMinimums,
   getPaymentCents,
   getPriorityDebt,
   getRequiredReserveCents,
@@ -10,7 +11,9 @@ import {
 import type { HydraMove, HydraObservation } from './state.ts';
 
 /** Pays the smallest minimum first, which avoids the most late fees when cash is short. */
-function chooseMinimumPayment({ debts, cashCents }: HydraObservation): HydraMove | undefined {
+function chooseMinimumPayment(observation: HydraObservation): HydraMove | undefined {
+  if (canPayMinimums(observation)) return { type: 'payMinimums' };
+  const { debts, cashCents } = observation;
   const dueDebts = debts.filter((debt) => debt.dueCents > 0);
   if (dueDebts.length === 0 || cashCents === 0) return undefined;
   return { type: 'pay', debtId: findMaxBy(dueDebts, (debt) => -debt.dueCents).id };

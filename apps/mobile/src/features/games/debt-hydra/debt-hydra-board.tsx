@@ -1,6 +1,8 @@
 import { t } from '@lingui/core/macro';
 import { getItemById } from '@money-quests/rules/collections';
 import {
+  canPayMinimums,
+  getTotalDueCents,
   sumCharges,
   type Debt,
   type HydraMove,
@@ -64,14 +66,25 @@ export function DebtHydraBoard({
     onMove(move);
   }
 
-  // An unpayable debt stays enabled, because disabling a focused control would drop the focus.
+  // Controls stay enabled and explain a refusal, because disabling a focused one drops the focus.
   function pressDebt(debt: Debt): void {
     const rejectionReason = getRejectionReason(observation, debt, isDeferring);
     if (rejectionReason) setNotice(rejectionReason);
     else playMove({ type: isDeferring ? 'defer' : 'pay', debtId: debt.id });
   }
 
+  function payMinimums(): void {
+    if (canPayMinimums(observation)) playMove({ type: 'payMinimums' });
+    else if (getTotalDueCents(observation) === 0)
+      setNotice(t`They are all fed. Tap a head to pay extra.`);
+    else setNotice(t`The chest cannot feed them all. Tap the ones that you can.`);
+  }
+
   function toggleDeferring(): void {
+    if (observation.remainingDeferralCount === 0) {
+      setNotice(t`You have used all your calls.`);
+      return;
+    }
     setNotice(isDeferring ? null : t`Tap a head to ask its lender to pause this month's minimum.`);
     setIsDeferring(!isDeferring);
   }
@@ -84,6 +97,7 @@ export function DebtHydraBoard({
         observation={observation}
         isDeferring={isDeferring}
         onToggleDeferring={toggleDeferring}
+        onPayMinimums={payMinimums}
         onEndMonth={() => playMove({ type: 'endMonth' })}
       />
     );

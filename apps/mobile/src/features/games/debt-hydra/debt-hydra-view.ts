@@ -34,7 +34,7 @@ export const debtHydraView: GameView<HydraObservation, HydraMove> = {
   describeMove,
   listStats,
   chart: {
-    getTitle: () => t`What you owed, month by month`,
+    getTitle: () => t`What you owed`,
     listValues: listMonthlyBalances,
     formatValue: formatDollars,
   },

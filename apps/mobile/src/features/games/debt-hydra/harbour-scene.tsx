@@ -13,7 +13,7 @@ import { DEBT_ROW_MAX_WIDTH, getBalanceChangeCents, HydraFigure } from './hydra-
 import { describeMoment } from './hydra-text';
 import { Pier } from './pier';
 
-const FIGURE_HEIGHTS = { narrow: 170, wide: 260 };
+const FIGURE_HEIGHTS = { narrow: 170, wide: 300 };
 
 interface HarbourSceneProps {
   observation: HydraObservation;
@@ -27,11 +27,12 @@ export function HarbourScene({ observation, previous, onPressDebt }: HarbourScen
   const [rowSize, setRowSize] = useState({ width: 0, height: 0 });
   const { debts, charges, phase } = observation;
   const cost = formatDollars(sumCharges(charges).totalCents);
-  const paidIndex = debts.findIndex((debt) => getBalanceChangeCents(previous, debt) < 0);
-  const shotOffset = {
-    x: rowSize.width * ((paidIndex + 0.5) / debts.length - 0.5),
-    y: figureHeight / 2 - rowSize.height,
-  };
+  const shotOffsets = debts
+    .filter((debt) => getBalanceChangeCents(previous, debt) < 0)
+    .map((debt) => ({
+      x: rowSize.width * ((debts.indexOf(debt) + 0.5) / debts.length - 0.5),
+      y: figureHeight / 2 - rowSize.height,
+    }));
 
   return (
     <View style={styles.frame}>
@@ -61,9 +62,7 @@ export function HarbourScene({ observation, previous, onPressDebt }: HarbourScen
           ))}
         </Row>
       </View>
-      {phase !== 'refinance' && (
-        <Pier observation={observation} shotOffset={paidIndex < 0 ? null : shotOffset} />
-      )}
+      {phase !== 'refinance' && <Pier observation={observation} shotOffsets={shotOffsets} />}
     </View>
   );
 }

@@ -71,9 +71,11 @@ export function describeMove(observation: HydraObservation, move: HydraMove): st
     case 'pay': {
       const payment = formatDollars(getPaymentCents(observation, debt));
       return debt.dueCents > 0
-        ? t`Pay ${payment} of the minimum (${name})`
+        ? t`Pay ${payment} to a hungry head (${name})`
         : t`Pay ${payment} extra (${name}, ${apr})`;
     }
+    case 'payMinimums':
+      return t`Pay every minimum`;
     case 'defer':
       return t`Call the lender (${name})`;
     case 'acceptRefinance':

@@ -6,6 +6,7 @@ import {
   getRequiredReserveCents,
   getTotalDueCents,
   isDeadlineNear,
+  isPaymentUncapped,
   listOutstandingDebts,
   type Charge,
   type Debt,
@@ -57,8 +58,17 @@ function getDeadlineTip(observation: HydraObservation): string | null {
   return t`Pay-later is waking up! Sink it by the end of month ${monthNumber}, or it adds ${fee}.`;
 }
 
+function getLastDebtTip(observation: HydraObservation): string | null {
+  const canPay = isPaymentUncapped(observation) && observation.cashCents > 0;
+  return canPay ? t`One head left, and no bill in sight. One tap fires the whole chest!` : null;
+}
+
 function getTutorialTip(observation: HydraObservation): string | null {
   const { level, monthNumber, cashCents, event } = observation;
+  if (monthNumber === 1 && level.deferralCount > 0)
+    return t`A call pauses one minimum for a month. Use them now, or save them for bad luck?`;
+  if (monthNumber === 1 && level.number > 1)
+    return t`"Feed all" pays every minimum at once. Coins you do not fire stay in the chest.`;
   if (level.number > 1 || monthNumber > LAST_TUTORIAL_MONTH) return null;
   if (event.rateChange) return t`Rates can change. Which head has the highest APR now?`;
   if (monthNumber > 1)
@@ -67,7 +77,7 @@ function getTutorialTip(observation: HydraObservation): string | null {
     return t`Tap a head to fire a coin. Each needs its minimum, or it adds a late fee.`;
   return cashCents > 0
     ? t`All fed. Fire the rest at the highest APR. Each dollar there grows fastest.`
-    : t`Now end the month. Each head grows by its interest.`;
+    : t`Now end the month. Each head grows by its + number. That is interest.`;
 }
 
 export function getTip(
@@ -81,6 +91,7 @@ export function getTip(
     getDeferralTip(observation) ??
     getReserveTip(observation) ??
     getDeadlineTip(observation) ??
+    getLastDebtTip(observation) ??
     getTutorialTip(observation)
   );
 }

@@ -1,20 +1,45 @@
 import { useLingui } from '@lingui/react/macro';
 import {
+  getTotalDueCents,
+  hasMinimumsShortcut,
   listMonthEndCharges,
   sumCharges,
   type HydraObservation,
 } from '@money-quests/rules/games/debt-hydra';
 import { formatDollars } from '@money-quests/rules/money';
-import Phone from 'lucide-react-native/icons/phone';
-import PhoneOff from 'lucide-react-native/icons/phone-off';
 import type { ReactNode } from 'react';
-import { Button } from '@/ui/button';
+import { StyleSheet } from 'react-native';
 import { Row } from '@/ui/layout';
+import { OptionCard } from '@/ui/option-card';
+import { Text } from '@/ui/text';
+import { PAINT, SPACING } from '@/ui/tokens';
+
+interface ActionCardProps {
+  title: string;
+  caption: string;
+  isPrimary?: boolean;
+  onPress: () => void;
+}
+
+function ActionCard({ title, caption, isPrimary = false, onPress }: ActionCardProps): ReactNode {
+  const color = isPrimary ? PAINT.ink : undefined;
+  return (
+    <OptionCard onPress={onPress} style={[styles.card, isPrimary && styles.primary]}>
+      <Text variant="bodyStrong" align="center" color={color}>
+        {title}
+      </Text>
+      <Text variant="caption" align="center" color={color}>
+        {caption}
+      </Text>
+    </OptionCard>
+  );
+}
 
 interface MonthActionsProps {
   observation: HydraObservation;
   isDeferring: boolean;
   onToggleDeferring: () => void;
+  onPayMinimums: () => void;
   onEndMonth: () => void;
 }
 
@@ -22,29 +47,42 @@ export function MonthActions({
   observation,
   isDeferring,
   onToggleDeferring,
+  onPayMinimums,
   onEndMonth,
 }: MonthActionsProps): ReactNode {
   const { t } = useLingui();
-  const { level, remainingDeferralCount } = observation;
+  const { level, remainingDeferralCount, cashCents, nextBill } = observation;
   const { feeCents } = sumCharges(listMonthEndCharges(observation));
+  const dueCents = getTotalDueCents(observation);
   const fees = formatDollars(feeCents);
+  const cash = formatDollars(cashCents);
   return (
-    <Row align="stretch">
+    <Row gap="xs" align="stretch">
       {level.deferralCount > 0 && (
-        <Button
-          variant="secondary"
-          icon={isDeferring ? PhoneOff : Phone}
-          label={isDeferring ? t`Hang up` : t`Call (${remainingDeferralCount})`}
-          isDisabled={remainingDeferralCount === 0}
+        <ActionCard
+          title={isDeferring ? t`Hang up` : t`Call`}
+          caption={t`${remainingDeferralCount} left`}
           onPress={onToggleDeferring}
         />
       )}
-      <Button
-        variant={feeCents > 0 ? 'secondary' : 'primary'}
-        label={feeCents > 0 ? t`End month (${fees} in fees)` : t`End month`}
+      {hasMinimumsShortcut(observation) && (
+        <ActionCard
+          title={t`Feed all`}
+          caption={dueCents > 0 ? formatDollars(dueCents) : t`Done`}
+          onPress={onPayMinimums}
+        />
+      )}
+      <ActionCard
+        title={t`End month`}
+        caption={feeCents > 0 ? t`${fees} in fees!` : t`Keep ${cash}`}
+        isPrimary={cashCents === 0 || (nextBill !== undefined && feeCents === 0)}
         onPress={onEndMonth}
-        style={{ flex: 1 }}
       />
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { flex: 1, gap: 0, paddingHorizontal: 0, paddingVertical: SPACING.xs },
+  primary: { backgroundColor: PAINT.gold, borderColor: PAINT.woodShade },
+});

@@ -17,7 +17,7 @@ import { Text } from '@/ui/text';
 import { useIsWideLayout } from '@/ui/theme';
 import { BORDER_WIDTH, DURATION_MS, PAINT, RADIUS, SPACING } from '@/ui/tokens';
 import { LearnerPortrait } from '../learner-portrait';
-import { CANNON_ART, CANNON_VIEW_BOX } from './art/harbour';
+import { CANNON_ART, CANNON_VIEW_BOX, CHEST_ART, CHEST_VIEW_BOX } from './art/harbour';
 import { FlyingCoin, type Offset } from './flying-coin';
 
 const MAX_DRAWN_COINS = 10;
@@ -52,20 +52,25 @@ function CashDisplay({ cashCents }: { cashCents: number }): ReactNode {
 
 interface PierProps {
   observation: HydraObservation;
-  /** From the cannon to the head that was just paid. Null after any other move. */
-  shotOffset: Offset | null;
+  /** From the cannon to each head that the last move paid. */
+  shotOffsets: Offset[];
 }
 
-export function Pier({ observation, shotOffset }: PierProps): ReactNode {
+export function Pier({ observation, shotOffsets }: PierProps): ReactNode {
   const { t } = useLingui();
   const transitionStyle = useTransitionStyle('transform', DURATION_MS.fast);
   const { cashCents, nextBill } = observation;
-  const angleRadians = shotOffset ? Math.atan2(shotOffset.x, -shotOffset.y) : 0;
+  const isWide = useIsWideLayout();
+  const aimOffset = shotOffsets.at(-1);
+  const angleRadians = aimOffset ? Math.atan2(aimOffset.x, -aimOffset.y) : 0;
   return (
     <Row gap="xs" style={styles.pier}>
+      {isWide && <Illustration drawing={CHEST_ART} viewBox={CHEST_VIEW_BOX} style={styles.chest} />}
       <CashDisplay cashCents={cashCents} />
       <View>
-        {shotOffset && <FlyingCoin key={cashCents} {...shotOffset} />}
+        {shotOffsets.map((offset, index) => (
+          <FlyingCoin key={`${cashCents}-${index}`} {...offset} />
+        ))}
         <Animated.View style={[{ transform: [{ rotate: `${angleRadians}rad` }] }, transitionStyle]}>
           <Illustration drawing={CANNON_ART} viewBox={CANNON_VIEW_BOX} style={styles.cannon} />
         </Animated.View>
@@ -80,7 +85,7 @@ export function Pier({ observation, shotOffset }: PierProps): ReactNode {
             >{`${nextBill.title} ${formatDollars(nextBill.costCents)}`}</Text>
           </Appear>
         ) : (
-          <LearnerPortrait expression={shotOffset ? 'excited' : 'thinking'} size={40} />
+          <LearnerPortrait expression={aimOffset ? 'excited' : 'thinking'} size={40} />
         )}
       </Row>
     </Row>
@@ -96,6 +101,7 @@ const styles = StyleSheet.create({
     backgroundColor: PAINT.woodShade,
   },
   overlappedCoin: { marginRight: -10 },
+  chest: { width: 84, height: 72, marginTop: -22 },
   cannon: { width: 48, height: 56, marginTop: -10 },
   bill: {
     flexShrink: 1,

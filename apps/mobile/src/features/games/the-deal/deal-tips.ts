@@ -32,6 +32,14 @@ function getFirstLevelTip({ purchaseIndex, offers }: DealObservation, offer: Off
     : null;
 }
 
+function getFinancingTip({ offers }: DealObservation, offer: Offer): string {
+  if (!offer.isInspected) return t`So little a month! But for how many months?`;
+  const { advertisedMonths } = offer;
+  return offers.every(({ isInspected }) => isInspected)
+    ? t`APR is the yearly interest. Cut the price, and the interest falls too.`
+    : t`That ad was for ${advertisedMonths} months. To compare, tags show a ${COMPARISON_MONTHS}-month total.`;
+}
+
 export function getTip(observation: DealObservation, offer: Offer): string | null {
   const { level, purchase, purchaseIndex, remainingTurnCount } = observation;
   if (!isOfferOpen(offer))
@@ -42,7 +50,5 @@ export function getTip(observation: DealObservation, offer: Offer): string | nul
   if (purchaseIndex > 0) return null;
   if (!isFinanced(purchase))
     return level.keepsUnusedTurns ? t`A turn saved here is worth more on a bigger buy.` : null;
-  return offer.isInspected
-    ? t`APR is the yearly interest. The tag now shows the total over ${COMPARISON_MONTHS} months.`
-    : t`So little a month! But for how many months?`;
+  return getFinancingTip(observation, offer);
 }

@@ -97,7 +97,7 @@ export function NegotiationControls({
             {isOpen && (
               <Button
                 icon={Handshake}
-                label={t`Deal`}
+                label={offer.wasCancelled ? t`Final deal` : t`Deal`}
                 onPress={() => onMove({ type: 'accept', sellerId: offer.id })}
                 style={styles.action}
               />

@@ -14,7 +14,7 @@ import { getPriceTagContent, PriceTag } from './price-tag';
 import { ShopWindow } from './shop-window';
 
 const NARROW_SIZES = { maxWidth: 136, awningHeight: 14, windowHeight: 76 };
-const WIDE_SIZES = { maxWidth: 230, awningHeight: 28, windowHeight: 150 };
+const WIDE_SIZES = { maxWidth: 244, awningHeight: 30, windowHeight: 184 };
 
 interface ShopFrontProps {
   observation: DealObservation;

@@ -52,13 +52,13 @@ export const HARBOUR_ART: Drawing = [
   ...[PAINT.gold, PAINT.cream, PAINT.coral, PAINT.mint, PAINT.cream, PAINT.orange].map(
     (color, index) => placeDrawing(drawHouse(color), { x: 4 + index * 29, y: 128 }),
   ),
-  placeDrawing(LIGHTHOUSE, { x: 596, y: 128 }),
+  placeDrawing(LIGHTHOUSE, { x: 560, y: 128 }),
   drawShape(getRectPath(-4, 126, 648, 50), PAINT.sea),
   drawLine(
     repeatPath(11, (index) => `M${index * 60 + 8} ${136 + (index % 3) * 7}h18`),
     PAINT.sky,
   ),
-  placeDrawing(BOAT, { x: 50, y: 148 }),
+  placeDrawing(BOAT, { x: 84, y: 148 }),
 ];
 
 export const BODY_VIEW_BOX = '0 0 340 44';
@@ -85,4 +85,15 @@ export const CANNON_ART: Drawing = [
   drawShade('M27 8H32L37 38a13 13 0 0 1-10 12Z'),
   drawShape(getRectPath(13, 2, 22, 7) + getRectPath(11, 28, 26, 5), PAINT.gold),
   drawShape(getRectPath(3, 32, 8, 22) + getRectPath(37, 32, 8, 22), PAINT.wood),
+];
+
+export const CHEST_VIEW_BOX = '0 0 56 48';
+export const CHEST_ART: Drawing = [
+  drawShape('M8 26L4 8Q28-2 52 8L48 26Z', ENAMELS.red.shade),
+  ...[16, 40, 28].map((x) => drawShape(getCirclePath(x, 22, 8), PAINT.gold)),
+  drawShape(getRectPath(5, 25, 46, 21), PAINT.wood),
+  drawShape(
+    getRectPath(11, 25, 5, 21) + getRectPath(40, 25, 5, 21) + getRectPath(24, 25, 8, 10),
+    PAINT.gold,
+  ),
 ];

@@ -49,8 +49,8 @@ export const STREET_ART: Drawing = [
     PAINT.cream,
     0.6,
   ),
-  ...[36, 196, 604].map((x) => placeDrawing(TREE, { x, y: 200 })),
-  ...[88, 440, 552].map((x) => placeDrawing(STREET_LAMP, { x, y: 200 })),
+  ...[80, 190, 560].map((x) => placeDrawing(TREE, { x, y: 200 })),
+  ...[36, 440, 604].map((x) => placeDrawing(STREET_LAMP, { x, y: 200 })),
 ];
 
 function drawAwning({ base }: Enamel): Drawing {
