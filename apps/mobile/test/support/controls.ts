@@ -1,8 +1,17 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { nativeAdapter } from '../drivers/native-adapter';
+
+type Role = 'button' | 'radio' | 'tab' | 'checkbox' | 'switch';
 
 /** Waits until the control exists and is enabled. */
-export const { pressControl } = nativeAdapter;
+export async function pressControl({
+  role,
+  name,
+}: {
+  role: Role;
+  name: string | RegExp;
+}): Promise<void> {
+  await fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+}
 
 export function pressButton(name: string | RegExp): Promise<void> {
   return pressControl({ role: 'button', name });

@@ -20,6 +20,11 @@ import { PlanChart } from './plan-chart';
 
 const MIN_COLUMN_WIDTH = 80;
 
+/** Lets a long amount wrap between the currency code and the number. */
+function allowLineBreak(amount: string): string {
+  return amount.replace(/(?<!\d)\s|\s(?!\d)/g, ' ');
+}
+
 function BucketFigures({
   plan,
   currency,
@@ -49,7 +54,7 @@ function BucketFigures({
       </Row>
       <Text variant="heading">{`${actualPercent}%`}</Text>
       <Text variant="caption" align="center">
-        {actualAmount}
+        {allowLineBreak(actualAmount)}
       </Text>
       <Text
         variant="caption"
@@ -58,7 +63,7 @@ function BucketFigures({
         style={{ marginTop: SPACING.xs }}
       >{t`Plan ${targetPercent}%`}</Text>
       <Text variant="caption" tone="textMuted" align="center">
-        {targetAmount}
+        {allowLineBreak(targetAmount)}
       </Text>
     </Column>
   );
