@@ -32,7 +32,7 @@ export function listActivityFiles(questFilePath: string): string[] {
   return listFiles(path.dirname(questFilePath), '[0-9]*.json');
 }
 
-function readJsonFile<Output>(filePath: string, schema: z.ZodType<Output>): Output {
+export function readJsonFile<Output>(filePath: string, schema: z.ZodType<Output>): Output {
   try {
     return schema.parse(JSON.parse(new TextDecoder().decode(readFileSync(filePath))));
   } catch (error) {

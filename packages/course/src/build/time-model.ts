@@ -2,8 +2,8 @@ import type { ActivityFile } from '@money-quests/rules/content';
 import { sumBy } from '@money-quests/rules/math';
 import { getStepRules, listPromptTexts, simulateStep, type Step } from '@money-quests/rules/steps';
 
-const WORDS_PER_MINUTE = 170;
-const DECISION_SEC = { simple: 8, planning: 20 };
+export const WORDS_PER_MINUTE = 170;
+export const DECISION_SEC = { simple: 8, planning: 20 };
 const MODEL_SEEDS = [1, 2, 3, 4, 5];
 
 export function countWords(text: string): number {

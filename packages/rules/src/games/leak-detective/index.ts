@@ -14,6 +14,7 @@ import { chooseBadHabitMove, chooseIdleMove, chooseSensibleMove } from './strate
 
 export { WRONG_CANCEL_COST_FACTOR } from './actions.ts';
 export { getLeakCents, WRONG_GUESS_BATTERY_COST } from './battery.ts';
+export { fitsEvidence } from './evidence.ts';
 export { listUnexplainedCharges, needsVerdict } from './legal-moves.ts';
 export type { AppIcon } from './level.ts';
 export * from './state.ts';

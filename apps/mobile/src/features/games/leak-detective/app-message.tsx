@@ -3,7 +3,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { Appear } from '@/ui/appear';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
-import { createThemedStyles } from '@/ui/theme';
+import { createThemedStyles, useIsWideLayout } from '@/ui/theme';
 import { SPACING } from '@/ui/tokens';
 import { useAnnouncement } from '@/ui/use-announcement';
 import { AppTile, type AppPicture } from './app-tile';
@@ -24,12 +24,13 @@ export function AppMessage({
   children,
 }: AppMessageProps): ReactNode {
   const styles = useStyles();
+  const isWide = useIsWideLayout();
   useAnnouncement(`${senderName}: ${text}`);
   return (
     <Column gap="xs">
-      <Row align="flex-end" gap="xs">
-        <AppTile picture={picture} expression={expression} size={44} />
-        <Appear key={text} style={styles.bubble}>
+      <Row align="flex-end" gap="xs" style={isWide && styles.wideMessage}>
+        <AppTile picture={picture} expression={expression} size={isWide ? 104 : 44} />
+        <Appear key={text} style={[styles.bubble, isWide && styles.wideBubble]}>
           <Text variant="caption" tone="textMuted">
             {senderName}
           </Text>
@@ -44,6 +45,8 @@ export function AppMessage({
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  wideMessage: { flexDirection: 'column', alignItems: 'center', gap: SPACING.sm },
+  wideBubble: { alignSelf: 'stretch', paddingVertical: SPACING.sm, borderBottomLeftRadius: 14 },
   bubble: {
     flexShrink: 1,
     paddingHorizontal: SPACING.sm,

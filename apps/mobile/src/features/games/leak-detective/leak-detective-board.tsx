@@ -9,6 +9,7 @@ import { StyleSheet, View } from 'react-native';
 import { FocusTarget } from '@/ui/focus-target';
 import { Column } from '@/ui/layout';
 import { useIsWideLayout } from '@/ui/theme';
+import { SPACING } from '@/ui/tokens';
 import { useAnnouncement } from '@/ui/use-announcement';
 import { CoachTip } from '../coach-tip';
 import type { BoardProps } from '../game-view';
@@ -19,7 +20,7 @@ import { CaseSummary } from './case-summary';
 import { CashReminder } from './cash-reminder';
 import { ClueNotebook } from './clue-notebook';
 import { describeStatus } from './leak-detective-text';
-import { getTip } from './leak-detective-tips';
+import { describeMoveResult, getTip } from './leak-detective-tips';
 import { BANK_APP_ID, listPhoneApps, VIDEO_APP_ID } from './phone-apps';
 import { PhoneFrame } from './phone-frame';
 import { StatementScene } from './statement-scene';
@@ -67,8 +68,9 @@ function CaseBoard({
         />
       );
     }
-    const tip = getTip(observation, lastTurn?.observation ?? observation, selectedCharge);
-    return <CoachTip speaker="theo" text={tip} />;
+    const moveResult =
+      lastTurn && describeMoveResult(lastTurn.observation, lastTurn.move, observation);
+    return <CoachTip speaker="theo" text={moveResult ?? getTip(observation, selectedCharge)} />;
   }
 
   return (
@@ -115,7 +117,7 @@ export function LeakDetectiveBoard(props: LeakDetectiveBoardProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  wideBoard: { flexDirection: 'row', alignItems: 'flex-start', gap: 32 },
+  wideBoard: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.xxl },
   // The fixed minimum keeps the phone still when the notice changes.
   notice: { minHeight: 52, justifyContent: 'center' },
 });

@@ -1,9 +1,12 @@
 import { t } from '@lingui/core/macro';
+import { getItemAt, getItemById } from '@money-quests/rules/collections';
 import {
+  fitsEvidence,
   listUnexplainedCharges,
   needsVerdict,
   WRONG_GUESS_BATTERY_COST,
   type Charge,
+  type LeakDetectiveMove,
   type LeakDetectiveObservation,
 } from '@money-quests/rules/games/leak-detective';
 import { formatTransaction } from './leak-detective-text';
@@ -42,20 +45,38 @@ function getLevelTip(observation: LeakDetectiveObservation): string {
     : t`Start with the clue you are sure of. Each pin rules a charge out.`;
 }
 
-export function getTip(
-  observation: LeakDetectiveObservation,
+function isMatchConsistent(
+  { charges, suspects }: LeakDetectiveObservation,
+  move: LeakDetectiveMove,
+): boolean {
+  if (move.type !== 'match') return false;
+  return fitsEvidence(
+    getItemAt(charges, move.chargeIndex),
+    getItemById(suspects, move.suspectId).evidence,
+  );
+}
+
+/** Returns null when the result of `move` needs no comment. */
+export function describeMoveResult(
   previous: LeakDetectiveObservation,
-  selectedCharge: Charge | undefined,
-): string {
+  move: LeakDetectiveMove,
+  observation: LeakDetectiveObservation,
+): string | null {
   if (observation.wrongGuessCount > previous.wrongGuessCount) {
-    return t`No match! That cost ${WRONG_GUESS_BATTERY_COST} battery. Check the day and the amount.`;
+    return isMatchConsistent(previous, move)
+      ? t`That clue fits more than one charge! The guess cost ${WRONG_GUESS_BATTERY_COST} battery.`
+      : t`No! That cost ${WRONG_GUESS_BATTERY_COST} battery. Check the day and the amount.`;
   }
   if (observation.forgottenPurchaseCount > previous.forgottenPurchaseCount) {
-    return t`What was that cash for? It is gone from your head, and from the record.`;
+    return t`What was that cash for? It is gone from your head, and the record.`;
   }
-  if (observation.freeInspectionCount > previous.freeInspectionCount) {
-    return t`Noted! Your next receipt is free, and you keep the star.`;
-  }
+  return move.type === 'note' ? t`Noted! Your next receipt is free, and you keep the star.` : null;
+}
+
+export function getTip(
+  observation: LeakDetectiveObservation,
+  selectedCharge: Charge | undefined,
+): string {
   const name = observation.suspects.find(needsVerdict)?.name;
   if (name) return t`The charge from ${name} repeats. Keep it only if it gets used.`;
   return observation.levelNumber === 1
