@@ -2,7 +2,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Column } from '@/ui/layout';
 import { createThemedStyles, useIsWideLayout } from '@/ui/theme';
-import { BORDER_WIDTH, RADIUS } from '@/ui/tokens';
+import { BORDER_WIDTH, RADIUS, SPACING } from '@/ui/tokens';
 
 interface SceneLayoutProps {
   scene: ReactNode;
@@ -12,13 +12,14 @@ interface SceneLayoutProps {
 /** One compact column on a phone. On a wide screen the scene takes the larger of two columns. */
 export function SceneLayout({ scene, controls }: SceneLayoutProps): ReactNode {
   const isWide = useIsWideLayout();
+  const styles = useStyles();
   const gap = isWide ? 'lg' : 'sm';
   return (
-    <Column gap={isWide ? 'xl' : 'sm'} style={isWide && { flexDirection: 'row' }}>
-      <Column gap={gap} style={isWide && { flex: 5 }}>
+    <Column gap={gap} style={isWide && { flexDirection: 'row' }}>
+      <Column gap={gap} fill={isWide}>
         {scene}
       </Column>
-      <Column gap={gap} style={isWide && { flex: 3 }}>
+      <Column gap={gap} style={isWide && styles.sideColumn}>
         {controls}
       </Column>
     </Column>
@@ -31,6 +32,14 @@ export function SceneFrame({ children }: PropsWithChildren): ReactNode {
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  sideColumn: {
+    width: 360,
+    padding: SPACING.md,
+    borderRadius: RADIUS.large,
+    borderWidth: BORDER_WIDTH,
+    borderColor: colors.divider,
+    backgroundColor: colors.surface,
+  },
   frame: {
     overflow: 'hidden',
     borderRadius: RADIUS.large,

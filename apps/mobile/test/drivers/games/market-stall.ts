@@ -53,5 +53,7 @@ export function listMarketStallPresses(
 ): Control[] {
   const presses = listDecisionPresses(observation, move);
   const isReportOpen = observation.isStartOfDay && observation.dayIndex > 0;
-  return isReportOpen ? [createButton('Next morning'), ...presses] : presses;
+  return isReportOpen
+    ? [createButton(`Start day ${observation.dayIndex + 1}`), ...presses]
+    : presses;
 }

@@ -24,6 +24,7 @@ export {
 export * from './projection.ts';
 export * from './saving-rules.ts';
 export * from './state.ts';
+export { SMILE_VALUE_CENTS } from './strategies.ts';
 
 /** How long the board shows each snapshot during playback. */
 export const SNAPSHOT_DURATION_MS = 800;

@@ -6,7 +6,7 @@ import { countFundedGoals, projectGoals } from './projection.ts';
 import { EMPTY_RULE, listSavingRules, MAX_SAVING_PERCENT } from './saving-rules.ts';
 import type { EventMove, FutureMeMove, FutureMeObservation, SavingRule } from './state.ts';
 
-const SMILE_VALUE_CENTS = 1500;
+export const SMILE_VALUE_CENTS = 1500;
 /** Exceeds the value of any event, so that funded goals always take priority. */
 const FUNDED_GOAL_VALUE_CENTS = 100_000;
 

@@ -3,9 +3,13 @@ import { roundUpToMultiple, sumBy } from '../../math/index.ts';
 import { createRandom, type Random } from '../../random/index.ts';
 import type { MarketStallLevel } from './level.ts';
 import type { Bill, DealtDay, Sales } from './state.ts';
-import { calculateSales, chooseTradePlan, getProfitCents } from './trading.ts';
+import {
+  calculateSales,
+  chooseTradePlan,
+  getProfitCents,
+  MAX_BUYER_COUNT_OFFSET,
+} from './trading.ts';
 
-const MAX_BUYER_COUNT_OFFSET = 3;
 const BILL_INCREMENT_CENTS = 500;
 const MIN_BILL_CENTS = 1500;
 

@@ -62,8 +62,12 @@ function startNextDay(state: MarketStallState, leftoverCount: number): MarketSta
   const dayIndex = state.dayIndex + 1;
   const day = state.dealtDays[dayIndex];
   if (!day) return { ...state, isFinished: true };
+  const dueOrders = state.receivables.filter(
+    (order) => order.reliability === 'punctual' && order.dueDayIndex === dayIndex,
+  );
   // Without free stock, a player with no cash could never trade again.
-  const hasFreeStock = state.cashCents < day.cratePriceCents && leftoverCount < CRATE_SIZE;
+  const hasFreeStock =
+    state.cashCents + sumPayments(dueOrders) < day.cratePriceCents && leftoverCount < CRATE_SIZE;
   return collectReceivables(
     {
       ...state,
@@ -75,9 +79,7 @@ function startNextDay(state: MarketStallState, leftoverCount: number): MarketSta
       hasRunErrand: false,
       collectedReceivables: [],
     },
-    state.receivables.filter(
-      (order) => order.reliability === 'punctual' && order.dueDayIndex === dayIndex,
-    ),
+    dueOrders,
   );
 }
 

@@ -5,6 +5,8 @@ import { PRICES_CENTS, type Market, type PriceCents, type Sales, type TradePlan 
 export const CRATE_SIZE = 5;
 export const MAX_STOCK_COUNT = 30;
 export const USUAL_CRATE_PRICE_CENTS = 1000;
+/** The largest difference between the actual and the expected buyer count. */
+export const MAX_BUYER_COUNT_OFFSET = 3;
 
 const EXPECTED_BUYER_COUNTS: Record<WeatherId, Record<PriceCents, number>> = {
   rain: { 300: 10, 400: 4, 500: 1 },

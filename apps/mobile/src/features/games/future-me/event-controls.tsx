@@ -1,13 +1,7 @@
 import { t } from '@lingui/core/macro';
 import type { Expression } from '@money-quests/rules/curriculum';
 import {
-  countFundedGoals,
-  getEventEffect,
-  getNetSmileChange,
-  getSavingsCents,
   listEventMoves,
-  projectGoals,
-  type EventEffect,
   type EventMove,
   type FutureMeEvent,
   type FutureMeObservation,
@@ -19,10 +13,12 @@ import { Row } from '@/ui/layout';
 import { OptionCard } from '@/ui/option-card';
 import { Tag } from '@/ui/tag';
 import { Text } from '@/ui/text';
+import { useIsWideLayout } from '@/ui/theme';
 import { ENAMELS, PAINT, SPACING } from '@/ui/tokens';
-import { formatSignedChange } from '../floating-change';
 import { OfferCard } from '../offer-card';
-import { describeMove, formatSmileCount, getAccountName } from './future-me-text';
+import { listConsequences } from './event-consequences';
+import { describeMove, getAccountName } from './future-me-text';
+import { getEventPrompt } from './future-me-tips';
 import { ACCOUNT_ENAMELS } from './machine-art';
 
 const EXPRESSIONS: Record<FutureMeEvent['kind'], Expression> = {
@@ -30,35 +26,6 @@ const EXPRESSIONS: Record<FutureMeEvent['kind'], Expression> = {
   treat: 'excited',
   repair: 'worried',
 };
-
-interface Consequence {
-  text: string;
-  isPositive: boolean;
-}
-
-function listConsequences(observation: FutureMeObservation, effect: EventEffect): Consequence[] {
-  const { balancesCents, rule } = observation;
-  const smileChange = getNetSmileChange(balancesCents, effect);
-  const savingsChangeCents = getSavingsCents(effect.balancesCents) - getSavingsCents(balancesCents);
-  const fundedGoalChange =
-    countFundedGoals(projectGoals(observation, rule, effect.balancesCents)) -
-    countFundedGoals(projectGoals(observation));
-  const consequences = [
-    { text: formatSignedChange(smileChange, formatSmileCount), isPositive: smileChange >= 0 },
-  ];
-  if (fundedGoalChange !== 0) {
-    const isPositive = fundedGoalChange > 0;
-    consequences.push({ text: isPositive ? t`Goal fixed` : t`Goal short`, isPositive });
-  } else if (savingsChangeCents !== 0) {
-    const change = formatSignedChange(savingsChangeCents + effect.feeCents, formatDollars);
-    consequences.push({ text: t`${change} saved`, isPositive: savingsChangeCents > 0 });
-  }
-  if (effect.feeCents > 0) {
-    const fee = formatDollars(effect.feeCents);
-    consequences.push({ text: t`${fee} fee`, isPositive: false });
-  }
-  return consequences;
-}
 
 interface EventControlsProps {
   observation: FutureMeObservation;
@@ -72,29 +39,32 @@ function EventOption({
   move,
   onMove,
 }: EventControlsProps & { move: EventMove }): ReactNode {
-  const consequences = listConsequences(
-    observation,
-    getEventEffect(observation.balancesCents, event, move),
-  );
+  const consequences = listConsequences(observation, event, move);
+  const isWide = useIsWideLayout();
   const enamel = move.type === 'skip' ? ENAMELS.slate : ACCOUNT_ENAMELS[move.accountId];
   return (
     <OptionCard
       aria-label={[describeMove(observation, move), ...consequences.map(({ text }) => text)].join(
         ', ',
       )}
-      style={styles.option}
+      style={[styles.option, isWide && styles.wideOption]}
       onPress={() => onMove(move)}
     >
       <Text
-        variant="smallStrong"
+        variant={isWide ? 'heading' : 'smallStrong'}
         align="center"
         color={PAINT.cream}
         style={[styles.optionTitle, { backgroundColor: enamel.base }]}
       >
         {move.type === 'skip' ? t`Skip it` : getAccountName(move.accountId)}
       </Text>
-      {consequences.map(({ text, isPositive }) => (
-        <Text key={text} variant="caption" align="center" tone={isPositive ? 'text' : 'negative'}>
+      {consequences.map(({ text, isHarmful }) => (
+        <Text
+          key={text}
+          variant={isWide ? 'bodyStrong' : 'caption'}
+          align="center"
+          tone={isHarmful ? 'negative' : 'text'}
+        >
           {text}
         </Text>
       ))}
@@ -120,11 +90,7 @@ export function EventControls(props: EventControlsProps): ReactNode {
         }
         text={event.text}
       />
-      <Text variant="smallStrong">
-        {isWindfall
-          ? t`Which tank gets the ${amount}?`
-          : t`Worth ${amount}? Pick a tank to pay from.`}
-      </Text>
+      <Text variant="smallStrong">{getEventPrompt(observation, event)}</Text>
       <Row gap="xs" align="stretch" wrap>
         {listEventMoves(observation, event).map((move) => (
           <EventOption
@@ -149,5 +115,6 @@ const styles = StyleSheet.create({
     paddingTop: 0,
     paddingBottom: SPACING.xs,
   },
+  wideOption: { minWidth: '45%', minHeight: 108 },
   optionTitle: { marginBottom: 2, paddingVertical: 2 },
 });

@@ -1,5 +1,10 @@
 import { t } from '@lingui/core/macro';
-import { MONTHS_PER_PERIOD, type FutureMeObservation } from '@money-quests/rules/games/future-me';
+import {
+  MONTHS_PER_PERIOD,
+  SMILE_VALUE_CENTS,
+  type FutureMeEvent,
+  type FutureMeObservation,
+} from '@money-quests/rules/games/future-me';
 import { formatDollars } from '@money-quests/rules/money';
 import { formatSmileCount, formatWholeDollars } from './future-me-text';
 
@@ -16,6 +21,16 @@ export function getRuleTip({ level, monthIndex }: FutureMeObservation): string {
     return t`Easy leaks above ${threshold}. Use it for the near goals, and Locked for the last.`;
   }
   return t`Open the valve until no goal is short. What stays in Pocket turns into smiles.`;
+}
+
+export function getEventPrompt({ level }: FutureMeObservation, event: FutureMeEvent): string {
+  const amount = formatDollars(event.amountCents);
+  if (event.kind === 'windfall') return t`Which tank gets the ${amount}?`;
+  if (event.kind === 'repair') return t`Which tank pays the ${amount}?`;
+  const smileValue = formatDollars(SMILE_VALUE_CENTS);
+  return level.number === 1
+    ? t`Pick a tank to pay from, or skip it. A smile is worth about ${smileValue} of savings.`
+    : t`Worth ${amount}? Pick a tank to pay from.`;
 }
 
 /** Describes, for screen readers, the changes that the playback animates. */

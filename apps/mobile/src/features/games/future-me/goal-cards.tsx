@@ -27,8 +27,7 @@ interface GoalSummary {
 }
 
 function summarizeGoal(goal: Goal, surplusCents: number, bufferCents: number): GoalSummary {
-  if (goal.status === 'met')
-    return { goal, status: 'positive', statusText: `+${formatSmileCount(goal.smileCount)}` };
+  if (goal.status === 'met') return { goal, status: 'positive', statusText: t`Got it!` };
   if (goal.status === 'missed') return { goal, status: 'neutral', statusText: t`Missed` };
   if (surplusCents < 0) {
     const shortfall = formatDollars(roundUpToMultiple(-surplusCents, 100));
@@ -56,8 +55,9 @@ function GoalCard({ goal, status, statusText }: GoalSummary): ReactNode {
         <Icon icon={GOAL_ICONS[goal.icon]} size={isWide ? 20 : 14} />
         <Text variant={variant}>{`${goal.title} ${formatDollars(goal.costCents)}`}</Text>
       </Row>
+      <Text variant="caption" tone="textMuted">{t`Month ${monthNumber}`}</Text>
       <Text variant="caption" tone="textMuted">
-        {goal.status === 'met' ? t`Got it!` : t`Month ${monthNumber}`}
+        {formatSmileCount(goal.smileCount)}
       </Text>
       <Appear key={`${goal.status}-${status}`} effect="pop">
         <Text variant={variant} color={color}>

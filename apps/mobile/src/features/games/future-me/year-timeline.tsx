@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon } from '@/ui/icon';
 import { Column, Row } from '@/ui/layout';
+import { Text } from '@/ui/text';
 import { createThemedStyles, useIsWideLayout } from '@/ui/theme';
 import { PAINT, SPACING } from '@/ui/tokens';
 import { GOAL_ICONS } from './goal-icons';
@@ -32,6 +33,7 @@ export function YearTimeline({ observation, currentMonthIndex }: YearTimelinePro
       gap="none"
       align="flex-end"
     >
+      <Text variant="caption" tone="textMuted" style={styles.label}>{t`Pay`}</Text>
       {payCentsByMonth.map((payCents, monthIndex) => {
         const goal = goals.find(({ dueMonthIndex }) => dueMonthIndex === monthIndex);
         const startsPeriod = monthIndex > 0 && monthIndex % MONTHS_PER_PERIOD === 0;
@@ -60,6 +62,7 @@ export function YearTimeline({ observation, currentMonthIndex }: YearTimelinePro
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  label: { marginRight: SPACING.xs },
   periodStart: { marginLeft: SPACING.sm },
   bar: {
     width: '86%',

@@ -5,10 +5,6 @@ import {
   type MarketStallObservation,
 } from '@money-quests/rules/games/market-stall';
 import { formatDollars } from '@money-quests/rules/money';
-import Cloud from 'lucide-react-native/icons/cloud';
-import CloudRain from 'lucide-react-native/icons/cloud-rain';
-import PartyPopper from 'lucide-react-native/icons/party-popper';
-import Sun from 'lucide-react-native/icons/sun';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Animated, { type CSSAnimationKeyframes } from 'react-native-reanimated';
@@ -20,8 +16,8 @@ import { Text } from '@/ui/text';
 import { createThemedStyles, useIsWideLayout } from '@/ui/theme';
 import { SPACING } from '@/ui/tokens';
 import { getDayName, getShortDayName, getWeatherName } from './market-text';
+import { WEATHER_ICONS } from './weather-icons';
 
-const WEATHER_ICONS = { rain: CloudRain, cloud: Cloud, sun: Sun, festival: PartyPopper };
 const EMPTY_CELL = '·';
 const SHIFT_KEYFRAMES: CSSAnimationKeyframes = { from: { transform: [{ translateX: 54 }] } };
 
@@ -58,6 +54,7 @@ interface DayColumnProps {
 function DayColumn({ day, hasCredit, isInCreditTerm }: DayColumnProps): ReactNode {
   const { t } = useLingui();
   const styles = useStyles();
+  const isWide = useIsWideLayout();
   const shiftStyle = useKeyframeStyle(SHIFT_KEYFRAMES);
   const dayName = getDayName(day.dayIndex);
   const weather = getWeatherName(day.weather);
@@ -72,7 +69,7 @@ function DayColumn({ day, hasCredit, isInCreditTerm }: DayColumnProps): ReactNod
     <Animated.View accessible role="img" aria-label={label} style={[styles.day, shiftStyle]}>
       <Row gap="xs" justify="center">
         <Cell text={getShortDayName(day.dayIndex)} />
-        <Icon icon={WEATHER_ICONS[day.weather]} size={useIsWideLayout() ? 22 : 14} />
+        <Icon icon={WEATHER_ICONS[day.weather]} size={isWide ? 22 : 14} />
       </Row>
       {day.billCents > 0 ? (
         <Cell text={formatDollars(-day.billCents)} status="negative" />

@@ -3,6 +3,7 @@ import { useLingui } from '@lingui/react/macro';
 import {
   countLateBills,
   getFinalWorthCents,
+  sumBills,
   type MarketStallObservation,
 } from '@money-quests/rules/games/market-stall';
 import { formatDollars } from '@money-quests/rules/money';
@@ -17,6 +18,9 @@ export function ClosingSign({ ending }: { ending: MarketStallObservation }): Rea
   const worth = formatDollars(getFinalWorthCents(ending));
   const title = t`You close on ${worth}`;
   const lateBillCount = countLateBills(ending);
+  const paidCents = sumBills(ending.reports.flatMap((report) => report.paidBills));
+  const paid = formatDollars(paidCents);
+  const profit = formatDollars(ending.cashCents + paidCents - ending.level.initialCashCents);
   useAnnouncement(title);
   return (
     <Appear effect="pop">
@@ -24,6 +28,10 @@ export function ClosingSign({ ending }: { ending: MarketStallObservation }): Rea
         <Text variant="title" headingLevel={2} align="center">
           {title}
         </Text>
+        <Text
+          variant="small"
+          align="center"
+        >{t`You made ${profit} and paid ${paid} in bills.`}</Text>
         <Text variant="small" align="center">
           {plural(lateBillCount, {
             0: 'Every bill was on time.',

@@ -91,7 +91,10 @@ export const STALL_BACK: Drawing = [
 
 export const COUNTER: Drawing = [
   drawShape(getRectPath(7, 92, 168, 59), PAINT.woodShade),
-  drawLine('M8 123h166', PAINT.ink, 1.5),
+  drawShade(
+    repeatPath(6, (index) => getRectPath(12 + (index % 3) * 54.5, index < 3 ? 98 : 126, 49, 23)),
+  ),
+  drawLine('M9 123.5h164', PAINT.wood, 2.5),
   drawShape(getRectPath(3, 88, 176, 7), PAINT.wood),
 ];
 

@@ -7,6 +7,7 @@ import type {
 } from '@money-quests/rules/games/market-stall';
 import { useState, type ReactNode } from 'react';
 import { Button } from '@/ui/button';
+import { useIsWideLayout } from '@/ui/theme';
 import { CoachTip } from '../coach-tip';
 import type { BoardProps } from '../game-view';
 import { SceneFrame, SceneLayout } from '../scene-layout';
@@ -16,6 +17,7 @@ import { DayHeader } from './day-header';
 import { DayReceipt } from './day-receipt';
 import { getTip } from './market-tips';
 import { OrderPanel } from './order-panel';
+import { ProfitHistory } from './profit-history';
 import { StallScene } from './stall-scene';
 import { TradePanel } from './trade-panel';
 
@@ -28,6 +30,7 @@ export function MarketStallBoard({
   onMove,
 }: BoardProps<MarketStallObservation, MarketStallMove>): ReactNode {
   const { t } = useLingui();
+  const isWide = useIsWideLayout();
   const { isFinished, pendingOrder, cashCents } = observation;
   const [draft, setDraft] = useState({ moveCount, plan: INITIAL_PLAN });
   const [dismissedReportCount, setDismissedReportCount] = useState(0);
@@ -42,6 +45,7 @@ export function MarketStallBoard({
 
   function renderControls(): ReactNode {
     if (report) {
+      const dayNumber = observation.dayIndex + 1;
       return (
         <>
           <DayReceipt report={report} />
@@ -49,7 +53,7 @@ export function MarketStallBoard({
             <ClosingSign ending={observation} />
           ) : (
             <Button
-              label={t`Next morning`}
+              label={t`Start day ${dayNumber}`}
               onPress={() => setDismissedReportCount(observation.reports.length)}
             />
           )}
@@ -85,14 +89,21 @@ export function MarketStallBoard({
   return (
     <SceneLayout
       scene={
-        <SceneFrame>
-          <DayHeader
-            observation={shownObservation}
-            cashCents={report?.closingCashCents ?? cashCents}
-          />
-          <StallScene observation={shownObservation} plan={report?.plan ?? plan} report={report} />
-          {!isFinished && <CashCalendar observation={shownObservation} />}
-        </SceneFrame>
+        <>
+          <SceneFrame>
+            <DayHeader
+              observation={shownObservation}
+              cashCents={report?.closingCashCents ?? cashCents}
+            />
+            <StallScene
+              observation={shownObservation}
+              plan={report?.plan ?? plan}
+              report={report}
+            />
+            {!isFinished && <CashCalendar observation={shownObservation} />}
+          </SceneFrame>
+          {isWide && <ProfitHistory observation={observation} />}
+        </>
       }
       controls={renderControls()}
     />

@@ -2,6 +2,7 @@ import { i18n } from '@lingui/core';
 import { plural, t } from '@lingui/core/macro';
 import { getItemAt, getItemById } from '@money-quests/rules/collections';
 import {
+  MAX_BUYER_COUNT_OFFSET,
   RESCHEDULE_DAY_COUNT,
   scaleOrder,
   type MarketStallMove,
@@ -48,6 +49,12 @@ export function formatMangoCount(mangoCount: number): string {
 
 export function formatBuyerCount(buyerCount: number): string {
   return plural(buyerCount, { one: '# buyer', other: '# buyers' });
+}
+
+export function formatBuyerRange(expectedCount: number): string {
+  const minimum = Math.max(0, expectedCount - MAX_BUYER_COUNT_OFFSET);
+  const maximum = expectedCount + MAX_BUYER_COUNT_OFFSET;
+  return t`${minimum}–${maximum} buyers`;
 }
 
 export function describeMove(observation: MarketStallObservation, move: MarketStallMove): string {

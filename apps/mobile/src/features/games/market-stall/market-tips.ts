@@ -6,6 +6,8 @@ import {
   listErrandMoves,
   listOverdueReceivables,
   sumBills,
+  USUAL_CRATE_PRICE_CENTS,
+  type Market,
   type MarketStallMove,
   type MarketStallObservation,
   type Order,
@@ -59,7 +61,19 @@ function getBillTip(observation: MarketStallObservation): string | null {
     : t`Bills get paid before we open. Keep ${amount} back!`;
 }
 
-function getTutorialTip({ level, dayIndex, pendingOrder }: MarketStallObservation): string | null {
+function getCratePriceTip({ cratePriceCents }: Market): string | null {
+  if (cratePriceCents === USUAL_CRATE_PRICE_CENTS) return null;
+  return cratePriceCents < USUAL_CRATE_PRICE_CENTS
+    ? t`Mr Lin has too much fruit. We could buy some of tomorrow's today!`
+    : t`The fruit boat was half empty. Dear crates need a higher price.`;
+}
+
+function getTutorialTip({
+  level,
+  dayIndex,
+  pendingOrder,
+  market,
+}: MarketStallObservation): string | null {
   const tradeTips = [
     t`Pick a price, then buy enough mangoes for that crowd.`,
     t`Unsold mangoes go spotty. They keep one more day, then rot.`,
@@ -67,9 +81,9 @@ function getTutorialTip({ level, dayIndex, pendingOrder }: MarketStallObservatio
   ];
   const orderTips = [
     t`Spare is our cash after each day's fruit and bills. Is there enough until she pays?`,
-    t`Find the lowest Spare before pay day. Lend no more than that.`,
+    t`Find the lowest Spare before they pay. Lend no more than that.`,
   ];
-  if (level.number === 1) return tradeTips[dayIndex] ?? null;
+  if (level.number === 1) return tradeTips[dayIndex] ?? getCratePriceTip(market);
   return level.number === 2 && pendingOrder ? (orderTips[dayIndex] ?? null) : null;
 }
 

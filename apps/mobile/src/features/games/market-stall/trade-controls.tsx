@@ -26,9 +26,8 @@ import { OptionCard } from '@/ui/option-card';
 import { Stepper } from '@/ui/stepper';
 import { Tag } from '@/ui/tag';
 import { Text } from '@/ui/text';
-import { SPACING } from '@/ui/tokens';
 import { useAnnouncement } from '@/ui/use-announcement';
-import { formatBuyerCount, formatCrateCount, formatMangoCount } from './market-text';
+import { formatBuyerRange, formatCrateCount, formatMangoCount } from './market-text';
 
 interface PlanProps {
   observation: MarketStallObservation;
@@ -79,13 +78,13 @@ function PricePicker({ observation, plan, onChange }: TradeControlsProps): React
       {PRICES_CENTS.map((priceCents) => {
         const isSelected = priceCents === plan.priceCents;
         const price = formatDollars(priceCents);
-        const buyers = formatBuyerCount(getExpectedBuyerCount(observation.market, priceCents));
+        const buyers = formatBuyerRange(getExpectedBuyerCount(observation.market, priceCents));
         return (
           <OptionCard
             key={priceCents}
             role="radio"
             aria-checked={isSelected}
-            aria-label={t`Sell at ${price}, about ${buyers}`}
+            aria-label={t`Sell at ${price}, ${buyers}`}
             status={isSelected ? 'positive' : undefined}
             style={styles.priceOption}
             onPress={() => onChange({ ...plan, priceCents })}
@@ -94,7 +93,7 @@ function PricePicker({ observation, plan, onChange }: TradeControlsProps): React
               {isSelected && <Icon icon={Check} size={16} tone="positive" />}
               <Text variant="heading">{price}</Text>
             </Row>
-            <Text variant="caption">{`~${buyers}`}</Text>
+            <Text variant="caption">{buyers}</Text>
           </OptionCard>
         );
       })}
@@ -140,7 +139,7 @@ const styles = StyleSheet.create({
     minWidth: 88,
     alignItems: 'center',
     gap: 0,
-    paddingHorizontal: SPACING.xs,
+    paddingHorizontal: 2,
     paddingVertical: 2,
   },
 });
