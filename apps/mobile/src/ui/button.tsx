@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon } from './icon';
-import { Text, useForegroundColor } from './text';
+import { ForegroundContext, Text, useForegroundColor } from './text';
 import { createThemedStyles, useColors } from './theme';
 import { BORDER_WIDTH, ENAMELS, PAINT, RADIUS, RAISED_EDGE_WIDTH, SPACING } from './tokens';
 import { Touchable } from './touchable';
@@ -46,14 +46,16 @@ export function Button({
     >
       {isLoading && <ActivityIndicator aria-hidden color={color} />}
       {icon && !isLoading && <Icon icon={icon} color={color} />}
-      <Text
-        variant={variant === 'primary' ? 'heading' : 'bodyStrong'}
-        color={color}
-        align="center"
-        style={styles.label}
-      >
-        {label}
-      </Text>
+      {/* Removes the text shadow of a surrounding Sign. */}
+      <ForegroundContext value={null}>
+        <Text
+          variant={variant === 'primary' ? 'heading' : 'bodyStrong'}
+          color={color}
+          align="center"
+        >
+          {label}
+        </Text>
+      </ForegroundContext>
     </Touchable>
   );
 }
@@ -96,7 +98,6 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.xs,
   },
-  label: { textShadowColor: 'transparent' },
   primary: { backgroundColor: PAINT.gold, borderColor: PAINT.woodShade },
   secondary: { backgroundColor: colors.surface, borderColor: colors.border },
   danger: { backgroundColor: ENAMELS.red.base, borderColor: ENAMELS.red.shade },

@@ -3,6 +3,9 @@ import '@/platform/runtime-setup';
 import { i18n } from '@lingui/core';
 import { configure } from '@testing-library/react-native';
 
+// The Lottie player is a native view, which does not exist under Jest.
+jest.mock('lottie-react-native', () => 'LottieView');
+
 // With an empty catalog, Lingui shows each message's source text.
 i18n.loadAndActivate({ locale: 'en', messages: {} });
 

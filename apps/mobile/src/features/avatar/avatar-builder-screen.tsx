@@ -52,6 +52,7 @@ export function AvatarBuilderScreen(): ReactNode {
         start={
           <AvatarPreview
             avatar={avatar}
+            part={part}
             onShuffle={() => setAvatar(createRandomAvatar(createSeed()))}
           />
         }

@@ -11,17 +11,19 @@ import { Text } from '@/ui/text';
 import { useIsWideLayout } from '@/ui/theme';
 import { useAnnouncement } from '@/ui/use-announcement';
 import { AvatarImage } from './avatar-image';
-import { AVATAR_PARTS, getOptionLabel } from './avatar-options';
+import { AVATAR_PARTS, getOptionLabel, type AvatarPart } from './avatar-options';
 
 /** At a font scale of 1. Larger text moves the details under the avatar. */
 const MIN_DETAILS_WIDTH = 116;
 
 interface AvatarPreviewProps {
   avatar: Avatar;
+  /** The part whose selected option is named under the heading. */
+  part: AvatarPart;
   onShuffle: () => void;
 }
 
-export function AvatarPreview({ avatar, onShuffle }: AvatarPreviewProps): ReactNode {
+export function AvatarPreview({ avatar, part, onShuffle }: AvatarPreviewProps): ReactNode {
   const { t } = useLingui();
   const isWide = useIsWideLayout();
   const { fontScale } = useWindowDimensions();
@@ -36,9 +38,14 @@ export function AvatarPreview({ avatar, onShuffle }: AvatarPreviewProps): ReactN
         </Appear>
       </View>
       <Column style={!isWide && { flex: 1, minWidth: MIN_DETAILS_WIDTH * fontScale }}>
-        <Text variant={isWide ? 'title' : 'heading'} align="center">
-          {t`Pick your look`}
-        </Text>
+        <View>
+          <Text variant={isWide ? 'title' : 'heading'} align="center">
+            {t`Pick your look`}
+          </Text>
+          <Text variant="small" align="center">
+            {t(getOptionLabel(avatar[part]))}
+          </Text>
+        </View>
         <Button variant="secondary" icon={Shuffle} label={t`Shuffle`} onPress={onShuffle} />
       </Column>
     </Sign>

@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+import { loadAnimation } from '@/platform/animation';
 import { startServiceWorker } from '@/platform/service-worker';
 import { useServices } from '@/services';
 
@@ -9,9 +10,9 @@ const START_DELAY_MS = 300;
 export function useBackgroundLoading(): void {
   const { clock, database } = useServices();
   useEffect(() => {
-    // Both are optimizations. A database error recurs at first use, where a screen reports it.
+    // These are optimizations. A database error recurs at first use, where a screen reports it.
     return clock.startTimer(
-      () => void Promise.allSettled([database.open(), startServiceWorker()]),
+      () => void Promise.allSettled([database.open(), startServiceWorker(), loadAnimation()]),
       START_DELAY_MS,
     );
   }, [clock, database]);

@@ -18,6 +18,7 @@ export interface Accessory {
 }
 
 const CHAIN_PATH = 'M46 92Q48 106 60 108Q72 106 74 92';
+const GLASSES_PATH = mirrorCircle(48.8, 57.5, 9) + mirrorPath('M40 55L35.5 53M57.5 55.5L60 55');
 const SUNGLASSES_PATH = mirrorPath('M39 51L57.500 51.500C58 68 39 68 39 51Z');
 const SUNGLASSES_FRAME_PATH = SUNGLASSES_PATH + mirrorPath('M39 52L35.5 52M57.5 53L60 53');
 
@@ -33,16 +34,7 @@ export function drawHeadphones(color: string): Accessory {
 }
 
 export const ACCESSORY_ART: Record<NonNullable<Avatar['accessory']>, Accessory> = {
-  glasses: {
-    layer: 'head',
-    shapes: [
-      drawLine(
-        `${mirrorCircle(48.8, 57, 8.8)}M57.500 55.500Q60 54 62.500 55.500${mirrorPath('M40 55L35.500 53')}`,
-        PAINT.ink,
-        1.9,
-      ),
-    ],
-  },
+  glasses: { layer: 'head', shapes: [drawLine(GLASSES_PATH, PAINT.sea, 2.2)] },
   sunglasses: {
     layer: 'head',
     shapes: [

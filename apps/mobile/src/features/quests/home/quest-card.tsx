@@ -10,10 +10,10 @@ import { Icon } from '@/ui/icon';
 import { Column, Row } from '@/ui/layout';
 import { OptionCard } from '@/ui/option-card';
 import { ProgressBar } from '@/ui/progress-bar';
-import { Sign } from '@/ui/sign';
+import { EnamelForeground, Sign } from '@/ui/sign';
 import { Text } from '@/ui/text';
 import { EnamelContext, getQuestEnamelName, useIsWideLayout } from '@/ui/theme';
-import { SPACING } from '@/ui/tokens';
+import { ENAMELS, SPACING } from '@/ui/tokens';
 import { STATUS_LABELS } from '../activity-labels';
 import { QuestScene } from '../quest-scene';
 import { useQuestStatus } from '../use-quest-status';
@@ -31,12 +31,13 @@ export function QuestCard({ quest }: { quest: Quest }): ReactNode {
   const status = useQuestStatus(quest);
   const percent = getQuestPercent(progress, quest);
   const { id: questId, unlockAfterQuestId } = quest;
+  const enamelName = getQuestEnamelName(questId);
   const sizeStyle = {
     flexBasis: isWide ? '20%' : '40%',
     minWidth: MIN_CARD_WIDTH * Math.min(fontScale, MAX_WIDTH_SCALE),
   } as const;
   return (
-    <EnamelContext value={getQuestEnamelName(questId)}>
+    <EnamelContext value={enamelName}>
       <OptionCard
         disabled={status === 'locked'}
         onPress={() => router.push(`/quest/${questId}`)}
@@ -55,17 +56,19 @@ export function QuestCard({ quest }: { quest: Quest }): ReactNode {
             <ShopShutter message={t`Finish Quest ${unlockAfterQuestId} first`} />
           )}
         </View>
-        <Column gap="xs" style={styles.footer}>
-          <Row gap="xs">
-            <Icon icon={STATUS_LABELS[status].icon} size={14} />
-            <Text variant="caption" style={styles.status}>
-              {t(STATUS_LABELS[status].label)}
-            </Text>
-            <Text variant="caption">{t`${percent}%`}</Text>
-          </Row>
-          <View aria-hidden>
-            <ProgressBar label={quest.title} value={percent} height={12} />
-          </View>
+        <Column gap="xs" style={[styles.footer, { backgroundColor: ENAMELS[enamelName].base }]}>
+          <EnamelForeground>
+            <Row gap="xs">
+              <Icon icon={STATUS_LABELS[status].icon} size={14} />
+              <Text variant="caption" style={styles.status}>
+                {t(STATUS_LABELS[status].label)}
+              </Text>
+              <Text variant="caption">{t`${percent}%`}</Text>
+            </Row>
+            <View aria-hidden>
+              <ProgressBar label={quest.title} value={percent} height={12} />
+            </View>
+          </EnamelForeground>
         </Column>
       </OptionCard>
     </EnamelContext>

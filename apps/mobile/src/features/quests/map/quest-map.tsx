@@ -50,6 +50,10 @@ export function QuestMap({
     });
   }
 
+  function scrollToEnd(): void {
+    scrollRef.current?.scrollToEnd({ animated: false });
+  }
+
   return (
     <ScrollView ref={scrollRef} style={{ backgroundColor }}>
       {header ? <View style={styles.header}>{header}</View> : null}
@@ -81,7 +85,7 @@ export function QuestMap({
       })}
       <View
         key={String(isCompleted)}
-        onLayout={isCompleted ? scrollToRow : undefined}
+        onLayout={isCompleted ? scrollToEnd : undefined}
         style={styles.footer}
       >
         <RealTaskCard realTask={quest.realTask} isUnlocked={isCompleted} />
