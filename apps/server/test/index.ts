@@ -5,4 +5,5 @@ export * from './fixture-course.ts';
 export * from './server-process.ts';
 export * from './server.ts';
 export * from './services.ts';
+export * from './simulated-group.ts';
 export * from './smtp-inbox.ts';

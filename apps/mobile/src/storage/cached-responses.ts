@@ -28,13 +28,14 @@ export async function upsertCachedResponse(
   );
 }
 
+/** Also deletes the responses whose key starts with `cacheKey` and a slash. */
 export async function deleteCachedResponse(
   executor: SqlExecutor,
   accountId: string,
   cacheKey: string,
 ): Promise<void> {
-  await executor.execute('DELETE FROM cached_responses WHERE account_id = ? AND cache_key = ?', [
-    accountId,
-    cacheKey,
-  ]);
+  await executor.execute(
+    'DELETE FROM cached_responses WHERE account_id = ? AND (cache_key = ? OR instr(cache_key, ?) = 1)',
+    [accountId, cacheKey, `${cacheKey}/`],
+  );
 }

@@ -4,6 +4,7 @@ import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useAccount, useSaveAvatar } from '@/features/account';
+import { useLearnerStartHref } from '@/features/groups/join/pending-join-code';
 import { useServices } from '@/services';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
@@ -20,6 +21,7 @@ export function AvatarBuilderScreen(): ReactNode {
   const { t } = useLingui();
   const { createSeed } = useServices();
   const account = useAccount();
+  const startHref = useLearnerStartHref();
   const isWide = useIsWideLayout();
   // Fixed on mount, because saving the first avatar updates `account` before the navigation.
   const [isEditing] = useState(account.avatar !== null);
@@ -27,7 +29,7 @@ export function AvatarBuilderScreen(): ReactNode {
   const [part, setPart] = useState<AvatarPart>('hair');
   const saveMutation = useMutation({
     mutationFn: useSaveAvatar(),
-    onSuccess: () => (isEditing ? goBack('/profile') : router.replace('/home')),
+    onSuccess: () => (isEditing ? goBack('/profile') : router.replace(startHref)),
   });
 
   return (

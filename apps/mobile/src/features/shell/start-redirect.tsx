@@ -1,6 +1,7 @@
 import { router, useIsFocused, type Href } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
 import { useAccount } from '@/features/account';
+import { useLearnerStartHref } from '@/features/groups/join/pending-join-code';
 import { useAccessLevel } from '@/session/use-session';
 import { AccountGate } from './account-gate';
 
@@ -22,7 +23,8 @@ function Redirect({ href }: { href: Href }): ReactNode {
 
 function LearnerRedirect(): ReactNode {
   const { avatar } = useAccount();
-  return <Redirect href={avatar === null ? '/avatar' : '/home'} />;
+  const startHref = useLearnerStartHref();
+  return <Redirect href={avatar === null ? '/avatar' : startHref} />;
 }
 
 /** The route guards fall back to this screen, which opens the first screen of the access level. */

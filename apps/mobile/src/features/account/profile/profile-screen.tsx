@@ -5,6 +5,7 @@ import Megaphone from 'lucide-react-native/icons/megaphone';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import Shirt from 'lucide-react-native/icons/shirt';
 import type { ReactNode } from 'react';
+import { MembershipRow } from '@/features/groups/join/membership-row';
 import { SettingsSection } from '@/features/settings/settings-section';
 import { SplitLayout } from '@/ui/layout';
 import { LinkRow } from '@/ui/link-row';
@@ -37,6 +38,7 @@ export function ProfileScreen(): ReactNode {
               />
             </Panel>
             <Section title={t`Groups`}>
+              <MembershipRow />
               <LinkRow
                 icon={Megaphone}
                 label={t`Lead a group`}

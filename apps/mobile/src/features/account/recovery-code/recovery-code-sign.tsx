@@ -5,6 +5,7 @@ import { setStringAsync } from 'expo-clipboard';
 import Check from 'lucide-react-native/icons/check';
 import Copy from 'lucide-react-native/icons/copy';
 import type { ReactNode } from 'react';
+import { RecoveryCardButtons } from '@/features/printing/recovery-card-buttons';
 import { ErrorText } from '@/forms/error-text';
 import { Button } from '@/ui/button';
 import { Column } from '@/ui/layout';
@@ -46,6 +47,7 @@ export function RecoveryCodeSign({ recoveryCode }: { recoveryCode: string }): Re
         onPress={() => copyMutation.mutate()}
       />
       <ErrorText error={copyMutation.error} />
+      <RecoveryCardButtons nickname={nickname ?? ''} formattedCode={formattedCode} />
     </Column>
   );
 }

@@ -1,7 +1,10 @@
 import { useLingui } from '@lingui/react/macro';
 import type { CharacterId } from '@money-quests/rules/curriculum';
+import { router } from 'expo-router';
+import Award from 'lucide-react-native/icons/award';
 import type { ReactNode } from 'react';
 import { CharacterPortrait } from '@/features/cast/character-portrait';
+import { Button } from '@/ui/button';
 import { Row } from '@/ui/layout';
 import { Panel } from '@/ui/panel';
 import { Text } from '@/ui/text';
@@ -31,6 +34,11 @@ export function CourseCompletedCard(): ReactNode {
         tone="textMuted"
         align="center"
       >{t`Open a Quest to play again and beat your best scores.`}</Text>
+      <Button
+        icon={Award}
+        label={t`Get your certificate`}
+        onPress={() => router.push('/certificate')}
+      />
     </Panel>
   );
 }

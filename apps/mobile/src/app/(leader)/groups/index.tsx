@@ -1,0 +1,1 @@
+export { LeaderHomeScreen as default } from '@/features/groups/home/leader-home-screen';

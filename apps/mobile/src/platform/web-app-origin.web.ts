@@ -1,0 +1,3 @@
+export function getWebAppOrigin(): string {
+  return window.location.origin;
+}
