@@ -14,6 +14,7 @@ import {
   pressButton,
   signInLearner,
   test,
+  waitForAnimationFrame,
   waitForPrecache,
 } from './support/index.ts';
 
@@ -106,7 +107,7 @@ test('acceptance check 11: the Quest 1 badge animates on Results and is earned o
 
   await playSteps(createPageAdapter(page), lastActivity.steps);
 
-  await expect(page.getByTestId('badge-animation-quest-1').locator('canvas')).toBeVisible();
+  await waitForAnimationFrame(page.getByTestId('badge-animation-quest-1'));
   await page.goto('/badges');
   await expect(page.getByTestId('badge-quest-1')).toContainText('Earned on');
   await expect(page.getByTestId('badge-quest-2')).toContainText('Locked');

@@ -12,6 +12,8 @@ import {
   pressButton,
   signInLearner,
   test,
+  waitForAnimationFrame,
+  waitForHome,
   waitForPrecache,
 } from './support/index.ts';
 
@@ -21,7 +23,7 @@ test.use({ serviceWorkers: 'allow', contextOptions: { reducedMotion: 'no-prefere
 async function playGameAndOpenChart(page: Page): Promise<void> {
   await pressButton(page, 'Continue');
   await playSteps(createPageAdapter(page), COURSE.quests[0]!.activities[0]!.steps);
-  await expect(page.getByTestId(/^lottie-result/).locator('canvas')).toBeVisible();
+  await waitForAnimationFrame(page.getByTestId(/^badge-animation-/).first());
   await pressButton(page, 'Back');
   await addFirstIncome(page, '20');
   await expect(page.getByLabel(/^Bar chart/).locator('svg')).toBeVisible();
@@ -72,6 +74,20 @@ test('the app starts and plays, with animations and charts, while the server is 
   await offlinePage.goto('/');
 
   await playGameAndOpenChart(offlinePage);
+});
+
+test('a return visit reaches Home while every network request hangs', async ({
+  page,
+  context,
+  server,
+}) => {
+  await signInLearner(page, await createLearner(server));
+  await waitForPrecache(page);
+  await context.route('**/*', () => undefined);
+
+  await page.reload();
+
+  await waitForHome(page);
 });
 
 test('the leaderboard shows its cached copy while the server is stopped', async ({

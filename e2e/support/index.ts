@@ -1,6 +1,7 @@
 export { createLeader, generateNickname, PASSWORD, PIN } from '@money-quests/server/test';
 export { expect } from '@playwright/test';
 export * from './accounts.ts';
+export * from './animations.ts';
 export * from './budget.ts';
 export * from './controls.ts';
 export * from './fixtures.ts';

@@ -1,5 +1,5 @@
 import { setWasmUrl } from '@lottiefiles/dotlottie-react';
-import wasmUrl from '@lottiefiles/dotlottie-web/dist/dotlottie-player.wasm';
+import wasmUrl from '@lottiefiles/dotlottie-web/dotlottie-player.wasm';
 
 /**
  * Rejects if the bundled wasm cannot be fetched or compiled. The player must not be mounted in that

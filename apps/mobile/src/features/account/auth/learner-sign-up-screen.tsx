@@ -36,7 +36,7 @@ export function LearnerSignUpScreen(): ReactNode {
       <NicknameField
         control={form.control}
         name="nickname"
-        hint={t`Other players will see it, so don't use your real name.`}
+        hint={t`Others see it. Don't use your real name.`}
         onSubmitEditing={() => form.setFocus('pin')}
         accessory={
           <IconButton
@@ -51,7 +51,7 @@ export function LearnerSignUpScreen(): ReactNode {
       <PinField
         control={form.control}
         name="pin"
-        hint={t`Six digits that only you know. Not your birthday.`}
+        hint={t`Six secret digits. Not your birthday.`}
         onSubmitEditing={form.submitForm}
       />
     </AuthScreen>

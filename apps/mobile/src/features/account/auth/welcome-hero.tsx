@@ -66,6 +66,6 @@ const styles = StyleSheet.create({
     borderColor: PAINT.ink,
   },
   wideChains: { width: 360, height: 56 },
-  sign: { maxWidth: '100%', paddingHorizontal: SPACING.xl },
+  sign: { maxWidth: '100%', paddingHorizontal: SPACING.lg },
   wideTitle: { fontSize: 64, lineHeight: 80 },
 });

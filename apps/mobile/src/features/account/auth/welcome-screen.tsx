@@ -40,7 +40,12 @@ export function WelcomeScreen(): ReactNode {
       >
         <SignOutNotice />
         <Column gap="xs">
-          <Text variant={isWide ? 'display' : 'heading'} headingLevel={2} align="center">
+          <Text
+            variant={isWide ? 'display' : 'heading'}
+            headingLevel={2}
+            align="center"
+            style={isWide && styles.wideHeadline}
+          >
             {t`Your money. Your moves.`}
           </Text>
           <Text tone="textMuted" align="center">
@@ -71,5 +76,6 @@ const useStyles = createThemedStyles((colors) => ({
     paddingTop: SPACING.lg,
     paddingHorizontal: SPACING.lg,
   },
+  wideHeadline: { alignSelf: 'center', maxWidth: 280 },
   wideActions: { gap: SPACING.xl, paddingHorizontal: SPACING.xxl },
 }));
