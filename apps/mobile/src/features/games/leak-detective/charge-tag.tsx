@@ -92,7 +92,7 @@ export function ChargeTag({ isDisabled, onSelect, ...markProps }: ChargeTagProps
 const styles = StyleSheet.create({
   tag: {
     alignItems: 'center',
-    minWidth: 48,
+    minWidth: 46,
     padding: 2,
     borderRadius: RADIUS.small,
     borderTopLeftRadius: 14,

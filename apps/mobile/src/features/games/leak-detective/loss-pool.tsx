@@ -61,7 +61,7 @@ export function LossCounter({
         format={formatLoss}
       />
       <Text variant="caption" color={PAINT.ink}>
-        {leakCents > 0 ? t`Dripping ${leak} a move` : t`No drips`}
+        {leakCents > 0 ? t`Drips ${leak} a move` : t`No drips`}
       </Text>
     </Row>
   );

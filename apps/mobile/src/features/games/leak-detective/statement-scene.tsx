@@ -54,7 +54,7 @@ export function StatementScene({
               isDisabled={phase !== 'investigation' || charge.status !== 'unexplained'}
               onSelect={() => onSelectCharge(charge.index)}
             />
-            <View style={{ height: isWide ? 56 : 36 }}>
+            <View style={{ height: isWide ? 56 : 30 }}>
               {charge.isLeaking && (
                 <FallingDrops amountCents={charge.amountCents} size={isWide ? 24 : 17} />
               )}
