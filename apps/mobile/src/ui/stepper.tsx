@@ -1,7 +1,8 @@
 import { useLingui } from '@lingui/react/macro';
+import type { LucideIcon } from 'lucide-react-native';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
-import type { PropsWithChildren, ReactNode } from 'react';
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { announceMessage } from '@/platform/accessibility';
 import { IconButton } from './button';
 import { Row } from './layout';
@@ -15,6 +16,35 @@ interface StepperProps extends PropsWithChildren {
   increment?: number;
   format?: (value: number) => string;
   onChange: (value: number) => void;
+}
+
+interface StepButtonProps {
+  icon: LucideIcon;
+  label: string;
+  isAtLimit: boolean;
+  onPress: () => void;
+}
+
+/** Disabling a focused button drops keyboard focus, so a button that was pressed is only dimmed. */
+function StepButton({ isAtLimit, onPress, ...props }: StepButtonProps): ReactNode {
+  const { t } = useLingui();
+  const [wasPressed, setWasPressed] = useState(false);
+
+  function handlePress(): void {
+    setWasPressed(true);
+    if (isAtLimit) announceMessage(t`That is the limit.`);
+    else onPress();
+  }
+
+  return (
+    <IconButton
+      {...props}
+      variant="secondary"
+      isDisabled={isAtLimit && !wasPressed}
+      style={isAtLimit && wasPressed && { opacity: 0.4 }}
+      onPress={handlePress}
+    />
+  );
 }
 
 /** Minus and plus buttons around `children`. */
@@ -37,19 +67,17 @@ export function Stepper({
 
   return (
     <Row gap="xs" justify="center">
-      <IconButton
-        variant="secondary"
+      <StepButton
         icon={Minus}
         label={t`Less: ${label}`}
-        isDisabled={value - increment < minimum}
+        isAtLimit={value - increment < minimum}
         onPress={() => changeValue(value - increment)}
       />
       {children}
-      <IconButton
-        variant="secondary"
+      <StepButton
         icon={Plus}
         label={t`More: ${label}`}
-        isDisabled={value + increment > maximum}
+        isAtLimit={value + increment > maximum}
         onPress={() => changeValue(value + increment)}
       />
     </Row>

@@ -32,13 +32,9 @@ export function getEventEffect(
   };
 }
 
-/** Includes the change in the smiles that the month's pocket money will give. */
-export function getNetSmileChange(balancesCents: Balances, effect: EventEffect): number {
-  return (
-    effect.smileChange +
-    countPocketSmiles(effect.balancesCents.pocket) -
-    countPocketSmiles(balancesCents.pocket)
-  );
+/** Returns the change in the smiles that the pocket balance will give at the end of the month. */
+export function getPocketSmileChange(balancesCents: Balances, effect: EventEffect): number {
+  return countPocketSmiles(effect.balancesCents.pocket) - countPocketSmiles(balancesCents.pocket);
 }
 
 export function listEventMoves(

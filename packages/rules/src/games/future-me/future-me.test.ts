@@ -111,6 +111,12 @@ describe('events', () => {
     expect(effect.balancesCents.locked).toBe(1000);
   });
 
+  test('sensible play skips a treat that only replaces a pocket smile', () => {
+    const treat: FutureMeEvent = { ...REPAIR, kind: 'treat', smileCount: 1 };
+    const state = playPeriod(createState({ events: [treat], eventMonthIndexes: [0] }), 0, 0);
+    expect(rules.chooseSensibleMove(state)).toEqual({ type: 'skip' });
+  });
+
   test('skipping a repair costs its smiles', () => {
     expect(getEventEffect(balancesCents, REPAIR, { type: 'skip' }).smileChange).toBe(-8);
   });

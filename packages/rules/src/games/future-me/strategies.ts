@@ -1,6 +1,6 @@
 import { findMaxBy, getItemAt } from '../../collections/index.ts';
 import { getSavingsCents } from './accounts.ts';
-import { getEventEffect, getNetSmileChange, listEventMoves } from './events.ts';
+import { getEventEffect, getPocketSmileChange, listEventMoves } from './events.ts';
 import { MONTH_COUNT, MONTHS_PER_PERIOD, type FutureMeEvent } from './level.ts';
 import { countFundedGoals, projectGoals } from './projection.ts';
 import { EMPTY_RULE, listSavingRules, MAX_SAVING_PERCENT } from './saving-rules.ts';
@@ -28,12 +28,17 @@ function chooseSensibleEventMove(
   event: FutureMeEvent,
 ): EventMove {
   const { balancesCents, rule } = observation;
-  return findMaxBy(listEventMoves(observation, event), (move) => {
+  // findMaxBy returns the first maximum, so a purchase that gains nothing loses to `skip`.
+  const moves = listEventMoves(observation, event).sort(
+    (left, right) => Number(right.type === 'skip') - Number(left.type === 'skip'),
+  );
+  return findMaxBy(moves, (move) => {
     const effect = getEventEffect(balancesCents, event, move);
+    const smileChange = effect.smileChange + getPocketSmileChange(balancesCents, effect);
     const fundedGoalCount = countFundedGoals(projectGoals(observation, rule, effect.balancesCents));
     return (
       fundedGoalCount * FUNDED_GOAL_VALUE_CENTS +
-      getNetSmileChange(balancesCents, effect) * SMILE_VALUE_CENTS +
+      smileChange * SMILE_VALUE_CENTS +
       getSavingsCents(effect.balancesCents)
     );
   });

@@ -2,7 +2,7 @@ import { t } from '@lingui/core/macro';
 import {
   countFundedGoals,
   getEventEffect,
-  getNetSmileChange,
+  getPocketSmileChange,
   projectGoals,
   type EventMove,
   type FutureMeEvent,
@@ -24,7 +24,8 @@ export function listConsequences(
 ): Consequence[] {
   const { balancesCents, rule } = observation;
   const effect = getEventEffect(balancesCents, event, move);
-  const smileChange = getNetSmileChange(balancesCents, effect);
+  const { smileChange } = effect;
+  const pocketSmileChange = getPocketSmileChange(balancesCents, effect);
   const fundedGoalChange =
     countFundedGoals(projectGoals(observation, rule, effect.balancesCents)) -
     countFundedGoals(projectGoals(observation));
@@ -33,6 +34,15 @@ export function listConsequences(
   if (smileChange !== 0) {
     const text = formatSignedChange(smileChange, formatSmileCount);
     consequences.push({ text, isHarmful: smileChange < 0 });
+  }
+  if (pocketSmileChange > 0) {
+    consequences.push({
+      text: formatSignedChange(pocketSmileChange, formatSmileCount),
+      isHarmful: false,
+    });
+  } else if (pocketSmileChange < 0) {
+    const change = formatSignedChange(pocketSmileChange);
+    consequences.push({ text: t`${change} later`, isHarmful: true });
   }
   if (fundedGoalChange !== 0) {
     const isHarmful = fundedGoalChange < 0;

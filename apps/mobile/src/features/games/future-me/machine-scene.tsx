@@ -59,7 +59,9 @@ export function MachineScene({ observation, rule, snapshot }: MachineSceneProps)
   const easyGoal = (hasLockedAccount ? goals.slice(0, -1) : goals).find(
     (goal) => goal.status === 'pending',
   );
-  const settledGoal = goals.filter((goal) => goal.status !== 'pending').at(-1);
+  const settledGoal = goals.find(
+    (goal) => goal.status !== 'pending' && goal.dueMonthIndex >= monthIndex - 1,
+  );
   const futureSmileCount =
     phase === 'finished' && !snapshot ? countFutureSmiles(observation) : countGoalSmiles(goals);
 

@@ -77,6 +77,7 @@ export function StallScene({ observation, plan, report }: StallSceneProps): Reac
   return (
     <ScaledScene {...SCENE_RECT} label={t`Your stall has ${stock}, ${buyers} and ${owed} in IOUs.`}>
       <Backdrop weather={market.weather} />
+      {market.weather === 'rain' && <Rainfall />}
       <Sprite {...SCENE_RECT} drawing={STALL_BACK} />
       <CharacterSprite
         x={14}
@@ -121,7 +122,6 @@ export function StallScene({ observation, plan, report }: StallSceneProps): Reac
           soldCount={report?.soldCount ?? null}
         />
       </Sprite>
-      {market.weather === 'rain' && <Rainfall />}
     </ScaledScene>
   );
 }
