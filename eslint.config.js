@@ -12,6 +12,8 @@ const HERMES_RESTRICTIONS = [
   { object: 'Intl', property: 'RelativeTimeFormat', message: 'Hermes has no RelativeTimeFormat.' },
 ];
 
+const SERVER_IMPORT_RESTRICTIONS = ['@money-quests/mobile', '**/test/**'];
+
 const APP_IMPORT_RESTRICTIONS = [
   { group: ['node:*', '@money-quests/server', '**/test/**'] },
   {
@@ -86,7 +88,11 @@ export default defineConfig(
     ['packages/{api,course}/src/**'],
     [{ regex: '^@money-quests/(api|course|server|mobile)' }],
   ),
-  restrictImports(['apps/server/src/**'], [{ group: ['@money-quests/mobile', '**/test/**'] }]),
+  restrictImports(
+    ['apps/server/src/**'],
+    [{ group: [...SERVER_IMPORT_RESTRICTIONS, '**/dev/**'] }],
+  ),
+  restrictImports(['apps/server/src/dev.ts'], [{ group: SERVER_IMPORT_RESTRICTIONS }]),
   restrictImports(['apps/mobile/src/**'], APP_IMPORT_RESTRICTIONS, [
     { name: 'react-native', importNames: ['Platform', 'Alert'], message: 'Use src/platform.' },
   ]),

@@ -17,15 +17,15 @@ import { SPACING } from '@/ui/tokens';
 export function ActivityIntro({ activity }: { activity: Activity }): ReactNode {
   const { t } = useLingui();
   const { estMinutes, maxPoints } = activity;
-  const gameStep = activity.steps.find((step) => step.kind === 'game');
+  const [firstStep] = activity.steps;
   return (
     <>
       <IntroCard {...activity.intro} />
-      {gameStep && (
+      {firstStep?.kind === 'game' && (
         <Sign style={{ padding: SPACING.md }}>
           <Row>
             <Icon icon={Target} size={24} />
-            <Text variant="smallStrong">{gameStep.prompt}</Text>
+            <Text variant="smallStrong">{firstStep.prompt}</Text>
           </Row>
         </Sign>
       )}
