@@ -6,3 +6,4 @@ export * from './budget.ts';
 export * from './controls.ts';
 export * from './fixtures.ts';
 export * from './offline.ts';
+export * from './groups.ts';

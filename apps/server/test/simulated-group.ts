@@ -13,11 +13,12 @@ import {
   type CheckUpStage,
   type Review,
 } from '@money-quests/rules/progress';
-import { createRandom, type Random } from '@money-quests/rules/random';
+import { createRandom, deriveSeed, type Random } from '@money-quests/rules/random';
 import { createLeader, createLearner, type ClientTarget } from './accounts.ts';
 import { simulateAttempt } from './attempts.ts';
 
 const ACTIVITIES = listActivities(COURSE);
+const PROGRESS_SEED = 1;
 const SEEDS_PER_ACTIVITY = 3;
 
 /** For each kind of player, the percent of random moves in each successive try at an activity. */
@@ -111,7 +112,7 @@ export async function createSimulatedGroup(target: ClientTarget, memberCount = M
       const changedAt = new Date().toISOString();
       await member.client.pushAvatar({ body: { id: randomUUID(), avatar, changedAt } });
       await member.client.joinGroup({ body: { code: group.joinCode } });
-      await playCourse(member.client, createRandom(index));
+      await playCourse(member.client, createRandom(deriveSeed(PROGRESS_SEED, index)));
       return member;
     }),
   );

@@ -10,3 +10,6 @@ jest.mock('lottie-react-native', () => 'LottieView');
 i18n.loadAndActivate({ locale: 'en', messages: {} });
 
 configure({ asyncUtilTimeout: 5000 });
+
+// Invitation links and the recovery card contain this origin. No test sends a request to it.
+process.env.EXPO_PUBLIC_SERVER_URL = 'https://quests.example.org';

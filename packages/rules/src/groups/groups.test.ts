@@ -2,9 +2,13 @@ import { describe, expect, test } from 'vitest';
 import type { Course } from '../content/index.ts';
 import { summarizeProgress } from '../progress/index.ts';
 import {
+  findCourseCompletionDate,
+  findMostCommonQuest,
+  getScoreLevel,
   groupNameSchema,
   listActivityReports,
   planNextMeeting,
+  sortMembers,
   summarizeMember,
   type GroupMember,
 } from './index.ts';
@@ -22,19 +26,22 @@ const course = {
   misconceptions: ['a', 'b', 'c', 'd'].map((id) => ({ id })),
 } as unknown as Course;
 
-function createProgress(...scores: [activityId: string, score: number][]) {
-  return summarizeProgress(
-    scores.map(([activityId, score], index) => ({
-      id: `attempt-${index}`,
-      activityId,
-      score,
-      points: score,
-      finishedAt: NOW.toISOString(),
-      localDate: '2027-01-15',
-      misconceptionIds: [],
-      achievementIds: [],
-    })),
-  );
+/** Returns one result per score, on consecutive days. */
+function createResults(...scores: [activityId: string, score: number][]) {
+  return scores.map(([activityId, score], index) => ({
+    id: `attempt-${index}`,
+    activityId,
+    score,
+    points: score,
+    finishedAt: `2027-01-0${index + 1}T12:00:00.000Z`,
+    localDate: `2027-01-0${index + 1}`,
+    misconceptionIds: [],
+    achievementIds: [],
+  }));
+}
+
+function createProgress(...scores: Parameters<typeof createResults>) {
+  return summarizeProgress(createResults(...scores));
 }
 
 function summarizeScores(...scores: Parameters<typeof createProgress>) {
@@ -134,4 +141,64 @@ test.each([
   ['a\u0000b', 'group_name_invalid_characters'],
 ])('the group name %j fails with %s', (name, expectedCode) => {
   expect(groupNameSchema.safeParse(name).error?.issues[0]?.message).toBe(expectedCode);
+});
+
+test.each([
+  ['ascending', [0, 40, 90, null]],
+  ['descending', [90, 40, 0, null]],
+] as const)('sortMembers puts null last in %s order', (direction, expectedScores) => {
+  const getScore = (member: GroupMember) => member.quizAverages?.bestScore ?? null;
+  const members = [
+    createMember({}),
+    ...[40, 0, 90].map((score) => createMember(summarizeScores(['first-quiz', score]))),
+  ];
+  expect(sortMembers(members, getScore, direction).map(getScore)).toEqual(expectedScores);
+});
+
+test.each([
+  [
+    [
+      [0, 0],
+      [100, 50],
+      [100, 100],
+    ],
+    2,
+  ],
+  [
+    [
+      [0, 0],
+      [100, 50],
+    ],
+    1,
+  ],
+])('for the Quest percents %j, the most common Quest is %i', (percents, expectedId) => {
+  const twoQuestCourse = { quests: [{ id: 1 }, { id: 2 }] } as Course;
+  const members = percents.map((questPercents) => createMember({ questPercents }));
+  expect(findMostCommonQuest(twoQuestCourse, members).id).toBe(expectedId);
+});
+
+test.each([
+  [null, 'none'],
+  [59, 'low'],
+  [60, 'medium'],
+  [80, 'high'],
+])('the score %s has the level %s', (score, expectedLevel) => {
+  expect(getScoreLevel(score)).toBe(expectedLevel);
+});
+
+describe('findCourseCompletionDate', () => {
+  const earlierScores: Parameters<typeof createResults> = [
+    ['game', 60],
+    ['first-quiz', 60],
+    ['second-quiz', 59],
+  ];
+
+  test('is null while an activity has no passing result', () => {
+    expect(findCourseCompletionDate(course, createResults(...earlierScores))).toBeNull();
+  });
+
+  test('is not moved by a later replay', () => {
+    const results = createResults(...earlierScores, ['second-quiz', 60], ['game', 100]);
+    expect(findCourseCompletionDate(course, results)).toBe(results[3]!.localDate);
+  });
 });

@@ -19,7 +19,7 @@ const SECTIONS = [
   },
   {
     title: msg`Your Quest Leader sees`,
-    text: msg`Only if you join their group: your nickname, avatar, progress, scores, tries, badges, the ideas you found tricky and when you last played. Never your budget. Leave the group and they stop seeing it.`,
+    text: msg`Only if you join their group: your nickname, avatar, progress, scores, tries, badges, check-up results, the ideas you found tricky and when you last played. Never your budget. Leave the group and they stop seeing it.`,
   },
   {
     title: msg`The server keeps`,

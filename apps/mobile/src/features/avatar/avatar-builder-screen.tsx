@@ -4,7 +4,7 @@ import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useAccount, useSaveAvatar } from '@/features/account';
-import { useLearnerStartHref } from '@/features/groups/join/pending-join-code';
+import { getLearnerStartHref } from '@/features/groups/join/pending-join-code';
 import { useServices } from '@/services';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
@@ -21,7 +21,6 @@ export function AvatarBuilderScreen(): ReactNode {
   const { t } = useLingui();
   const { createSeed } = useServices();
   const account = useAccount();
-  const startHref = useLearnerStartHref();
   const isWide = useIsWideLayout();
   // Fixed on mount, because saving the first avatar updates `account` before the navigation.
   const [isEditing] = useState(account.avatar !== null);
@@ -29,7 +28,7 @@ export function AvatarBuilderScreen(): ReactNode {
   const [part, setPart] = useState<AvatarPart>('hair');
   const saveMutation = useMutation({
     mutationFn: useSaveAvatar(),
-    onSuccess: () => (isEditing ? goBack('/profile') : router.replace(startHref)),
+    onSuccess: () => (isEditing ? goBack('/profile') : router.replace(getLearnerStartHref())),
   });
 
   return (

@@ -40,7 +40,8 @@ export function formatStuckActivity({
 }: StuckActivity): string {
   // A server with a newer course can report an activityId that this version does not have.
   const title = findActivity(COURSE, activityId)?.title ?? t`A new activity`;
-  return t`${title} · ${plural(attemptCount, { one: '# try', other: '# tries' })} · best ${bestScore}`;
+  const figures = t`${plural(attemptCount, { one: '# try', other: '# tries' })} · best ${bestScore}`;
+  return title + separator + figures;
 }
 
 export function formatScoresLabel(

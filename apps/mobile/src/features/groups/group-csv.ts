@@ -5,7 +5,7 @@ import { getCheckUpNote, listCheckUpRows } from './check-up-text';
 import { listConceptColumns, listProgressColumns } from './columns';
 import { formatStuckActivity, getLastActiveDate } from './format';
 
-/** Characters that Android, iOS or Windows do not accept in a file name or a file URL. */
+/** Letters and digits are the only characters that are safe in a file name on every platform. */
 const UNSAFE_FILE_NAME_PATTERN = /[^\p{L}\p{M}\p{N}]+/gu;
 
 function listMemberRows(members: readonly GroupMember[]): CsvRow[] {

@@ -1,7 +1,7 @@
 import { router, useIsFocused, type Href } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
 import { useAccount } from '@/features/account';
-import { useLearnerStartHref } from '@/features/groups/join/pending-join-code';
+import { getLearnerStartHref } from '@/features/groups/join/pending-join-code';
 import { useAccessLevel } from '@/session/use-session';
 import { AccountGate } from './account-gate';
 
@@ -23,8 +23,7 @@ function Redirect({ href }: { href: Href }): ReactNode {
 
 function LearnerRedirect(): ReactNode {
   const { avatar } = useAccount();
-  const startHref = useLearnerStartHref();
-  return <Redirect href={avatar === null ? '/avatar' : startHref} />;
+  return <Redirect href={avatar === null ? '/avatar' : getLearnerStartHref()} />;
 }
 
 /** The route guards fall back to this screen, which opens the first screen of the access level. */

@@ -62,7 +62,7 @@ function MeetingAgenda({ group, members }: GroupDashboard): ReactNode {
               emptyMessage={t`Nobody is stuck.`}
               groupId={group.id}
               members={meeting.stuckMembers}
-              describeMember={(member) => formatStuckActivity(member.stuckActivity)}
+              describeMember={(member) => formatStuckActivity(member.stuckActivity, '\n')}
             />
             <MemberListPanel
               icon={CalendarClock}

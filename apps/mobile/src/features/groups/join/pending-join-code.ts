@@ -1,14 +1,14 @@
-import { create } from 'zustand';
+import { getTransientValue, setTransientValue } from '@/platform/transient-storage';
+
+const STORAGE_KEY = 'pending-join-code';
 
 /** Holds the code of an invitation link from before sign-up or sign-in until the join screen. */
-const usePendingJoinCodeStore = create<{ joinCode: string | null }>(() => ({ joinCode: null }));
-
 export function setPendingJoinCode(joinCode: string | null): void {
-  usePendingJoinCodeStore.setState({ joinCode });
+  setTransientValue(STORAGE_KEY, joinCode);
 }
 
 /** The first screen of a learner who has an avatar. */
-export function useLearnerStartHref(): string {
-  const { joinCode } = usePendingJoinCodeStore();
-  return joinCode === null ? '/home' : `/join?code=${encodeURIComponent(joinCode)}`;
+export function getLearnerStartHref(): string {
+  const joinCode = getTransientValue(STORAGE_KEY);
+  return joinCode === null ? '/home' : `/join?code=${joinCode}`;
 }

@@ -34,7 +34,13 @@ export function MasteryChart({
         top: 0,
         bottom: 0,
       },
-      xAxis: { show: false, min: 0, max: 100 },
+      xAxis: {
+        min: 0,
+        max: 100,
+        interval: 20,
+        axisLabel: { show: false },
+        splitLine: { lineStyle: { color: colors.divider } },
+      },
       yAxis: {
         type: 'category',
         inverse: true,

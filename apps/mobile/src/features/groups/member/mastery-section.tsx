@@ -2,11 +2,12 @@ import { useLingui } from '@lingui/react/macro';
 import { CONCEPT_IDS, type ConceptId } from '@money-quests/rules/curriculum';
 import type { GroupMember } from '@money-quests/rules/groups';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { CONCEPT_NAMES } from '@/features/quests/concept-names';
 import { Row } from '@/ui/layout';
 import { Section } from '@/ui/section';
 import { Text } from '@/ui/text';
+import { createThemedStyles } from '@/ui/theme';
 import { formatNumber, formatScoresLabel } from '../format';
 import { useTableLayout } from '../table/table-model';
 import { MasteryChart } from './mastery-chart';
@@ -17,6 +18,7 @@ const ROW_HEIGHT = 40;
 
 export function MasterySection({ conceptMastery }: Pick<GroupMember, 'conceptMastery'>): ReactNode {
   const { t } = useLingui();
+  const styles = useStyles();
   const { fontScale } = useWindowDimensions();
   const isStacked = useTableLayout() === 'stacked';
   const rowHeight = isStacked ? ROW_HEIGHT : ROW_HEIGHT * fontScale;
@@ -32,7 +34,7 @@ export function MasterySection({ conceptMastery }: Pick<GroupMember, 'conceptMas
         aria-label={`${name}. ${formatScoresLabel(scores)}`}
         gap="none"
         wrap={isStacked}
-        style={{ minHeight: rowHeight }}
+        style={[styles.row, { minHeight: rowHeight }]}
       >
         <Text variant="smallStrong">{name}</Text>
         <ScoreCells texts={[scores.bestScore, scores.firstTryScore].map(formatNumber)} />
@@ -43,7 +45,7 @@ export function MasterySection({ conceptMastery }: Pick<GroupMember, 'conceptMas
   return (
     <Section title={t`Concept mastery`}>
       <Text variant="small" tone="textMuted">
-        {t`Average scores in the activities they have tried. Solid bars are best scores. Outlined bars are first tries.`}
+        {t`Average scores out of 100 in the activities they have tried. Solid bars are best scores. Outlined bars are first tries.`}
       </Text>
       <View style={!isStacked && styles.columns}>
         <View style={!isStacked && styles.scoreColumn}>
@@ -62,8 +64,9 @@ export function MasterySection({ conceptMastery }: Pick<GroupMember, 'conceptMas
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
+  row: { borderTopWidth: 1, borderColor: colors.divider },
   columns: { flexDirection: 'row', alignItems: 'flex-end' },
   scoreColumn: { flexGrow: 1, flexBasis: 150 },
   chartColumn: { flex: 4 },
-});
+}));

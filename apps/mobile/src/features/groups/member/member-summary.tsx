@@ -15,7 +15,7 @@ import { Statistic } from '../statistic';
 
 function StuckBanner({ stuckActivity }: { stuckActivity: StuckActivity }): ReactNode {
   const { t } = useLingui();
-  const summary = formatStuckActivity(stuckActivity);
+  const summary = formatStuckActivity(stuckActivity, '\n');
   const ruleOfThumb = findActivity(COURSE, stuckActivity.activityId)?.ruleOfThumb;
   return (
     <Banner

@@ -28,50 +28,38 @@ function JoinCodeSign({ group: { joinCode }, members }: GroupDashboard): ReactNo
   const { width, height } = useWindowDimensions();
   const isWide = useIsWideLayout();
   const contentWidth = Math.min(width, CONTENT_WIDTHS.wide) - HORIZONTAL_PADDING;
-  const qrSize = isWide ? contentWidth * 0.32 : Math.min(contentWidth, height * 0.4);
-  const codeWidth = isWide ? contentWidth - qrSize - SPACING.xl : contentWidth;
-  const fontSize = codeWidth / (JOIN_CODE_LENGTH * MAX_LETTER_WIDTH);
+  const qrSize = Math.min(contentWidth, height * (isWide ? 0.5 : 0.42));
+  const fontSize = Math.min(contentWidth / (JOIN_CODE_LENGTH * MAX_LETTER_WIDTH), height * 0.22);
   const invitationUrl = getWebAppOrigin() + getInvitationHref(joinCode);
   const titleVariant = isWide ? 'display' : 'heading';
 
   return (
-    <Sign
-      gap="md"
-      align="center"
-      justify="space-evenly"
-      style={[styles.sign, isWide && styles.wideSign]}
-    >
-      <Column gap={isWide ? 'lg' : 'xs'} align="center" style={{ width: codeWidth }}>
-        <Text variant={titleVariant} headingLevel={2} align="center">
-          {t`Scan it or type it`}
-        </Text>
-        {/* The code already fills the available width. */}
-        <Text
-          selectable
-          allowFontScaling={false}
-          variant="display"
-          color={PAINT.gold}
-          style={{ fontSize, lineHeight: fontSize * 1.25 }}
-        >
-          {joinCode}
-        </Text>
-        <Text variant={isWide ? 'title' : 'small'} align="center">
-          {t`In Money Quests, open Profile, then Join group.`}
-        </Text>
-        <Text
-          selectable
-          variant="smallStrong"
-          align="center"
-          style={[styles.url, isWide && styles.wideUrl]}
-        >
-          {invitationUrl}
-        </Text>
-      </Column>
-      <Column gap="sm" align="center">
+    <Sign gap="sm" justify="space-evenly" style={styles.sign}>
+      {/* The code already fills the available space. */}
+      <Text
+        selectable
+        allowFontScaling={false}
+        variant="display"
+        headingLevel={2}
+        align="center"
+        color={PAINT.gold}
+        style={{ fontSize, lineHeight: fontSize * 1.25 }}
+      >
+        {joinCode}
+      </Text>
+      <Column align="center" justify="center" style={isWide && styles.wideDetails}>
         <QrCode label={t`QR code for ${invitationUrl}`} text={invitationUrl} size={qrSize} />
-        <Text role="status" variant={titleVariant}>
-          {formatMemberCount(members.length)}
-        </Text>
+        <Column gap={isWide ? 'xl' : 'sm'} style={styles.instructions}>
+          <Text variant={isWide ? 'display' : 'body'} align="center">
+            {t`Scan to join, or type the code in your Profile.`}
+          </Text>
+          <Text selectable variant="smallStrong" align="center" style={isWide && styles.wideUrl}>
+            {invitationUrl}
+          </Text>
+          <Text role="status" variant={titleVariant} align="center">
+            {formatMemberCount(members.length)}
+          </Text>
+        </Column>
       </Column>
     </Sign>
   );
@@ -93,7 +81,7 @@ export function ProjectorScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   sign: { flexGrow: 1 },
-  wideSign: { flexDirection: 'row' },
-  url: { maxWidth: '100%' },
+  wideDetails: { flexDirection: 'row', gap: SPACING.xxl },
+  instructions: { flexShrink: 1, width: '100%', maxWidth: 620 },
   wideUrl: { fontSize: 28, lineHeight: 36 },
 });

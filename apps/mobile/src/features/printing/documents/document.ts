@@ -13,6 +13,7 @@ const BASE_STYLES = html`<style>
     print-color-adjust: exact;
   }
   body {
+    text-rendering: geometricPrecision;
     margin: 0;
     color: var(--ink);
     font:

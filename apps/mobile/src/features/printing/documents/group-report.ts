@@ -74,7 +74,7 @@ function renderMemberList<Member extends GroupMember>(
 ): Markup {
   if (members.length === 0) return html`<p>${t`Nobody.`}</p>`;
   const items = members.map(
-    (member) => html`<li><strong>${member.nickname}</strong> ${describeMember(member)}</li>`,
+    (member) => html`<li><strong>${member.nickname}:</strong> ${describeMember(member)}</li>`,
   );
   return html`<ul class="members">
     ${items}
