@@ -11,11 +11,11 @@ const DEBT_NAMES: Record<DebtId, string> = {
 function listButtonPrefixes(move: HydraMove): string[] {
   switch (move.type) {
     case 'pay':
-      return [`${DEBT_NAMES[move.debtId]}:`];
+      return [DEBT_NAMES[move.debtId]];
     case 'payMinimums':
       return ['Feed all'];
     case 'defer':
-      return ['Call', `${DEBT_NAMES[move.debtId]}:`];
+      return ['Call', DEBT_NAMES[move.debtId]];
     case 'acceptRefinance':
       return ['Swap:'];
     case 'declineRefinance':

@@ -44,5 +44,5 @@ export function listTheDealPresses(observation: DealObservation, move: DealMove)
   // The controls appear once a shop is selected. Any shop will do for `declineAll`.
   const sellerId = 'sellerId' in move ? move.sellerId : observation.offers[0]!.id;
   const isSelected = sellerId === observation.lastResponse?.sellerId;
-  return isSelected ? [button] : [createRadio(`${SELLER_NAMES[sellerId]},`), button];
+  return isSelected ? [button] : [createRadio(SELLER_NAMES[sellerId]), button];
 }

@@ -19,13 +19,7 @@ import { useIsWideLayout } from '@/ui/theme';
 import { BORDER_WIDTH, ENAMELS, PAINT, RADIUS } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
 import { FloatingChange, formatSignedChange } from '../floating-change';
-import {
-  describeDebt,
-  formatApr,
-  formatTimeToDeadline,
-  getDebtName,
-  getDebtStatusLabel,
-} from './hydra-text';
+import { formatApr, formatTimeToDeadline, getDebtName, getDebtStatusLabel } from './hydra-text';
 
 const INK_FOREGROUND = { color: PAINT.ink };
 
@@ -65,7 +59,8 @@ interface DebtTargetProps {
   observation: HydraObservation;
   debt: Debt;
   balanceChangeCents: number;
-  figureHeight: number;
+  /** Undefined when large text moves the labels out of line with the heads. */
+  figureHeight: number | undefined;
   onPress: () => void;
 }
 
@@ -79,11 +74,27 @@ export function DebtTarget({
 }: DebtTargetProps): ReactNode {
   return (
     <Touchable
-      aria-label={describeDebt(debt)}
       disabled={observation.phase !== 'payment'}
       onPress={onPress}
-      style={styles.target}
+      style={[styles.target, figureHeight === undefined && styles.stackedTarget]}
     >
+      <View style={styles.label}>
+        <ForegroundContext value={INK_FOREGROUND}>
+          <Text variant="caption" align="center">
+            {getDebtName(debt.id)}
+          </Text>
+          <Column gap="none" align="center" justify="center" style={styles.figures}>
+            <DebtFigures debt={debt} />
+          </Column>
+        </ForegroundContext>
+        <View
+          style={{ backgroundColor: debt.dueCents > 0 ? ENAMELS.red.base : ENAMELS.green.base }}
+        >
+          <Text variant="caption" color={PAINT.cream} align="center">
+            {getDebtStatusLabel(debt)}
+          </Text>
+        </View>
+      </View>
       <Column justify="flex-end" align="center" style={{ height: figureHeight }}>
         <View style={styles.change}>
           <FloatingChange
@@ -107,29 +118,14 @@ export function DebtTarget({
           </Row>
         )}
       </Column>
-      <View style={styles.label}>
-        <ForegroundContext value={INK_FOREGROUND}>
-          <Text variant="caption" align="center">
-            {getDebtName(debt.id)}
-          </Text>
-          <Column gap="none" align="center" justify="center" style={styles.figures}>
-            <DebtFigures debt={debt} />
-          </Column>
-        </ForegroundContext>
-        <View
-          style={{ backgroundColor: debt.dueCents > 0 ? ENAMELS.red.base : ENAMELS.green.base }}
-        >
-          <Text variant="caption" color={PAINT.cream} align="center">
-            {getDebtStatusLabel(debt)}
-          </Text>
-        </View>
-      </View>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  target: { flex: 1, paddingHorizontal: 1 },
+  // Reversed, so that the accessible name starts with the label although it is drawn below the head.
+  target: { flex: 1, flexDirection: 'column-reverse', paddingHorizontal: 1 },
+  stackedTarget: { minWidth: '50%', marginTop: 2 },
   change: { position: 'absolute', top: '12%', left: -12, right: -12 },
   deadline: {
     maxWidth: '100%',

@@ -2,7 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import { sumCharges, type Debt, type HydraObservation } from '@money-quests/rules/games/debt-hydra';
 import { formatDollars } from '@money-quests/rules/money';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { useIsWideLayout } from '@/ui/theme';
@@ -14,6 +14,7 @@ import { describeMoment } from './hydra-text';
 import { Pier } from './pier';
 
 const FIGURE_HEIGHTS = { narrow: 170, wide: 300 };
+const MIN_LABEL_WIDTH = 80;
 
 interface HarbourSceneProps {
   observation: HydraObservation;
@@ -26,6 +27,9 @@ export function HarbourScene({ observation, previous, onPressDebt }: HarbourScen
   const figureHeight = useIsWideLayout() ? FIGURE_HEIGHTS.wide : FIGURE_HEIGHTS.narrow;
   const [rowSize, setRowSize] = useState({ width: 0, height: 0 });
   const { debts, charges, phase } = observation;
+  const { width, fontScale } = useWindowDimensions();
+  const areLabelsStacked =
+    debts.length * MIN_LABEL_WIDTH * fontScale > Math.min(width, DEBT_ROW_MAX_WIDTH);
   const cost = formatDollars(sumCharges(charges).totalCents);
   const shotOffsets = debts
     .filter((debt) => getBalanceChangeCents(previous, debt) < 0)
@@ -47,7 +51,8 @@ export function HarbourScene({ observation, previous, onPressDebt }: HarbourScen
         <Row
           gap="none"
           align="stretch"
-          style={styles.targets}
+          wrap={areLabelsStacked}
+          style={[styles.targets, areLabelsStacked && { paddingTop: figureHeight }]}
           onLayout={(event) => setRowSize(event.nativeEvent.layout)}
         >
           {debts.map((debt) => (
@@ -56,7 +61,7 @@ export function HarbourScene({ observation, previous, onPressDebt }: HarbourScen
               observation={observation}
               debt={debt}
               balanceChangeCents={getBalanceChangeCents(previous, debt)}
-              figureHeight={figureHeight}
+              figureHeight={areLabelsStacked ? undefined : figureHeight}
               onPress={() => onPressDebt(debt)}
             />
           ))}

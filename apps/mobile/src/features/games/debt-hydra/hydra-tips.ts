@@ -68,7 +68,7 @@ function getTutorialTip(observation: HydraObservation): string | null {
   if (monthNumber === 1 && level.deferralCount > 0)
     return t`A call pauses one minimum for a month. Use them now, or save them for bad luck?`;
   if (monthNumber === 1 && level.number > 1)
-    return t`"Feed all" pays every minimum at once. Coins you do not fire stay in the chest.`;
+    return t`“Feed all” pays every minimum. Spare coins stay in the chest.`;
   if (level.number > 1 || monthNumber > LAST_TUTORIAL_MONTH) return null;
   if (event.rateChange) return t`Rates can change. Which head has the highest APR now?`;
   if (monthNumber > 1)

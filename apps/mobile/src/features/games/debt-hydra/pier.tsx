@@ -65,8 +65,13 @@ export function Pier({ observation, shotOffsets }: PierProps): ReactNode {
   const angleRadians = aimOffset ? Math.atan2(aimOffset.x, -aimOffset.y) : 0;
   return (
     <Row gap="xs" style={styles.pier}>
-      {isWide && <Illustration drawing={CHEST_ART} viewBox={CHEST_VIEW_BOX} style={styles.chest} />}
-      <CashDisplay cashCents={cashCents} />
+      <Row fill>
+        {' '}
+        {isWide && (
+          <Illustration drawing={CHEST_ART} viewBox={CHEST_VIEW_BOX} style={styles.chest} />
+        )}
+        <CashDisplay cashCents={cashCents} />
+      </Row>
       <View>
         {shotOffsets.map((offset, index) => (
           <FlyingCoin key={`${cashCents}-${index}`} {...offset} />

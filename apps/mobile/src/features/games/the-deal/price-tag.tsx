@@ -17,6 +17,8 @@ import { Text } from '@/ui/text';
 import { useIsWideLayout } from '@/ui/theme';
 import { BORDER_WIDTH, ENAMELS, PAINT, RADIUS } from '@/ui/tokens';
 
+const FOUR_DIGIT_CENTS = 100_000;
+
 const SWING_KEYFRAMES: CSSAnimationKeyframes = {
   from: { transform: [{ rotate: '16deg' }] },
   '35%': { transform: [{ rotate: '-11deg' }] },
@@ -38,7 +40,7 @@ export function getPriceTagContent(
   if (receipt) {
     return {
       amountCents: getLowestQuoteCents(getItemById(receipt.finalOffers, sellerId)),
-      caption: t`rock bottom`,
+      caption: t`lowest`,
     };
   }
   const offer = getItemById(offers, sellerId);
@@ -61,19 +63,22 @@ export function PriceTag({
   if (history.amountCents !== amountCents)
     setHistory({ amountCents, previousText: formatDollars(history.amountCents) });
 
+  const narrowAmountStyle =
+    amountCents < FOUR_DIGIT_CENTS ? styles.narrowAmount : styles.narrowLongAmount;
   return (
     <Animated.View key={amountCents} style={[styles.container, swingStyle]}>
       <View style={styles.string} />
       <View style={[styles.tag, isWide && styles.wideTag, isHighlighted && styles.highlighted]}>
         {history.previousText ? (
-          <Text variant="caption" color={ENAMELS.red.shade} style={styles.struck}>
+          <Text aria-hidden variant="caption" color={ENAMELS.red.shade} style={styles.struck}>
             {history.previousText}
           </Text>
         ) : null}
         <Text
-          variant={isWide ? 'title' : 'heading'}
+          variant="title"
+          align="center"
           color={PAINT.ink}
-          style={!isWide && styles.compactAmount}
+          style={[styles.amount, !isWide && narrowAmountStyle]}
         >
           {formatDollars(amountCents)}
         </Text>
@@ -104,6 +109,8 @@ const styles = StyleSheet.create({
   },
   wideTag: { minWidth: 132, minHeight: 70 },
   highlighted: { backgroundColor: PAINT.gold },
-  compactAmount: { fontSize: 16, lineHeight: 20 },
+  amount: { maxWidth: '100%' },
+  narrowAmount: { fontSize: 16, lineHeight: 20 },
+  narrowLongAmount: { fontSize: 13, lineHeight: 20 },
   struck: { textDecorationLine: 'line-through' },
 });

@@ -1,7 +1,9 @@
 import { t } from '@lingui/core/macro';
 import { getItemAt } from '@money-quests/rules/collections';
 import {
+  COMPARISON_MONTHS,
   getSavedCents,
+  isFinanced,
   wasFallbackCheapest,
   type Receipt,
 } from '@money-quests/rules/games/the-deal';
@@ -30,7 +32,7 @@ function describeReceipt(receipt: Receipt): { title: string; detail: string; ena
         }
       : {
           title: t`Plan B: ${total}`,
-          detail: t`A shop here had a lower price in it.`,
+          detail: t`A shop here would have gone lower.`,
           enamel: 'slate',
         };
   }
@@ -57,10 +59,11 @@ export function ReceiptPanel({ observation, onMove }: ControlsProps): ReactNode 
               <Text variant="smallStrong" align="center">
                 {detail}
               </Text>
-              <Text
-                variant="small"
-                align="center"
-              >{t`The tags now show how low each would go.`}</Text>
+              <Text variant="small" align="center">
+                {isFinanced(observation.purchase)
+                  ? t`Tags show their best ${COMPARISON_MONTHS}-month total.`
+                  : t`Tags show how low they would go.`}
+              </Text>
             </Sign>
           </FocusTarget>
         </Appear>

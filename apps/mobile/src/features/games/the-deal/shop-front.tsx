@@ -1,8 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import { isOfferOpen, type DealObservation, type Offer } from '@money-quests/rules/games/the-deal';
-import { formatDollars } from '@money-quests/rules/money';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Illustration } from '@/ui/drawing/illustration';
 import { Text } from '@/ui/text';
 import { useIsWideLayout } from '@/ui/theme';
@@ -27,22 +26,19 @@ export function ShopFront({ observation, offer, isSelected, onPress }: ShopFront
   const { t } = useLingui();
   const isWide = useIsWideLayout();
   const { maxWidth, awningHeight, windowHeight } = isWide ? WIDE_SIZES : NARROW_SIZES;
+  const { fontScale } = useWindowDimensions();
   const { enamel, awning } = SHOP_ART[offer.id];
   const name = getSellerName(offer.id);
   const tag = getPriceTagContent(observation, offer.id);
   const status = isOfferOpen(offer) ? getMarginLabel(offer.margin) : t`Closed`;
-  const labelParts = [name, `${formatDollars(tag.amountCents)} ${tag.caption}`, status];
-  if (isOfferOpen(offer) && offer.refusalCount > 0)
-    labelParts.push(t`closes after one more refusal`);
 
   return (
     <Touchable
       role="radio"
       aria-checked={isSelected}
-      aria-label={labelParts.join(', ')}
       disabled={observation.phase !== 'negotiation'}
       onPress={onPress}
-      style={{ width: '100%', maxWidth }}
+      style={{ width: '100%', maxWidth: maxWidth * fontScale }}
     >
       <View style={[styles.sign, { backgroundColor: enamel.base }]}>
         <Text variant={isWide ? 'heading' : 'caption'} color={PAINT.cream} align="center">

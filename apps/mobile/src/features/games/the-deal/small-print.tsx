@@ -10,6 +10,7 @@ import {
 import { formatDollars } from '@money-quests/rules/money';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { Button } from '@/ui/button';
 import { Column, Row } from '@/ui/layout';
 import { OptionCard } from '@/ui/option-card';
@@ -17,6 +18,9 @@ import { Text } from '@/ui/text';
 import { SPACING } from '@/ui/tokens';
 import type { OfferControlsProps } from './controls-props';
 import { Paper, PaperLine } from './paper';
+
+const DISPUTE_BUTTON_WIDTH = 78;
+const MIN_LINE_WIDTH = 130;
 
 export function PriceLines({ offer }: { offer: Offer }): ReactNode {
   const { t } = useLingui();
@@ -34,6 +38,7 @@ export function PriceLines({ offer }: { offer: Offer }): ReactNode {
 
 export function SmallPrint({ observation, offer, onMove }: OfferControlsProps): ReactNode {
   const { t } = useLingui();
+  const { fontScale } = useWindowDimensions();
   const sellerId = offer.id;
   const hasTurns = observation.remainingTurnCount > 0;
   if (!offer.isInspected) {
@@ -51,8 +56,8 @@ export function SmallPrint({ observation, offer, onMove }: OfferControlsProps): 
   const aprPercent = offer.aprBasisPoints / 100;
   return (
     <Paper key={sellerId}>
-      <Row>
-        <Column gap="none" fill>
+      <Row wrap>
+        <Column gap="none" fill style={{ minWidth: MIN_LINE_WIDTH * fontScale }}>
           <PriceLines offer={offer} />
           {isFinanced(observation.purchase) && (
             <PaperLine
@@ -63,9 +68,12 @@ export function SmallPrint({ observation, offer, onMove }: OfferControlsProps): 
         </Column>
         {hasTurns && offer.fee?.status === 'undisputed' && (
           <OptionCard
-            aria-label={t`Challenge the fee`}
             onPress={() => onMove({ type: 'disputeFee', sellerId })}
-            style={{ paddingVertical: 2, paddingHorizontal: SPACING.xs, maxWidth: '32%' }}
+            style={{
+              paddingVertical: 2,
+              paddingHorizontal: SPACING.xs,
+              maxWidth: DISPUTE_BUTTON_WIDTH * fontScale,
+            }}
           >
             <Text variant="caption" align="center">{t`Challenge the fee`}</Text>
           </OptionCard>

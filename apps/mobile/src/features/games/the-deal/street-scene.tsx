@@ -4,7 +4,7 @@ import type { DealObservation, SellerId } from '@money-quests/rules/games/the-de
 import Sun from 'lucide-react-native/icons/sun';
 import Sunset from 'lucide-react-native/icons/sunset';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { Illustration } from '@/ui/drawing/illustration';
 import { Row } from '@/ui/layout';
@@ -16,6 +16,9 @@ import { BORDER_WIDTH, DURATION_MS, PAINT, RADIUS, SPACING } from '@/ui/tokens';
 import { LearnerPortrait } from '../learner-portrait';
 import { STREET_ART, STREET_VIEW_BOX } from './art/street';
 import { ShopFront } from './shop-front';
+
+/** Scales with the text size, so that shops wrap before their prices do. */
+const MIN_SHOP_WIDTH = 88;
 
 /** Indexed by the remaining turn count. */
 const SUNSET_COLORS = [PAINT.coral, PAINT.orange, PAINT.pink];
@@ -33,6 +36,7 @@ export function StreetScene({
 }: StreetSceneProps): ReactNode {
   const { t } = useLingui();
   const isWide = useIsWideLayout();
+  const { fontScale } = useWindowDimensions();
   const skyTransition = useTransitionStyle('backgroundColor');
   const learnerTransition = useTransitionStyle('left', DURATION_MS.medium);
   const { level, purchase, purchaseIndex, offers, remainingTurnCount } = observation;
@@ -75,10 +79,14 @@ export function StreetScene({
           aria-label={t`Shops`}
           gap="none"
           align="flex-end"
+          wrap
           style={isWide && styles.wideInset}
         >
           {offers.map((offer) => (
-            <View key={`${purchaseIndex}-${offer.id}`} style={styles.shopSlot}>
+            <View
+              key={`${purchaseIndex}-${offer.id}`}
+              style={[styles.shopSlot, { minWidth: MIN_SHOP_WIDTH * fontScale }]}
+            >
               <ShopFront
                 observation={observation}
                 offer={offer}

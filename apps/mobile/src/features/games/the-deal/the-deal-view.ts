@@ -12,8 +12,10 @@ import type { GameStat, GameView } from '../game-view';
 import { describeMove } from './deal-text';
 import { TheDealBoard } from './the-deal-board';
 
-function getPaidFeesCents({ acceptedOffer, plan }: Receipt): number {
-  return (acceptedOffer ? getFeeCents(acceptedOffer) : 0) + (plan?.lateFeesCents ?? 0);
+function getAvoidableFeesCents({ acceptedOffer, plan }: Receipt): number {
+  return (
+    (acceptedOffer?.fee?.isWaivable ? getFeeCents(acceptedOffer) : 0) + (plan?.lateFeesCents ?? 0)
+  );
 }
 
 function listStats({ receipts }: DealObservation): GameStat[] {
@@ -22,7 +24,7 @@ function listStats({ receipts }: DealObservation): GameStat[] {
       label: t`Total paid`,
       value: formatDollars(sumBy(receipts, (receipt) => receipt.totalCents)),
     },
-    { label: t`Fees`, value: formatDollars(sumBy(receipts, getPaidFeesCents)) },
+    { label: t`Needless fees`, value: formatDollars(sumBy(receipts, getAvoidableFeesCents)) },
     {
       label: t`Interest`,
       value: formatDollars(sumBy(receipts, ({ plan }) => plan?.interestCents ?? 0)),
