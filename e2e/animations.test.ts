@@ -2,7 +2,14 @@ import { COURSE } from '@money-quests/course';
 import { expect, type Page } from '@playwright/test';
 import { playSteps } from '../apps/mobile/test/drivers/play-steps.ts';
 import { createPageAdapter } from './drivers/page-adapter.ts';
-import { createLearner, getButton, pressButton, signInLearner, test } from './support/index.ts';
+import {
+  createLearner,
+  getButton,
+  pressButton,
+  signInLearner,
+  test,
+  waitForAnimationFrame,
+} from './support/index.ts';
 
 const QUIZ = COURSE.quests[0].activities.find(({ kind }) => kind === 'quiz')!;
 
@@ -28,16 +35,10 @@ async function blockExternalRequests(page: Page, serverUrl: string) {
   return externalUrls;
 }
 
-function hasPaintedPixels(canvas: HTMLCanvasElement) {
-  const { data } = canvas.getContext('2d')!.getImageData(0, 0, canvas.width, canvas.height);
-  return data.some((channel) => channel > 0);
-}
-
 test('the badge animation renders from the bundled wasm', async ({ page, server }) => {
   const externalUrls = await blockExternalRequests(page, server.url);
   await completeQuiz(page, server);
-  const canvas = page.getByTestId('badge-animation-perfect-quiz').locator('canvas');
-  await expect.poll(() => canvas.evaluate(hasPaintedPixels)).toBe(true);
+  await waitForAnimationFrame(page.getByTestId('badge-animation-perfect-quiz'));
   expect(externalUrls).toEqual([]);
 });
 
