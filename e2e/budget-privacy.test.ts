@@ -18,6 +18,7 @@ import {
   signInLearner,
   test,
   uploadBudget,
+  waitForPrecache,
 } from './support/index.ts';
 
 const QUIZ = COURSE.quests[0]!.activities.find(({ kind }) => kind === 'quiz')!;
@@ -68,7 +69,7 @@ test.describe('with the app cached', () => {
 
   test('the budget works offline and attempts no request', async ({ page, context, server }) => {
     await signInLearner(page, await createLearner(server));
-    await page.waitForFunction('navigator.serviceWorker.controller !== null');
+    await waitForPrecache(page);
     await context.setOffline(true);
     const failedUrls: string[] = [];
     context.on('requestfailed', (request) => failedUrls.push(request.url()));

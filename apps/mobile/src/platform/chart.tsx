@@ -7,10 +7,11 @@ export type { ChartOption } from './chart-view';
 type ChartModule = { default: (props: ChartProps) => ReactNode };
 
 /** Resolves to an empty component if ECharts cannot be fetched, so that the screen still works. */
-export function loadChart(): Promise<ChartModule> {
+function loadChart(): Promise<ChartModule> {
   return import('./chart-view').catch(() => ({ default: () => null }));
 }
 
+// In browsers, the service worker fetches this chunk in the background.
 const LazyChart = lazy(loadChart);
 
 export function Chart(props: ChartProps): ReactNode {

@@ -122,3 +122,13 @@ test.each([
   await act(async () => router.navigate(getRealTaskHref(destination)));
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
+
+test('saving an entry opened from a Quest leads to the budget', async () => {
+  await renderBudget({}, '/home');
+  await pressButton(/^Quest 1/);
+  await act(async () => router.navigate(getRealTaskHref('new-expense')));
+  await fillField('Amount', '3');
+  await selectOption('Snacks');
+  await saveForm();
+  expect(await screen.findByLabelText('Spent: $3.00')).toBeOnTheScreen();
+});

@@ -2,7 +2,8 @@ import { useLingui } from '@lingui/react/macro';
 import { getSignedCents, type BudgetEntry } from '@money-quests/rules/budget';
 import { getItemAt, getOrCreate } from '@money-quests/rules/collections';
 import { sumBy } from '@money-quests/rules/math';
-import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { useIsFocused } from 'expo-router';
+import { useEffect, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
 import { SectionList } from 'react-native';
 import { formatSignedMoney } from '../format';
 import { useMonthEntriesQuery } from '../queries';
@@ -45,6 +46,18 @@ export function EntryList({ monthKey, areEntriesVisible, children }: EntryListPr
   const query = useMonthEntriesQuery(monthKey);
   const { data: entries, hasNextPage, fetchNextPage } = query;
   const sections = useMemo(() => groupByDay(entries ?? [], hasNextPage), [entries, hasNextPage]);
+  const listRef = useRef<SectionList<BudgetEntry, DaySection>>(null);
+  const listKey = `${monthKey.month} ${monthKey.currency}`;
+  const scrolledKeyRef = useRef(listKey);
+  const isFocused = useIsFocused();
+
+  // Saving an entry can switch the month or currency while the list is scrolled down.
+  // The scroll waits for focus, because a browser ignores it while the screen is hidden.
+  useEffect(() => {
+    if (!isFocused || scrolledKeyRef.current === listKey) return;
+    scrolledKeyRef.current = listKey;
+    listRef.current?.getScrollResponder()?.scrollTo({ y: 0, animated: false });
+  }, [isFocused, listKey]);
 
   function loadNextPage(): void {
     if (areEntriesVisible && hasNextPage) void fetchNextPage({ cancelRefetch: false });
@@ -60,6 +73,7 @@ export function EntryList({ monthKey, areEntriesVisible, children }: EntryListPr
   return (
     <SectionList<BudgetEntry, DaySection>
       {...SCROLL_PROPS}
+      ref={listRef}
       sections={areEntriesVisible ? sections : []}
       windowSize={RENDER_WINDOW_SIZE}
       stickySectionHeadersEnabled={false}
