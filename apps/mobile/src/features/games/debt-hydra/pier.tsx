@@ -66,7 +66,6 @@ export function Pier({ observation, shotOffsets }: PierProps): ReactNode {
   return (
     <Row gap="xs" style={styles.pier}>
       <Row fill>
-        {' '}
         {isWide && (
           <Illustration drawing={CHEST_ART} viewBox={CHEST_VIEW_BOX} style={styles.chest} />
         )}
