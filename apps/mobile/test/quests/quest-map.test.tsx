@@ -39,7 +39,7 @@ test('the avatar is at the first activity that is not completed', async () => {
 
 test('the map scrolls the current activity to the middle of the window', async () => {
   await renderAtSecondActivity();
-  await fireEvent(getActivityRow(SECOND_ACTIVITY), 'layout', {
+  await fireEvent(getActivityRow(SECOND_ACTIVITY).parent!, 'layout', {
     nativeEvent: { layout: { y: 2000 } },
   });
   const expectedOffset = 2000 - Dimensions.get('window').height / 2;
