@@ -7,6 +7,7 @@ import type {
 } from '@money-quests/rules/games/market-stall';
 import { useState, type ReactNode } from 'react';
 import { Button } from '@/ui/button';
+import { Column } from '@/ui/layout';
 import { useIsWideLayout } from '@/ui/theme';
 import { CoachTip } from '../coach-tip';
 import type { BoardProps } from '../game-view';
@@ -87,9 +88,9 @@ export function MarketStallBoard({
   }
 
   return (
-    <SceneLayout
-      scene={
-        <>
+    <Column gap="lg">
+      <SceneLayout
+        scene={
           <SceneFrame>
             <DayHeader
               observation={shownObservation}
@@ -102,10 +103,10 @@ export function MarketStallBoard({
             />
             {!isFinished && <CashCalendar observation={shownObservation} />}
           </SceneFrame>
-          {isWide && <ProfitHistory observation={observation} />}
-        </>
-      }
-      controls={renderControls()}
-    />
+        }
+        controls={renderControls()}
+      />
+      {isWide && <ProfitHistory observation={observation} />}
+    </Column>
   );
 }
