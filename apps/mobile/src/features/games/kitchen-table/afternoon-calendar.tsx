@@ -12,6 +12,7 @@ import { Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
 import { ENAMELS } from '@/ui/tokens';
 import { useAnnouncement } from '@/ui/use-announcement';
+import { useSceneTextVariant } from '../scene-scale';
 import { TableLabel } from './table-label';
 
 export function AfternoonCalendar({
@@ -20,6 +21,7 @@ export function AfternoonCalendar({
   observation: KitchenTableObservation;
 }): ReactNode {
   const { t } = useLingui();
+  const textVariant = useSceneTextVariant();
   const { freeAfternoonCount } = observation;
   const uncommittedCount = getUncommittedAfternoonCount(observation);
   const committedCount = freeAfternoonCount - uncommittedCount;
@@ -31,7 +33,7 @@ export function AfternoonCalendar({
   useAnnouncement(text);
   return (
     <TableLabel style={{ alignSelf: 'center' }}>
-      <Text variant="caption">{text}</Text>
+      <Text variant={textVariant}>{text}</Text>
       {createRange(freeAfternoonCount).map((index) =>
         index < committedCount ? (
           <Icon key={index} icon={CalendarCheck} size={15} color={ENAMELS.green.base} />

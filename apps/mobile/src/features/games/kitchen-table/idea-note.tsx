@@ -10,9 +10,11 @@ import { Row } from '@/ui/layout';
 import { useKeyframeStyle } from '@/ui/motion';
 import { Text } from '@/ui/text';
 import { useIsWideLayout } from '@/ui/theme';
-import { DURATION_MS, ENAMELS } from '@/ui/tokens';
+import { DURATION_MS } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
-import { TableLabel } from './table-label';
+import { useSceneTextVariant } from '../scene-scale';
+import { describeHearts } from './kitchen-table-text';
+import { RELATIVE_COLORS, TableLabel } from './table-label';
 import { TrustHearts } from './trust-hearts';
 
 const DROP_KEYFRAMES: CSSAnimationKeyframes = {
@@ -29,13 +31,16 @@ interface IdeaNoteProps {
 export function IdeaNote({ idea, isSelected, isDisabled, onPress }: IdeaNoteProps): ReactNode {
   const { t } = useLingui();
   const isWide = useIsWideLayout();
+  const textVariant = useSceneTextVariant();
   const dropStyle = useKeyframeStyle(DROP_KEYFRAMES, { durationMs: DURATION_MS.slow });
   const { title, trustCost, commitment } = idea;
   const saving = formatDollars(idea.savingCents);
-  const backgroundColor = idea.relativeId === 'nana' ? ENAMELS.plum.tint : ENAMELS.green.tint;
+  const backgroundColor = RELATIVE_COLORS[idea.relativeId];
+  const afternoonCount = commitment?.afternoonCount ?? 0;
+  const cost = commitment ? t`${afternoonCount} of your afternoons` : describeHearts(trustCost);
   return (
     <Touchable
-      aria-label={t`Idea: ${title}, ${saving}`}
+      aria-label={t`Idea: ${title}, ${saving}, ${cost}`}
       aria-expanded={isSelected}
       disabled={isDisabled}
       onPress={onPress}
@@ -43,7 +48,7 @@ export function IdeaNote({ idea, isSelected, isDisabled, onPress }: IdeaNoteProp
     >
       <Animated.View style={[styles.content, dropStyle]}>
         <TableLabel isSelected={isSelected} style={[styles.note, { backgroundColor }]}>
-          <Text variant="caption" align="center">
+          <Text variant={textVariant} align="center">
             {title}
           </Text>
           <Row gap="none" justify="center" wrap style={styles.figures}>
@@ -52,7 +57,7 @@ export function IdeaNote({ idea, isSelected, isDisabled, onPress }: IdeaNoteProp
             {commitment && (
               <>
                 <Icon icon={CalendarClock} size={14} />
-                <Text variant="caption">{commitment.afternoonCount}</Text>
+                <Text variant={textVariant}>{afternoonCount}</Text>
               </>
             )}
           </Row>
@@ -70,8 +75,9 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     flexDirection: 'column',
     flexWrap: 'nowrap',
+    gap: 0,
     paddingHorizontal: 1,
     borderBottomWidth: 4,
   },
-  figures: { columnGap: 2 },
+  figures: { gap: 2 },
 });

@@ -8,6 +8,7 @@ import { Illustration } from '@/ui/drawing/illustration';
 import { Column, Row } from '@/ui/layout';
 import { useIsWideLayout } from '@/ui/theme';
 import { BORDER_WIDTH, ENAMELS, PAINT, RADIUS, SPACING } from '@/ui/tokens';
+import { useSceneScale } from '../scene-scale';
 import { AfternoonCalendar } from './afternoon-calendar';
 import { IdeaNote } from './idea-note';
 import {
@@ -18,13 +19,11 @@ import {
   WOOD_GRAIN,
   WOOD_GRAIN_VIEW_BOX,
 } from './kitchen-art';
-import { RelativeSeat } from './relative-seat';
+import { RelativeSeat, SEAT_HEIGHT } from './relative-seat';
 import type { Selection } from './selection';
 import { TableObjects } from './table-objects';
 
-const WIDE_SCALE = 1.55;
 const NOTE_HEIGHT = 57;
-const NAMEPLATE_OVERLAP = 25;
 
 interface KitchenSceneProps {
   observation: KitchenTableObservation;
@@ -36,18 +35,25 @@ interface KitchenSceneProps {
 
 export function KitchenScene({ selection, onSelect, ...turn }: KitchenSceneProps): ReactNode {
   const isWide = useIsWideLayout();
-  const scale = isWide ? WIDE_SCALE : 1;
+  const scale = useSceneScale();
+  const wallHeight = SPACING.xs + SEAT_HEIGHT * scale;
   const { level, phase, ideas } = turn.observation;
   const hasCalendar = phase !== 'finished' && level.worries.some((worry) => worry.idea?.commitment);
   return (
     <View style={styles.scene}>
+      <Illustration
+        drawing={ROOM}
+        viewBox={ROOM_VIEW_BOX}
+        preserveAspectRatio="xMidYMin slice"
+        style={[styles.room, { height: wallHeight }]}
+      />
+      <Illustration
+        drawing={WOOD_GRAIN}
+        viewBox={WOOD_GRAIN_VIEW_BOX}
+        preserveAspectRatio="none"
+        style={[styles.tableTop, { top: wallHeight }]}
+      />
       <View style={styles.seats}>
-        <Illustration
-          drawing={ROOM}
-          viewBox={ROOM_VIEW_BOX}
-          preserveAspectRatio="xMidYMin slice"
-          style={styles.room}
-        />
         {RELATIVE_IDS.map((relativeId) => (
           <RelativeSeat
             key={relativeId}
@@ -60,12 +66,6 @@ export function KitchenScene({ selection, onSelect, ...turn }: KitchenSceneProps
         ))}
       </View>
       <Column gap={isWide ? 'md' : 'xs'} style={styles.table}>
-        <Illustration
-          drawing={WOOD_GRAIN}
-          viewBox={WOOD_GRAIN_VIEW_BOX}
-          preserveAspectRatio="none"
-          style={StyleSheet.absoluteFill}
-        />
         <TableObjects
           {...turn}
           scale={scale}
@@ -104,17 +104,21 @@ const styles = StyleSheet.create({
     borderColor: PAINT.ink,
     backgroundColor: ENAMELS.blue.shade,
   },
-  seats: { zIndex: 1, flexDirection: 'row', paddingTop: SPACING.xs },
-  room: { position: 'absolute', top: 0, left: 0, right: 0, bottom: NAMEPLATE_OVERLAP },
+  seats: { flexDirection: 'row', paddingTop: SPACING.xs },
+  room: { position: 'absolute', top: 0, left: 0, right: 0 },
+  tableTop: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    borderTopWidth: BORDER_WIDTH,
+    borderColor: PAINT.ink,
+    backgroundColor: PAINT.wood,
+  },
   table: {
-    marginTop: -NAMEPLATE_OVERLAP,
-    paddingTop: NAMEPLATE_OVERLAP,
     paddingHorizontal: SPACING.xs,
     paddingBottom: SPACING.xs,
-    borderTopWidth: BORDER_WIDTH,
-    borderTopColor: PAINT.ink,
     borderBottomWidth: SPACING.xs,
     borderBottomColor: PAINT.woodShade,
-    backgroundColor: PAINT.wood,
   },
 });

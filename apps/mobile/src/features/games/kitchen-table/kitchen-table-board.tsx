@@ -4,14 +4,15 @@ import {
   type KitchenTableObservation,
 } from '@money-quests/rules/games/kitchen-table';
 import { useState, type ReactNode } from 'react';
-import { Column, SplitLayout } from '@/ui/layout';
 import { useIsWideLayout } from '@/ui/theme';
 import { CoachTip } from '../coach-tip';
 import type { BoardProps } from '../game-view';
+import { SceneLayout } from '../scene-layout';
 import { EndRoundButton } from './end-round-button';
 import { KitchenScene } from './kitchen-scene';
 import { getTip } from './kitchen-table-tips';
 import { MoveCards } from './move-cards';
+import { ObjectiveList } from './objective-list';
 import { getRecap } from './recap';
 import { getRetrySelection, isMoveShown, type Selection } from './selection';
 import { getSelectionSpeech, getTurnSpeech } from './speech';
@@ -37,8 +38,8 @@ export function KitchenTableBoard({
   const tip = selection ? null : getTip(observation);
 
   return (
-    <SplitLayout
-      start={
+    <SceneLayout
+      scene={
         <KitchenScene
           observation={observation}
           previous={lastTurn?.observation ?? observation}
@@ -47,11 +48,11 @@ export function KitchenTableBoard({
           onSelect={(nextSelection) => setDraft({ moveCount, selection: nextSelection })}
         />
       }
-      end={
+      controls={
         observation.phase === 'finished' ? (
           <TableSummary observation={observation} />
         ) : (
-          <Column gap={isWide ? 'md' : 'sm'}>
+          <>
             <SpeechCard
               key={`${moveCount}-${speech.heading}`}
               speech={speech}
@@ -65,7 +66,10 @@ export function KitchenTableBoard({
             />
             {tip ? <CoachTip speaker="pip" text={tip} /> : null}
             <EndRoundButton observation={observation} onMove={onMove} />
-          </Column>
+            {isWide && observation.phase !== 'commitment' && (
+              <ObjectiveList observation={observation} />
+            )}
+          </>
         )
       }
     />

@@ -15,7 +15,7 @@ function getFirstRoundTip(observation: KitchenTableObservation): string | null {
     return t`So close! Press your jar to chip in. It takes no tea.`;
   if (!RELATIVE_IDS.some((relativeId) => canTalkTo(observation, relativeId))) {
     return ideas.length > 0 && observation.remainingTurnCount > 0
-      ? t`Now press an idea. Look for lots of dollars and few hearts.`
+      ? t`Now press an idea. Spend few hearts, and beware of any that come back!`
       : null;
   }
   if (counts.heardWorries === 0) return t`Press someone with a cloud. Each try uses a cup of tea.`;

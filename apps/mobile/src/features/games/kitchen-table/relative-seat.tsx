@@ -13,13 +13,21 @@ import Animated, { type CSSAnimationKeyframes } from 'react-native-reanimated';
 import { CharacterPortrait } from '@/features/cast/character-portrait';
 import { useKeyframeStyle } from '@/ui/motion';
 import { Text } from '@/ui/text';
+import { SPACING } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
 import { useAnnouncement } from '@/ui/use-announcement';
 import { FloatingChange } from '../floating-change';
+import { useSceneTextVariant } from '../scene-scale';
 import { describeHearts, getRelativeName } from './kitchen-table-text';
-import { TableLabel } from './table-label';
+import { RELATIVE_COLORS, TableLabel } from './table-label';
 import { TrustHearts } from './trust-hearts';
 import { CloudBurst, WorryCloud } from './worry-cloud';
+
+const CLOUD_WIDTH = 80;
+const CLOUD_HEIGHT = 36;
+const PORTRAIT_SIZE = 92;
+/** The height of a seat above the table's edge, at scale 1. */
+export const SEAT_HEIGHT = CLOUD_HEIGHT - SPACING.xs + PORTRAIT_SIZE;
 
 const FEELING_EXPRESSIONS: Record<Feeling, Expression> = {
   puzzled: 'thinking',
@@ -87,6 +95,7 @@ export function RelativeSeat({
 }: RelativeSeatProps): ReactNode {
   const cue = observation.cues[relativeId];
   const { trust } = observation.relatives[relativeId];
+  const textVariant = useSceneTextVariant();
   const postureStyle = useKeyframeStyle(POSTURE_KEYFRAMES[cue?.feeling ?? 'calm'], {
     durationMs: 2800,
     isLooping: true,
@@ -99,34 +108,51 @@ export function RelativeSeat({
     observation.lastRevealedWorry?.relativeId === relativeId;
 
   return (
-    <Touchable
-      aria-label={describeSeat(observation, relativeId)}
-      aria-expanded={isSelected}
-      disabled={observation.phase !== 'talk'}
-      onPress={onPress}
-      style={styles.seat}
-    >
-      <View style={[styles.cloudSlot, { minHeight: 36 * scale, minWidth: 80 * scale }]}>
+    <View style={styles.seat}>
+      <Touchable
+        aria-label={describeSeat(observation, relativeId)}
+        aria-expanded={isSelected}
+        disabled={observation.phase !== 'talk'}
+        onPress={onPress}
+        style={{ alignItems: 'center', paddingTop: (CLOUD_HEIGHT - SPACING.xs) * scale }}
+      >
+        <View style={styles.portrait}>
+          <Animated.View style={postureStyle}>
+            <CharacterPortrait
+              characterId={relativeId}
+              expression={expression}
+              size={PORTRAIT_SIZE * scale}
+            />
+          </Animated.View>
+        </View>
+        <TableLabel
+          isSelected={isSelected}
+          style={[styles.nameplate, { backgroundColor: RELATIVE_COLORS[relativeId] }]}
+        >
+          <Text variant={textVariant}>{getRelativeName(relativeId)}</Text>
+          <TrustHearts filledCount={trust} totalCount={MAX_TRUST} size={10.5 * scale} />
+        </TableLabel>
+      </Touchable>
+      <View
+        style={[
+          styles.cloudSlot,
+          { minHeight: CLOUD_HEIGHT * scale, minWidth: CLOUD_WIDTH * scale },
+        ]}
+      >
         <WorryCloud observation={observation} relativeId={relativeId} />
         {wasHeard && <CloudBurst key={moveCount} />}
       </View>
-      <View style={styles.portrait}>
-        <Animated.View style={postureStyle}>
-          <CharacterPortrait characterId={relativeId} expression={expression} size={92 * scale} />
-        </Animated.View>
+      <View style={styles.changeSlot}>
         <FloatingChange key={moveCount} change={trustChange} format={describeHearts} />
       </View>
-      <TableLabel isSelected={isSelected} style={styles.nameplate}>
-        <Text variant="caption">{getRelativeName(relativeId)}</Text>
-        <TrustHearts filledCount={trust} totalCount={MAX_TRUST} size={11 * scale} />
-      </TableLabel>
-    </Touchable>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  seat: { flex: 1, alignItems: 'center' },
-  cloudSlot: { zIndex: 1, maxWidth: '100%', marginBottom: -4 },
+  seat: { flex: 1 },
+  cloudSlot: { position: 'absolute', alignSelf: 'center', maxWidth: '100%', pointerEvents: 'none' },
+  changeSlot: { position: 'absolute', top: '62%', width: '100%' },
   portrait: { alignSelf: 'stretch', alignItems: 'center', overflow: 'hidden' },
   nameplate: { minHeight: 24, borderBottomWidth: 4, alignContent: 'center' },
 });

@@ -1,8 +1,15 @@
+import type { RelativeId } from '@money-quests/rules/games/kitchen-table';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Row, type StackProps } from '@/ui/layout';
 import { ForegroundContext } from '@/ui/text';
-import { BORDER_WIDTH, PAINT, RADIUS, SPACING } from '@/ui/tokens';
+import { BORDER_WIDTH, ENAMELS, PAINT, RADIUS, SPACING } from '@/ui/tokens';
+
+export const RELATIVE_COLORS: Record<RelativeId, string> = {
+  nana: ENAMELS.plum.tint,
+  pip: PAINT.cream,
+  kofi: ENAMELS.green.tint,
+};
 
 const INK_FOREGROUND = { color: PAINT.ink };
 
@@ -28,7 +35,7 @@ export function TableLabel({
 const styles = StyleSheet.create({
   label: {
     maxWidth: '100%',
-    columnGap: 3,
+    gap: 2,
     paddingHorizontal: SPACING.xs,
     borderRadius: RADIUS.small,
     borderWidth: BORDER_WIDTH,

@@ -19,6 +19,7 @@ import { ENAMELS, PAINT } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
 import { useAnnouncement } from '@/ui/use-announcement';
 import { FloatingChange } from '../floating-change';
+import { useSceneTextVariant } from '../scene-scale';
 import { drawBillPile, drawSavingsJar, drawTeapot, PROP_VIEW_BOX, STEAM } from './kitchen-art';
 import { TableLabel } from './table-label';
 
@@ -66,6 +67,7 @@ export function TableObjects({
   onPressJar,
 }: TableObjectsProps): ReactNode {
   const { t } = useLingui();
+  const textVariant = useSceneTextVariant();
   const { remainingTurnCount, gapCents, savingsCents, level } = observation;
   const size = { width: 74 * scale, height: 48 * scale };
   const sheetCount = Math.min(MAX_SHEET_COUNT, Math.ceil(gapCents / CENTS_PER_SHEET));
@@ -81,7 +83,7 @@ export function TableObjects({
       <View style={styles.object}>
         <Teapot key={remainingTurnCount} observation={observation} size={size} />
         <TableLabel>
-          <Text variant="caption">{cupsText}</Text>
+          <Text variant={textVariant}>{cupsText}</Text>
         </TableLabel>
       </View>
       <View style={styles.object}>
@@ -89,7 +91,7 @@ export function TableObjects({
           <Illustration drawing={drawBillPile(sheetCount)} viewBox={PROP_VIEW_BOX} style={size} />
         </Appear>
         <TableLabel accessible style={[styles.gap, gapCents === 0 && styles.closedGap]}>
-          <Text variant="caption">{t`Gap`}</Text>
+          <Text variant={textVariant}>{t`Gap`}</Text>
           <RollingNumber
             variant="heading"
             value={gapCents}
@@ -117,7 +119,7 @@ export function TableObjects({
           style={size}
         />
         <TableLabel isSelected={isJarSelected} style={styles.jarLabel}>
-          <Text variant="caption">{jarText}</Text>
+          <Text variant={textVariant}>{jarText}</Text>
         </TableLabel>
         <FloatingChange
           key={moveCount}

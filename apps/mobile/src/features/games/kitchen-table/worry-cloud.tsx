@@ -17,6 +17,7 @@ import { Icon } from '@/ui/icon';
 import { useKeyframeStyle } from '@/ui/motion';
 import { Text } from '@/ui/text';
 import { DURATION_MS, PAINT } from '@/ui/tokens';
+import { useSceneTextVariant } from '../scene-scale';
 import { CLOUD_VIEW_BOX, drawCloud, SPARKLES } from './kitchen-art';
 import { getFeelingName } from './kitchen-table-text';
 import { TableLabel } from './table-label';
@@ -46,6 +47,7 @@ interface WorryCloudProps {
 }
 
 export function WorryCloud({ observation, relativeId }: WorryCloudProps): ReactNode {
+  const textVariant = useSceneTextVariant();
   const cue = observation.cues[relativeId];
   if (!cue) return null;
   const isLocked = isWorryLocked(observation, relativeId);
@@ -59,7 +61,7 @@ export function WorryCloud({ observation, relativeId }: WorryCloudProps): ReactN
         style={styles.outline}
       />
       {isLabelled ? (
-        <Text variant="caption" color={PAINT.ink}>
+        <Text variant={textVariant} color={PAINT.ink}>
           {getFeelingName(cue.feeling)}
         </Text>
       ) : (
@@ -69,7 +71,7 @@ export function WorryCloud({ observation, relativeId }: WorryCloudProps): ReactN
       {cue.requestCents > 0 && (
         <TableLabel style={styles.request}>
           <Coin size={12} />
-          <Text variant="caption">{formatDollars(cue.requestCents)}?</Text>
+          <Text variant={textVariant}>{formatDollars(cue.requestCents)}?</Text>
         </TableLabel>
       )}
     </Appear>

@@ -9,8 +9,9 @@ import { Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { BORDER_WIDTH, PAINT, RADIUS } from '@/ui/tokens';
 import { Touchable, type TouchableProps } from '@/ui/touchable';
+import { useSceneScale, useSceneTextVariant } from '../scene-scale';
 import { ASSET_VIEW_BOX, drawAsset, SANDBAGS, UMBRELLA } from './asset-art';
-import { ASSET_TAG_HEIGHT, useHeadlandScale } from './headland';
+import { useAssetTagHeight } from './headland';
 import { DRAW_DURATION_MS } from './weather-layers';
 
 const ART_SIZE = 62;
@@ -24,7 +25,8 @@ export interface AssetBadge {
 
 interface AssetMarkerProps {
   asset: Asset;
-  detail: string;
+  /** Without it the marker has no tag. */
+  detail?: string;
   badge?: AssetBadge;
   isInsured?: boolean;
   isHit?: boolean;
@@ -42,7 +44,9 @@ export function AssetMarker({
   tagDelayMs,
   control,
 }: AssetMarkerProps): ReactNode {
-  const size = ART_SIZE * useHeadlandScale();
+  const textVariant = useSceneTextVariant();
+  const size = ART_SIZE * useSceneScale();
+  const tagHeight = useAssetTagHeight();
   const content = (
     <>
       <Appear
@@ -74,29 +78,31 @@ export function AssetMarker({
           </Appear>
         )}
       </Appear>
-      <Appear delayMs={tagDelayMs} style={styles.tagSlot}>
-        <View style={[styles.tag, control && !control.disabled && styles.raisedTag]}>
-          <Text variant="caption" color={PAINT.ink} align="center">
-            {asset.title}
-          </Text>
-          <Text variant="caption" color={PAINT.ink} align="center">
-            {detail}
-          </Text>
-          {badge && (
-            <Row gap="xs" justify="center" style={{ backgroundColor: badge.color }}>
-              <Icon icon={badge.icon} size={13} color={PAINT.ink} />
-              <Text variant="caption" color={PAINT.ink}>
-                {badge.text}
-              </Text>
-            </Row>
-          )}
-        </View>
+      <Appear delayMs={tagDelayMs} style={{ width: '100%', minHeight: tagHeight }}>
+        {detail !== undefined && (
+          <View style={[styles.tag, control && !control.disabled && styles.raisedTag]}>
+            <Text variant={textVariant} color={PAINT.ink} align="center">
+              {asset.title}
+            </Text>
+            <Text variant={textVariant} color={PAINT.ink} align="center">
+              {detail}
+            </Text>
+            {badge && (
+              <Row gap="xs" justify="center" style={{ backgroundColor: badge.color }}>
+                <Icon icon={badge.icon} size={13} color={PAINT.ink} />
+                <Text variant={textVariant} color={PAINT.ink}>
+                  {badge.text}
+                </Text>
+              </Row>
+            )}
+          </View>
+        )}
       </Appear>
     </>
   );
   if (!control)
     return (
-      <View accessible style={styles.marker}>
+      <View accessible={detail !== undefined} style={styles.marker}>
         {content}
       </View>
     );
@@ -109,7 +115,6 @@ export function AssetMarker({
 
 const styles = StyleSheet.create({
   marker: { width: '48%', alignItems: 'center' },
-  tagSlot: { width: '100%', maxWidth: 88, minHeight: ASSET_TAG_HEIGHT },
   tag: {
     overflow: 'hidden',
     borderRadius: RADIUS.small,

@@ -67,7 +67,7 @@ export function ForecastChart({
             <ScenarioTile
               key={index}
               index={index}
-              size={isWide ? 21 : 12.5}
+              size={isWide ? 16 : 12.5}
               status={result?.status ?? 'neutral'}
               drawnIndex={drawnIndex}
             />
@@ -87,7 +87,7 @@ export function ForecastChart({
   }
 
   return (
-    <Panel style={!isWide && styles.compactPanel}>
+    <Panel style={isWide ? styles.framelessPanel : styles.compactPanel}>
       <Row gap="xs" justify="space-between" wrap>
         <Text variant={textVariant} tone="textMuted">
           {title}
@@ -101,5 +101,6 @@ export function ForecastChart({
 
 const styles = StyleSheet.create({
   compactPanel: { gap: 1, paddingVertical: SPACING.xs, paddingHorizontal: SPACING.sm },
+  framelessPanel: { padding: 0, borderWidth: 0 },
   tiles: { gap: 2 },
 });

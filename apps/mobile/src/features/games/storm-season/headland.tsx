@@ -4,16 +4,15 @@ import { StyleSheet, View } from 'react-native';
 import { Illustration } from '@/ui/drawing/illustration';
 import { useIsWideLayout } from '@/ui/theme';
 import { BORDER_WIDTH, PAINT, RADIUS, SPACING } from '@/ui/tokens';
+import { useSceneScale } from '../scene-scale';
 import { CLIFF, GROUND_VIEW_BOX, LIGHTHOUSE, LIGHTHOUSE_VIEW_BOX, QUAY } from './headland-art';
 import { Sea, Sky } from './weather-layers';
 
-const WIDE_SCALE = 1.55;
-/** Each asset stands on the ground, and its tag hangs below the ground line. */
-export const ASSET_TAG_HEIGHT = 54;
 const GROUND_HEIGHTS: Record<Zone, number> = { quay: 66, cliff: 112 };
 
-export function useHeadlandScale(): number {
-  return useIsWideLayout() ? WIDE_SCALE : 1;
+/** Each asset stands on the ground, and its tag hangs this far below the ground line. */
+export function useAssetTagHeight(): number {
+  return useIsWideLayout() ? 72 : 54;
 }
 
 interface HeadlandProps {
@@ -31,14 +30,13 @@ export function Headland({
   renderAsset,
 }: HeadlandProps): ReactNode {
   const isWide = useIsWideLayout();
-  const scale = useHeadlandScale();
+  const scale = useSceneScale();
+  const tagHeight = useAssetTagHeight();
   const cliffHeight = GROUND_HEIGHTS.cliff * scale;
 
   function renderZone(zone: Zone): ReactNode {
     return (
-      <View
-        style={[styles.assets, { paddingBottom: GROUND_HEIGHTS[zone] * scale - ASSET_TAG_HEIGHT }]}
-      >
+      <View style={[styles.assets, { paddingBottom: GROUND_HEIGHTS[zone] * scale - tagHeight }]}>
         {assets
           .filter((asset) => asset.zone === zone)
           .map((asset) => (
@@ -49,7 +47,7 @@ export function Headland({
   }
 
   return (
-    <View style={[styles.scene, { minHeight: isWide ? 380 : 198 }]}>
+    <View style={[styles.scene, { minHeight: isWide ? 440 : 198 }]}>
       <Sky weatherId={weatherId} />
       <Illustration
         drawing={QUAY}

@@ -62,7 +62,7 @@ export function JobStall({
         <CharacterPortrait
           characterId={job.speaker}
           expression={isAvailable ? openExpression : 'sad'}
-          size={isWide ? 128 : 56}
+          size={isWide ? 164 : 56}
         />
         <View style={styles.coins}>
           {createRange(shiftCount).map((index) => (

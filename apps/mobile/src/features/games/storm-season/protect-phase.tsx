@@ -13,9 +13,9 @@ import { Button } from '@/ui/button';
 import { Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { CoachTip } from '../coach-tip';
+import { SceneLayout } from '../scene-layout';
 import { FundChart } from './fund-chart';
 import { Headland } from './headland';
-import { PhaseLayout } from './phase-layout';
 import type { PhaseProps } from './phase-props';
 import { ProtectableAsset } from './protectable-asset';
 import { SeasonStatus } from './season-status';
@@ -32,8 +32,8 @@ export function ProtectPhase({ observation, onMove }: PhaseProps): ReactNode {
   const cost = formatDollars(getProtectionCents(observation, protection));
 
   return (
-    <PhaseLayout
-      start={
+    <SceneLayout
+      scene={
         <>
           <Headland
             assets={applyReinforcement(observation.assets, protection)}
@@ -51,7 +51,7 @@ export function ProtectPhase({ observation, onMove }: PhaseProps): ReactNode {
           <ToolPicker selectedTool={tool} onChange={setTool} />
         </>
       }
-      end={
+      controls={
         <>
           <Row>
             <SpeakerTile speaker={week.speaker} expression="neutral" size={36} />

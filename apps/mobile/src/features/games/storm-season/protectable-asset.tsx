@@ -46,6 +46,8 @@ export function ProtectableAsset({
       : observation.level.reinforcementCents,
   );
 
+  const badgeText = isDisabled ? t`Paid` : price;
+
   function toggleProtection(): void {
     if (isInsuring) onChange(toggleInsurance(observation, protection, id));
     else onChange({ ...protection, reinforcedAssetId: isChecked ? null : id });
@@ -58,15 +60,15 @@ export function ProtectableAsset({
       detail={t`Risk ${risk}`}
       badge={{
         icon: isChecked ? Check : TOOL_ICONS[tool],
-        text: isDisabled ? t`Done` : price,
+        text: badgeText,
         color: isChecked ? PAINT.mint : PAINT.gold,
       }}
       control={{
         role: 'checkbox',
         'aria-checked': isChecked,
         'aria-label': isInsuring
-          ? t`${title}, risk ${risk}: cover for ${price}`
-          : t`${title}, risk ${risk}: sandbags for ${price}`,
+          ? t`${title}, risk ${risk}, ${price} for cover`
+          : t`${title}, risk ${risk}, ${badgeText} for sandbags`,
         disabled: isDisabled,
         onPress: toggleProtection,
       }}

@@ -11,10 +11,10 @@ import { OptionCard } from '@/ui/option-card';
 import { Text } from '@/ui/text';
 import { PAINT, SPACING } from '@/ui/tokens';
 import { CoachTip } from '../coach-tip';
+import { SceneLayout } from '../scene-layout';
 import { AssetMarker } from './asset-marker';
 import { ForecastChart } from './forecast-chart';
 import { Headland } from './headland';
-import { PhaseLayout } from './phase-layout';
 import type { PhaseProps } from './phase-props';
 import { SeasonStatus } from './season-status';
 import { describeOfferTerms } from './storm-season-text';
@@ -57,7 +57,7 @@ export function RecoveryPhase({ observation, onMove }: PhaseProps): ReactNode {
         detail={t`Broken`}
         badge={{ icon: Wrench, text: price, color: isAffordable ? PAINT.gold : PAINT.stone }}
         control={{
-          'aria-label': t`${title}, broken: fix it for ${price}`,
+          'aria-label': t`${title}, broken, ${price} to fix`,
           disabled: !isAffordable,
           onPress: () => onMove({ type: 'rebuild', assetId: asset.id }),
         }}
@@ -66,15 +66,15 @@ export function RecoveryPhase({ observation, onMove }: PhaseProps): ReactNode {
   }
 
   return (
-    <PhaseLayout
-      start={
+    <SceneLayout
+      scene={
         <Headland
           assets={observation.assets}
           status={<SeasonStatus observation={observation} />}
           renderAsset={renderAsset}
         />
       }
-      end={
+      controls={
         <>
           <CoachTip speaker="samira" text={getRecoveryTip(observation)} />
           <Row gap="xs" align="stretch" wrap>

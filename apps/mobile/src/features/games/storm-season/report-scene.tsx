@@ -27,8 +27,7 @@ export function ReportScene({ report }: { report: WeekReport }): ReactNode {
     const damageCents = getDamageCents(asset, weatherId);
     const isInsured = report.protection.insuredAssetIds.includes(asset.id);
     const markerProps = { asset, isInsured, tagDelayMs: DRAW_DURATION_MS };
-    if (damageCents === 0)
-      return <AssetMarker {...markerProps} detail={asset.isBroken ? t`Broken` : t`Safe`} />;
+    if (damageCents === 0) return <AssetMarker {...markerProps} />;
     const badge = isInsured
       ? { icon: Umbrella, text: formatDollars(damageCents), color: PAINT.mint }
       : { icon: Wrench, text: formatDollars(-damageCents), color: ENAMELS.red.tint };

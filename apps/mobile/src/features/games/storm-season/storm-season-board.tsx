@@ -7,8 +7,8 @@ import type {
 import { useState, type ReactNode } from 'react';
 import { Button } from '@/ui/button';
 import type { BoardProps } from '../game-view';
+import { SceneLayout } from '../scene-layout';
 import { FundChart } from './fund-chart';
-import { PhaseLayout } from './phase-layout';
 import { ProtectPhase } from './protect-phase';
 import { RecoveryPhase } from './recovery-phase';
 import { ReportScene } from './report-scene';
@@ -35,9 +35,9 @@ export function StormSeasonBoard({
 
   const report = getItemAt(reports, -1);
   return (
-    <PhaseLayout
-      start={<ReportScene report={report} />}
-      end={
+    <SceneLayout
+      scene={<ReportScene report={report} />}
+      controls={
         phase === 'finished' ? (
           <>
             <WeekResult report={report} />

@@ -23,7 +23,13 @@ export function getProtectionTip(
   observation: StormSeasonObservation,
   protection: Protection,
 ): string | null {
-  if (observation.level.number > 1) return null;
+  const { level } = observation;
+  if (level.number > 1) {
+    const jobCount = level.jobs.filter((job) => isJobAvailable(observation, job)).length;
+    return jobCount === 1
+      ? t`For now, mending with me is your only job. It pays best in storms.`
+      : null;
+  }
   const tipsByWeek = [
     getFirstWeekTip(observation, protection),
     t`Yellow is a knock that your fund can take. That needs no cover.`,

@@ -23,7 +23,7 @@ function listStats(ending: StormSeasonObservation): GameStat[] {
       value: `${countLoanFreeSeasons(ending)} / ${SIMULATED_SEASON_COUNT}`,
     },
     { label: t`Gain with average luck`, value: formatWholeDollars(getMeanGainCents(ending)) },
-    { label: t`Fund, less loans`, value: formatDollars(getNetFundCents(ending)) },
+    { label: t`Money left, with this luck`, value: formatDollars(getNetFundCents(ending)) },
   ];
   if (ending.level.jobs.length === 1) return stats;
   const scenarios = ending.reports.flatMap((report) => report.scenarios);

@@ -13,14 +13,15 @@ import { sumBy } from '@money-quests/rules/math';
 import { formatDollars } from '@money-quests/rules/money';
 import { useState, type ReactNode } from 'react';
 import { Button } from '@/ui/button';
+import { FocusTarget } from '@/ui/focus-target';
 import { Row } from '@/ui/layout';
 import { Stepper } from '@/ui/stepper';
 import { Text } from '@/ui/text';
 import { ENAMELS } from '@/ui/tokens';
 import { CoachTip } from '../coach-tip';
+import { SceneLayout } from '../scene-layout';
 import { ForecastChart } from './forecast-chart';
 import { JobStall } from './job-stall';
-import { PhaseLayout } from './phase-layout';
 import type { PhaseProps } from './phase-props';
 import { SeasonStatus } from './season-status';
 import { formatWholeDollars } from './storm-season-text';
@@ -31,10 +32,19 @@ export function WorkPhase({ observation, onMove }: PhaseProps): ReactNode {
   const { t } = useLingui();
   const { level, weekIndex, forecast } = observation;
   const [shiftCounts, setShiftCounts] = useState(observation.shiftCounts);
+  const [focusKey, setFocusKey] = useState(0);
   const unassignedCount = level.shiftCount - sumBy(shiftCounts, (count) => count);
   const scenarios = listScenarios({ ...observation, shiftCounts }, NO_PROTECTION);
   const lowPayCount = countLowPayScenarios(scenarios);
   const bills = formatDollars(getItemAt(level.weeks, weekIndex).billsCents);
+
+  function changeShiftCount(jobIndex: number, nextCount: number): void {
+    const nextCounts = shiftCounts.map((count, index) => (index === jobIndex ? nextCount : count));
+    setShiftCounts(nextCounts);
+    // A stepper button that reaches its limit is disabled and loses focus, so the tip takes it.
+    const isAtLimit = nextCount === 0 || sumBy(nextCounts, (count) => count) === level.shiftCount;
+    if (isAtLimit) setFocusKey(focusKey + 1);
+  }
 
   function getTip(): string {
     if (unassignedCount > 0) {
@@ -67,20 +77,17 @@ export function WorkPhase({ observation, onMove }: PhaseProps): ReactNode {
             label={job.title}
             value={shiftCount}
             maximum={shiftCount + unassignedCount}
-            onChange={(nextCount) =>
-              setShiftCounts(
-                shiftCounts.map((count, index) => (index === jobIndex ? nextCount : count)),
-              )
-            }
+            onChange={(nextCount) => changeShiftCount(jobIndex, nextCount)}
           />
         )}
       </JobStall>
     );
   }
 
+  const tip = <CoachTip speaker="theo" text={getTip()} />;
   return (
-    <PhaseLayout
-      start={
+    <SceneLayout
+      scene={
         <>
           <SeasonStatus observation={observation} />
           <Row gap="none" align="stretch" style={{ gap: 2 }}>
@@ -88,9 +95,9 @@ export function WorkPhase({ observation, onMove }: PhaseProps): ReactNode {
           </Row>
         </>
       }
-      end={
+      controls={
         <>
-          <CoachTip speaker="theo" text={getTip()} />
+          {focusKey > 0 ? <FocusTarget focusKey={focusKey}>{tip}</FocusTarget> : tip}
           <ForecastChart
             title={t`Your pay (bills are ${bills})`}
             forecast={forecast}
