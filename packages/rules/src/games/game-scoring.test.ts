@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { paydayStep } from '../../test/payday-fixtures.ts';
 import { InvalidMovesError, scoreStep, simulateStep } from '../steps/index.ts';
-import { createDebrief } from './index.ts';
+import { createDebrief, scoreGame } from './index.ts';
 import { paydayRules } from './payday/index.ts';
 
 const SEED = 1;
@@ -49,4 +49,17 @@ test('an unfinished game is scored as if the remaining moves were idle', () => {
 test('a split of more than the pay is rejected', () => {
   const move = { type: 'split', amountsCents: { needs: 0, wants: 0, savings: 999_000 } };
   expect(() => scoreStep(paydayStep, SEED, [move])).toThrow(InvalidMovesError);
+});
+
+test.each([
+  [-10, 100],
+  [5, 90],
+  [10, 80],
+  [25, 70],
+  [40, 60],
+  [41, 59],
+  [150, 0],
+])('a shortfall of %i percent of scoreRange scores %i', (shortfall, expectedScore) => {
+  const rules = { isFinished: () => true, getOutcome: (outcome) => outcome };
+  expect(scoreGame(rules, { scoreRange: 100 }, 0, -shortfall)).toBe(expectedScore);
 });
