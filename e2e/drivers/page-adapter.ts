@@ -3,21 +3,28 @@ import type { ScreenAdapter } from '../../apps/mobile/test/drivers/play-steps.ts
 
 const MAX_TAB_PRESSES = 80;
 
-/** Reaches `control` with the Tab key alone, then activates it with Enter. */
-export async function pressByKeyboard(control: Locator): Promise<void> {
-  const { keyboard } = control.page();
+/** Returns the key that moves focus towards `target`, or null if `target` has focus. */
+function getTabKey(target: Element): string | null {
+  if (target === document.activeElement) return null;
+  const position = document.activeElement!.compareDocumentPosition(target);
+  return position & Node.DOCUMENT_POSITION_PRECEDING ? 'Shift+Tab' : 'Tab';
+}
+
+/** Reaches `control` with the Tab key alone. */
+export async function focusByKeyboard(control: Locator): Promise<void> {
   await expect(control).toBeEnabled();
-  const element = await control.elementHandle();
+  const element = (await control.elementHandle())!;
   for (let pressCount = 0; pressCount < MAX_TAB_PRESSES; pressCount += 1) {
-    const key = await element!.evaluate((target) => {
-      if (target === document.activeElement) return 'Enter';
-      const position = document.activeElement!.compareDocumentPosition(target);
-      return position & Node.DOCUMENT_POSITION_PRECEDING ? 'Shift+Tab' : 'Tab';
-    });
-    await keyboard.press(key);
-    if (key === 'Enter') return;
+    const key = await element.evaluate(getTabKey);
+    if (key === null) return;
+    await control.page().keyboard.press(key);
   }
   throw new Error(`${control} is not focused after ${MAX_TAB_PRESSES} Tab presses`);
+}
+
+export async function pressByKeyboard(control: Locator): Promise<void> {
+  await focusByKeyboard(control);
+  await control.page().keyboard.press('Enter');
 }
 
 export function createPageAdapter(

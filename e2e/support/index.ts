@@ -7,3 +7,4 @@ export * from './controls.ts';
 export * from './fixtures.ts';
 export * from './offline.ts';
 export * from './groups.ts';
+export * from './seeds.ts';
