@@ -96,7 +96,8 @@ function checkAndroidProject(projectDirectory: string): void {
   const blocked = new Set(
     listCaptures(manifest, /android:name="([^"]+)"[^>]*tools:node="remove"/g),
   );
-  assert.deepEqual([...declared.difference(blocked)].sort(), EXPECTED_PERMISSIONS);
+  const permissions = [...declared].filter((permission) => !blocked.has(permission));
+  assert.deepEqual(permissions.sort(), EXPECTED_PERMISSIONS);
   assert(manifest.includes('android:allowBackup="false"'), 'android:allowBackup is not false');
   console.log(`android: allowBackup is false; permissions are ${EXPECTED_PERMISSIONS.join(', ')}`);
 }

@@ -60,12 +60,17 @@ export function createAccountSession(
     await queryClient.invalidateQueries({ queryKey: [SYNCED_QUERY_KEY] });
   }
 
+  /** Pushes first, so that a reloaded leaderboard includes the points earned offline. */
+  async function handleNetworkChange(isOnline: boolean): Promise<void> {
+    if (isOnline) await syncEngine.synchronize();
+    await queryClient.invalidateQueries({ queryKey: [SERVER_QUERY_KEY] });
+  }
+
   function startSync(): () => void {
     void syncEngine.start();
-    const unsubscribe = services.network.subscribe((isOnline) => {
-      if (isOnline) void syncEngine.synchronize();
-      void queryClient.invalidateQueries({ queryKey: [SERVER_QUERY_KEY] });
-    });
+    const unsubscribe = services.network.subscribe(
+      (isOnline) => void handleNetworkChange(isOnline),
+    );
     return () => {
       unsubscribe();
       syncEngine.stop();

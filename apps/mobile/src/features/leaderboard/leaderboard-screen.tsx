@@ -4,7 +4,7 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useState, type ReactNode } from 'react';
 import { FlatList } from 'react-native';
 import { useAccount } from '@/features/account';
-import { OfflineBanner, useCachedQuery } from '@/sync';
+import { OfflineBanner, useCachedQuery, useSyncOnFocus } from '@/sync';
 import { IconButton } from '@/ui/button';
 import { Column } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
@@ -25,6 +25,7 @@ export function LeaderboardScreen(): ReactNode {
     schema: leaderboardSchema,
     fetchData: (sharedStore) => sharedStore.getLeaderboard({ query: { scope } }),
   });
+  useSyncOnFocus();
   const entries = data?.entries ?? [];
   const hasEntries = entries.length > 0;
 

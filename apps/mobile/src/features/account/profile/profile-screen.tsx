@@ -7,6 +7,7 @@ import Shirt from 'lucide-react-native/icons/shirt';
 import type { ReactNode } from 'react';
 import { MembershipRow } from '@/features/groups/join/membership-row';
 import { SettingsSection } from '@/features/settings/settings-section';
+import { useSyncOnFocus } from '@/sync';
 import { SplitLayout } from '@/ui/layout';
 import { LinkRow } from '@/ui/link-row';
 import { Panel } from '@/ui/panel';
@@ -20,6 +21,7 @@ import { SyncStatusBanner } from './sync-status-banner';
 
 export function ProfileScreen(): ReactNode {
   const { t } = useLingui();
+  useSyncOnFocus();
   return (
     <Screen title={t`Profile`} width="medium" isTab>
       <SplitLayout

@@ -1,6 +1,7 @@
 import { LEADERBOARD_SIZE } from '@money-quests/api';
 import { screen, waitFor } from '@testing-library/react-native';
 import {
+  createLeader,
   createLearner,
   openTab,
   pressButton,
@@ -72,6 +73,20 @@ test('"My group" offers "Join a group" to a learner without one', async () => {
   await renderLeaderboard();
   await openTab('My group');
   expect(await screen.findByRole('button', { name: 'Join a group' })).toBeEnabled();
+});
+
+test('a member of a group that has closed is offered "Join a group"', async () => {
+  const { server, learner } = await renderAsLearner('/home');
+  const { store } = await createLeader(server);
+  const group = await store.createGroup({ body: { name: 'Tuesday club' } });
+  await learner.store.joinGroup({ body: { code: group.joinCode } });
+  await openTab('Profile');
+  await screen.findByText(/Tuesday club/);
+  await store.closeGroup({ params: { groupId: group.id } });
+
+  await openTab('Leaderboard');
+
+  expect(await screen.findByText('Better with friends')).toBeOnTheScreen();
 });
 
 test('a learner who opts out is not on the global leaderboard', async () => {
