@@ -13,7 +13,6 @@ import { sumBy } from '@money-quests/rules/math';
 import { formatDollars } from '@money-quests/rules/money';
 import { useState, type ReactNode } from 'react';
 import { Button } from '@/ui/button';
-import { FocusTarget } from '@/ui/focus-target';
 import { Row } from '@/ui/layout';
 import { Stepper } from '@/ui/stepper';
 import { Text } from '@/ui/text';
@@ -32,18 +31,13 @@ export function WorkPhase({ observation, onMove }: PhaseProps): ReactNode {
   const { t } = useLingui();
   const { level, weekIndex, forecast } = observation;
   const [shiftCounts, setShiftCounts] = useState(observation.shiftCounts);
-  const [focusKey, setFocusKey] = useState(0);
   const unassignedCount = level.shiftCount - sumBy(shiftCounts, (count) => count);
   const scenarios = listScenarios({ ...observation, shiftCounts }, NO_PROTECTION);
   const lowPayCount = countLowPayScenarios(scenarios);
   const bills = formatDollars(getItemAt(level.weeks, weekIndex).billsCents);
 
   function changeShiftCount(jobIndex: number, nextCount: number): void {
-    const nextCounts = shiftCounts.map((count, index) => (index === jobIndex ? nextCount : count));
-    setShiftCounts(nextCounts);
-    // A stepper button that reaches its limit is disabled and loses focus, so the tip takes it.
-    const isAtLimit = nextCount === 0 || sumBy(nextCounts, (count) => count) === level.shiftCount;
-    if (isAtLimit) setFocusKey(focusKey + 1);
+    setShiftCounts(shiftCounts.map((count, index) => (index === jobIndex ? nextCount : count)));
   }
 
   function getTip(): string {
@@ -84,7 +78,6 @@ export function WorkPhase({ observation, onMove }: PhaseProps): ReactNode {
     );
   }
 
-  const tip = <CoachTip speaker="theo" text={getTip()} />;
   return (
     <SceneLayout
       scene={
@@ -97,7 +90,7 @@ export function WorkPhase({ observation, onMove }: PhaseProps): ReactNode {
       }
       controls={
         <>
-          {focusKey > 0 ? <FocusTarget focusKey={focusKey}>{tip}</FocusTarget> : tip}
+          <CoachTip speaker="theo" text={getTip()} />
           <ForecastChart
             title={t`Your pay (bills are ${bills})`}
             forecast={forecast}
