@@ -52,4 +52,13 @@ export const MIGRATIONS: readonly Migration[] = [
     ],
   },
   BUDGET_MIGRATION,
+  {
+    name: 'resend-after-restore',
+    statements: [
+      // The attempt or review behind the result, if this device recorded it.
+      'ALTER TABLE attempt_results ADD COLUMN source TEXT',
+      // 1 when the result is at or before the account's progress_cursor on the server.
+      'ALTER TABLE attempt_results ADD COLUMN is_pulled INTEGER NOT NULL DEFAULT 0',
+    ],
+  },
 ];

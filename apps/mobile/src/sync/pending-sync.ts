@@ -55,6 +55,17 @@ export async function deletePendingItem(executor: SqlExecutor, itemId: string): 
   await executor.execute('DELETE FROM pending_sync WHERE id = ?', [itemId]);
 }
 
+export async function deleteEntityItems(
+  executor: SqlExecutor,
+  accountId: string,
+  entity: SyncEntity,
+): Promise<void> {
+  await executor.execute('DELETE FROM pending_sync WHERE account_id = ? AND entity = ?', [
+    accountId,
+    entity,
+  ]);
+}
+
 export async function incrementTries(executor: SqlExecutor, itemId: string): Promise<void> {
   await executor.execute('UPDATE pending_sync SET tries = tries + 1 WHERE id = ?', [itemId]);
 }

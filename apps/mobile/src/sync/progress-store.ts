@@ -13,10 +13,10 @@ import {
 } from '@money-quests/rules/progress';
 import type { Database } from '@/storage/database';
 import {
+  insertRecordedResult,
   insertStartedActivity,
   listResults,
   listStartedActivityIds,
-  upsertResult,
 } from '@/storage/progress';
 import { deleteRun, findRun, upsertRun } from '@/storage/saved-runs';
 import type { SyncEngine } from './sync-engine';
@@ -80,15 +80,17 @@ export function createProgressStore({
     },
     async recordAttempt(attempt) {
       const result = scoreAttempt(getItemById(listActivities(course), attempt.activityId), attempt);
-      await syncEngine.enqueueWrite('attempt', attempt, async (transaction) => {
-        await upsertResult(transaction, accountId, result);
+      const payload = { ...attempt, achievementIds: result.achievementIds };
+      await syncEngine.enqueueWrite('attempt', payload, async (transaction) => {
+        await insertRecordedResult(transaction, accountId, result, { entity: 'attempt', payload });
         await deleteRun(transaction, accountId, attempt.activityId);
       });
       return result;
     },
     recordReview: (review) =>
       syncEngine.enqueueWrite('review', review, async (transaction) => {
-        await upsertResult(transaction, accountId, convertReviewToResult(review));
+        const source = { entity: 'review', payload: review } as const;
+        await insertRecordedResult(transaction, accountId, convertReviewToResult(review), source);
         await deleteRun(transaction, accountId, review.kind);
       }),
   };

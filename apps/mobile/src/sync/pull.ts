@@ -2,8 +2,9 @@ import { updateProfile } from '@/storage/accounts';
 import {
   findProgressCursor,
   insertStartedActivity,
+  markResultsUnpulled,
   saveProgressCursor,
-  upsertResult,
+  upsertPulledResult,
 } from '@/storage/progress';
 import type { SyncContext } from './sync-context';
 
@@ -18,7 +19,8 @@ export async function pullProgress({
     const cursor = await findProgressCursor(database, accountId);
     const page = await sharedStore.pullProgress({ query: { cursor } });
     await database.runTransaction(async (transaction) => {
-      for (const result of page.results) await upsertResult(transaction, accountId, result);
+      if (page.isFirstPage) await markResultsUnpulled(transaction, accountId);
+      for (const result of page.results) await upsertPulledResult(transaction, accountId, result);
       for (const activityId of page.startedActivityIds) {
         await insertStartedActivity(transaction, accountId, activityId);
       }

@@ -3,6 +3,7 @@ import type { DeviceServices } from '@/services/device-services';
 import type { SqlExecutor } from '@/storage/database';
 import { getRetryDelayMs } from './backoff';
 import type { SyncEntity, SyncPayloads } from './entities';
+import { listLostSources } from './lost-results';
 import { insertPendingItem, listPendingItems } from './pending-sync';
 import { pullAccount } from './pull';
 import { pushItem, type PushOutcome } from './push-item';
@@ -44,16 +45,10 @@ export class SyncEngine {
     payload: SyncPayloads[Entity],
     writeLocalRows?: (transaction: SqlExecutor) => Promise<void>,
   ): Promise<void> {
-    const { accountId, database, clock, createId, onChange } = this.options;
-    const item = {
-      id: createId(),
-      entity,
-      payload,
-      createdAt: clock.getCurrentTime().toISOString(),
-    };
+    const { database, onChange } = this.options;
     await database.runTransaction(async (transaction) => {
       await writeLocalRows?.(transaction);
-      await insertPendingItem(transaction, accountId, item);
+      await this.insertItem(transaction, entity, payload);
     });
     await onChange();
     void this.requestPass();
@@ -68,6 +63,21 @@ export class SyncEngine {
 
   waitUntilIdle(): Promise<void> {
     return this.mutex.waitForUnlock();
+  }
+
+  private insertItem<Entity extends SyncEntity>(
+    transaction: SqlExecutor,
+    entity: Entity,
+    payload: SyncPayloads[Entity],
+  ): Promise<void> {
+    const { accountId, clock, createId } = this.options;
+    const createdAt = clock.getCurrentTime().toISOString();
+    return insertPendingItem(transaction, accountId, {
+      id: createId(),
+      entity,
+      payload,
+      createdAt,
+    });
   }
 
   /** All requests made during one pass share the next pass. */
@@ -107,6 +117,17 @@ export class SyncEngine {
     if (!this.isRunning || !this.isPullRequired) return;
     this.isPullRequired = false;
     await pullAccount(this.options);
+    await this.requeueLostResults();
+  }
+
+  private requeueLostResults(): Promise<void> {
+    const { accountId, database } = this.options;
+    return database.runTransaction(async (transaction) => {
+      const sources = await listLostSources(transaction, accountId);
+      for (const { entity, payload } of sources)
+        await this.insertItem(transaction, entity, payload);
+      if (sources.length > 0) void this.requestPass();
+    });
   }
 
   private scheduleRetry(error?: unknown): void {

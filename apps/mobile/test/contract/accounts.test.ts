@@ -31,6 +31,7 @@ describeContract((backend) => {
       totalPoints: 0,
       group: null,
       isOnGlobalLeaderboard: true,
+      avatarChangedAt: null,
       recoveryCodeExpiresAt: expect.any(String),
       createdAt: expect.any(String),
     });

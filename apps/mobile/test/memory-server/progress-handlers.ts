@@ -69,7 +69,8 @@ export const progressHandlers = {
     const results = caller.results.slice(startIndex, startIndex + PROGRESS_PAGE_SIZE);
     return {
       results,
-      cursor: results.at(-1)?.id ?? cursor ?? null,
+      cursor: caller.results[startIndex + results.length - 1]?.id ?? null,
+      isFirstPage: startIndex === 0,
       hasMore: startIndex + results.length < caller.results.length,
       startedActivityIds: caller.startedActivityIds,
       avatarChange: caller.avatarChange,

@@ -75,6 +75,7 @@ export function convertToProfile(user: User): Profile {
   return {
     ...user,
     avatar: user.avatarChange?.avatar ?? null,
+    avatarChangedAt: user.avatarChange?.changedAt ?? null,
     totalPoints: getTotalPoints(summarizeProgress(user.results)),
     group: user.membership?.group ?? null,
     recoveryCodeExpiresAt: user.role === 'learner' ? user.recovery!.expiresAt : null,

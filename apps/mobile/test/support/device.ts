@@ -14,6 +14,7 @@ export interface Backend {
 
 /** The state that outlives an app restart: the database, the token store and the connectivity. */
 export interface TestDevice extends DeviceServices {
+  isOnline(): boolean;
   setOnline(isOnline: boolean): void;
 }
 
@@ -51,6 +52,7 @@ export function createTestDevice(
         return () => networkListeners.delete(listener);
       },
     },
+    isOnline: () => isDeviceOnline,
     setOnline(isOnline) {
       isDeviceOnline = isOnline;
       networkListeners.forEach((listener) => listener(isOnline));

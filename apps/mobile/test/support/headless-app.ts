@@ -1,46 +1,13 @@
-import type { Fetch, Session } from '@money-quests/api';
+import type { Session } from '@money-quests/api';
 import { COURSE } from '@money-quests/course';
 import { onTestFinished } from 'vitest';
-import type { Clock } from '@/services/clock';
 import { SessionManager } from '@/session/session-manager';
 import { listPendingItems } from '@/sync/pending-sync';
 import { createProgressStore } from '@/sync/progress-store';
-import { createRestSharedStore } from '@/sync/rest-shared-store';
 import { signInDevice } from './accounts';
-import { createTestDevice, type Backend, type TestDevice } from './device';
+import type { TestDevice } from './device';
 
-export function createRestBackend({ url }: { url: string }, fetchResponse: Fetch = fetch): Backend {
-  const options = { baseUrl: url, fetch: fetchResponse, timeoutMs: 120_000 };
-  return { createSharedStore: (tokenStorage) => createRestSharedStore(options, tokenStorage) };
-}
-
-/** Its timers fire only when the test calls `fireTimers`. */
-export function createManualClock() {
-  const timers = new Map<() => void, number>();
-  const clock: Clock = {
-    getCurrentTime: () => new Date(),
-    startTimer(callback, delayMs) {
-      timers.set(callback, delayMs);
-      return () => timers.delete(callback);
-    },
-  };
-  return {
-    ...clock,
-    listDelaysMs: () => [...timers.values()],
-    fireTimers() {
-      const callbacks = [...timers.keys()];
-      timers.clear();
-      callbacks.forEach((callback) => callback());
-    },
-  };
-}
-
-/** A device that calls the real server. Assign `transport.fetch` to inject a network fault. */
-export function createRestDevice(server: { url: string }) {
-  const transport: { fetch: Fetch } = { fetch };
-  const backend = createRestBackend(server, (url, init) => transport.fetch(url, init));
-  return { ...createTestDevice(backend), clock: createManualClock(), transport };
-}
+export { createManualClock, createRestBackend, createRestDevice } from './rest-device';
 
 /** Starts the app's data layer without React, from the session stored on `device`. */
 export async function startHeadlessApp(device: TestDevice, course = COURSE) {

@@ -94,7 +94,7 @@ export async function loadProfile(context: Context, userId: string): Promise<Pro
   const user = await context.db
     .selectFrom('users')
     .select(['id', 'role', 'nickname', 'email', 'avatar', 'totalPoints', 'isOnGlobalLeaderboard'])
-    .select(['recoveryCodeExpiresAt', 'createdAt'])
+    .select(['avatarChangedAt', 'recoveryCodeExpiresAt', 'createdAt'])
     .select((eb) =>
       jsonObjectFrom(
         eb.selectFrom('groups').select(['groups.id', 'name']).whereRef('groups.id', '=', 'groupId'),
@@ -105,6 +105,7 @@ export async function loadProfile(context: Context, userId: string): Promise<Pro
   if (!user) throw await createMissingSessionError(context, userId);
   return {
     ...user,
+    avatarChangedAt: user.avatarChangedAt?.toISOString() ?? null,
     recoveryCodeExpiresAt:
       user.role === 'learner' ? (user.recoveryCodeExpiresAt?.toISOString() ?? null) : null,
     createdAt: user.createdAt.toISOString(),

@@ -64,6 +64,8 @@ interface AttemptsTable {
   userId: string;
   id: string;
   receiptSequence: GeneratedBigint;
+  /** The pull cursor. */
+  receiptId: GeneratedAlways<string>;
   result: JSONColumnType<AttemptResult>;
 }
 

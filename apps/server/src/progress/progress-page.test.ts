@@ -23,6 +23,7 @@ test('a new learner has an empty page', async () => {
   expect(await client.pullProgress({ query: {} })).toEqual({
     results: [],
     cursor: null,
+    isFirstPage: true,
     hasMore: false,
     startedActivityIds: [],
     avatarChange: null,

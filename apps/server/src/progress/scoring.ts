@@ -16,6 +16,12 @@ export function requireActivity(course: Course, activityId: string): Activity {
   return activity;
 }
 
+function isKnownAchievement({ badges }: Course, achievementId: string): boolean {
+  return badges.some(
+    ({ rule }) => rule.type === 'achievement' && rule.achievementId === achievementId,
+  );
+}
+
 /** Replays `attempt`, with its `finishedAt` capped at `receivedAt`. */
 export function scoreReceivedAttempt(
   course: Course,
@@ -30,8 +36,10 @@ export function scoreReceivedAttempt(
     );
   }
   const finishedAt = min([attempt.finishedAt, receivedAt]).toISOString();
+  // Dropping unknown ids bounds the size of the learner's progress document.
+  const achievementIds = attempt.achievementIds?.filter((id) => isKnownAchievement(course, id));
   try {
-    return scoreAttempt(activity, { ...attempt, finishedAt });
+    return scoreAttempt(activity, { ...attempt, finishedAt, achievementIds });
   } catch (error) {
     if (error instanceof InvalidMovesError) throw new ApiError('invalid_attempt', error.message);
     throw error;

@@ -44,6 +44,8 @@ export const profileSchema = z.object({
   /** Null for a learner. */
   email: z.string().nullable(),
   avatar: avatarSchema.nullable(),
+  /** An avatar change must have a later `changedAt` to replace `avatar`. */
+  avatarChangedAt: z.iso.datetime().nullable(),
   totalPoints: z.int(),
   group: joinedGroupSchema.nullable(),
   isOnGlobalLeaderboard: z.boolean(),

@@ -30,6 +30,8 @@ export const progressPageSchema = z.object({
   results: z.array(attemptResultSchema),
   /** The cursor for the next request, or null when the learner has no results. */
   cursor: z.uuid().nullable(),
+  /** The request's cursor was absent, or is unknown to the server, as after a database restore. */
+  isFirstPage: z.boolean(),
   hasMore: z.boolean(),
   startedActivityIds: z.array(z.string()),
   avatarChange: avatarChangeSchema.nullable(),

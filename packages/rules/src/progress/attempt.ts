@@ -4,6 +4,8 @@ import { conceptIdSchema, idSchema } from '../curriculum/index.ts';
 import { MAX_SEED } from '../random/index.ts';
 import { MAX_MOVES_PER_STEP } from '../steps/index.ts';
 
+const MAX_ACHIEVEMENTS_PER_ATTEMPT = 20;
+
 /** A finished run of an activity, as the device sends it. */
 export const attemptSchema = z.strictObject({
   id: z.uuid(),
@@ -13,6 +15,8 @@ export const attemptSchema = z.strictObject({
   /** The moves of each step, in step order. */
   moves: z.array(z.array(z.unknown()).max(MAX_MOVES_PER_STEP)).max(MAX_STEPS_PER_ACTIVITY),
   score: z.int().min(0).max(100),
+  /** Like `score`, used only when the server no longer has the scorer of `revision`. */
+  achievementIds: z.array(idSchema).max(MAX_ACHIEVEMENTS_PER_ATTEMPT).optional(),
   /** Time spent with the timer running; 0 for an untimed activity. */
   timeUsedMs: z.int32().nonnegative(),
   /** The fixed precision makes string order equal to time order. */

@@ -34,13 +34,13 @@ export function scoreRun(
 }
 
 /**
- * Replays the attempt. For an earlier revision no scorer exists, so the device's score is used.
- * The caller defers attempts whose revision is later than the activity's.
+ * Replays the attempt. For an earlier revision no scorer exists, so the device's score and
+ * achievements are used. The caller defers attempts whose revision is later than the activity's.
  */
 export function scoreAttempt(activity: Activity, attempt: Attempt): AttemptResult {
   const runScore =
     attempt.revision < activity.revision
-      ? { score: attempt.score, misconceptionIds: [], achievementIds: [] }
+      ? { score: attempt.score, misconceptionIds: [], achievementIds: attempt.achievementIds ?? [] }
       : scoreRun(activity.steps, attempt.seed, attempt.moves);
   const { basePoints, timeBonus } = calculatePoints(activity, runScore.score, attempt.timeUsedMs);
   return {

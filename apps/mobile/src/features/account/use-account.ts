@@ -5,7 +5,7 @@ import { useServices } from '@/services';
 import { useSession } from '@/session/use-session';
 import { getProfile, updateProfile } from '@/storage/accounts';
 import type { SqlExecutor } from '@/storage/database';
-import { hasEntity, listPendingItems } from '@/sync/pending-sync';
+import { findQueuedAvatarChange, saveAvatar } from '@/sync/avatar-changes';
 import { SYNCED_QUERY_KEY } from '@/sync/query-keys';
 
 /** The total comes from useLearnerProgress, which includes unsent results. */
@@ -15,12 +15,9 @@ const ACCOUNT_QUERY_KEY = [SYNCED_QUERY_KEY, 'account'];
 
 /** A queued avatar change overrides the last avatar that the server reported. */
 async function loadAccount(executor: SqlExecutor, accountId: string): Promise<Account> {
-  const pendingItems = await listPendingItems(executor, accountId);
+  const queuedChange = await findQueuedAvatarChange(executor, accountId);
   const { totalPoints, ...account } = await getProfile(executor, accountId);
-  const avatarItem = pendingItems
-    .filter((item) => hasEntity(item, 'avatar'))
-    .findLast((item) => !item.isRejected);
-  return { ...account, avatar: avatarItem?.payload.avatar ?? account.avatar };
+  return { ...account, avatar: queuedChange?.avatar ?? account.avatar };
 }
 
 export function useAccountQueryOptions(): UseSuspenseQueryOptions<Account> {
@@ -52,12 +49,7 @@ export function useUpdateAccount(): (changes: Partial<Account>) => Promise<void>
 
 /** The returned function works offline, and resolves when useAccount returns the new avatar. */
 export function useSaveAvatar(): (avatar: Avatar) => Promise<void> {
-  const { clock, createId } = useServices();
-  const { syncEngine } = useSession();
-  return (avatar) =>
-    syncEngine.enqueueWrite('avatar', {
-      id: createId(),
-      avatar,
-      changedAt: clock.getCurrentTime().toISOString(),
-    });
+  const { clock, createId, database } = useServices();
+  const { accountId, syncEngine } = useSession();
+  return (avatar) => saveAvatar({ accountId, clock, createId, database, syncEngine }, avatar);
 }

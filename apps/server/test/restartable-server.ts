@@ -1,0 +1,95 @@
+import type { FetchInit } from '@money-quests/api';
+import type { Course } from '@money-quests/rules/content';
+import { hash } from '@node-rs/argon2';
+import type { InjectOptions } from 'fastify';
+import { insertUser } from '../src/accounts/users.ts';
+import { createContext } from '../src/context.ts';
+import { migrateDatabase } from '../src/db/migrate.ts';
+import { insertGroup } from '../src/groups/groups.ts';
+import { buildApp } from '../src/http/app.ts';
+import { createLogger } from '../src/logger.ts';
+import { rebuildStaleSummaries } from '../src/progress/summaries.ts';
+import { randomCodeGenerator, type Clock } from '../src/services.ts';
+import { parseEnvironment, settingsSchema } from '../src/settings.ts';
+import { generateNickname, PIN } from './accounts.ts';
+import { createTestDatabase } from './database.ts';
+import { TEST_ENVIRONMENT } from './services.ts';
+
+/** A hash records its own parameters, so signing in against this one takes microseconds. */
+const MINIMAL_ARGON2_OPTIONS = { memoryCost: 8, timeCost: 1 };
+
+async function createInstance(databaseUrl: string, course: Course, clock: Clock) {
+  const url = new URL(databaseUrl);
+  url.searchParams.set('options', '--synchronous_commit=off');
+  const settings = parseEnvironment(settingsSchema, {
+    ...TEST_ENVIRONMENT,
+    DATABASE_URL: url.href,
+    // `clock` may go back, which would keep one rate limit window open.
+    REQUESTS_PER_MINUTE: '1000000000',
+  });
+  const context = createContext(settings, {
+    clock,
+    course,
+    codeGenerator: randomCodeGenerator,
+    logger: createLogger('error'),
+    mailer: { sendMail: () => Promise.reject(new Error('unexpected mail')) },
+  });
+  return { context, app: await buildApp(context) };
+}
+
+/**
+ * The real server without a socket. Building it is slow, so it has two instances per course on one
+ * database, and a restart switches to another instance.
+ */
+export async function startRestartableServer(courses: Course[], clock: Clock) {
+  const database = await createTestDatabase();
+  const instances = await Promise.all(
+    [...courses, ...courses].map((course) => createInstance(database.url, course, clock)),
+  );
+  let activeInstance = instances[0]!;
+  const { db } = activeInstance.context;
+  await migrateDatabase(db);
+  const credentialHash = await hash(PIN, MINIMAL_ARGON2_OPTIONS);
+  const leader = { role: 'leader', email: 'leader@example.org', credentialHash } as const;
+  const leaderId = await insertUser(activeInstance.context, leader);
+  const group = await insertGroup(activeInstance.context, leaderId, 'Tuesday club');
+
+  return {
+    db,
+    getCourse: () => activeInstance.context.course,
+    async restart(course: Course) {
+      activeInstance = instances.find(
+        (instance) => instance !== activeInstance && instance.context.course === course,
+      )!;
+      await rebuildStaleSummaries(activeInstance.context);
+    },
+    async handleRequest(url: string, { method, headers, body }: FetchInit) {
+      const request = { url, method, headers, body } as InjectOptions;
+      const response = await activeInstance.app.inject(request);
+      return { status: response.statusCode, body: response.body };
+    },
+    /** The learner is a group member, so the server keeps their report up to date. */
+    async insertLearner() {
+      const nickname = generateNickname();
+      const id = await insertUser(activeInstance.context, {
+        role: 'learner',
+        nickname,
+        credentialHash,
+      });
+      const membership = { groupId: group.id, joinedAt: clock.getCurrentTime() };
+      await db.updateTable('users').set(membership).where('id', '=', id).execute();
+      return { id, nickname };
+    },
+    async deleteLearners() {
+      await db.deleteFrom('users').where('groupId', '=', group.id).execute();
+    },
+    async close() {
+      for (const { app, context } of instances) {
+        await app.close();
+        await context.pool.end();
+      }
+      await database.drop();
+    },
+  };
+}
+export type RestartableServer = Awaited<ReturnType<typeof startRestartableServer>>;
