@@ -1,6 +1,5 @@
-import type { FetchInit } from '@money-quests/api';
+import type { FetchInit, Session } from '@money-quests/api';
 import type { Course } from '@money-quests/rules/content';
-import { hash } from '@node-rs/argon2';
 import type { InjectOptions } from 'fastify';
 import { insertUser } from '../src/accounts/users.ts';
 import { createContext } from '../src/context.ts';
@@ -10,13 +9,11 @@ import { buildApp } from '../src/http/app.ts';
 import { createLogger } from '../src/logger.ts';
 import { rebuildStaleSummaries } from '../src/progress/summaries.ts';
 import { randomCodeGenerator, type Clock } from '../src/services.ts';
+import { startSession } from '../src/sessions/sessions.ts';
 import { parseEnvironment, settingsSchema } from '../src/settings.ts';
-import { generateNickname, PIN } from './accounts.ts';
+import { generateNickname } from './accounts.ts';
 import { createTestDatabase } from './database.ts';
 import { TEST_ENVIRONMENT } from './services.ts';
-
-/** A hash records its own parameters, so signing in against this one takes microseconds. */
-const MINIMAL_ARGON2_OPTIONS = { memoryCost: 8, timeCost: 1 };
 
 async function createInstance(databaseUrl: string, course: Course, clock: Clock) {
   const url = new URL(databaseUrl);
@@ -34,7 +31,12 @@ async function createInstance(databaseUrl: string, course: Course, clock: Clock)
     logger: createLogger('error'),
     mailer: { sendMail: () => Promise.reject(new Error('unexpected mail')) },
   });
-  return { context, app: await buildApp(context) };
+  const app = await buildApp(context);
+  // A sign-in without the PIN check, whose hash costs more than hundreds of other requests.
+  app.post<{ Params: { userId: string } }>('/test/sessions/:userId', (request, reply) =>
+    startSession(context, reply, request.params.userId),
+  );
+  return { context, app };
 }
 
 /**
@@ -49,7 +51,7 @@ export async function startRestartableServer(courses: Course[], clock: Clock) {
   let activeInstance = instances[0]!;
   const { db } = activeInstance.context;
   await migrateDatabase(db);
-  const credentialHash = await hash(PIN, MINIMAL_ARGON2_OPTIONS);
+  const credentialHash = 'unused';
   const leader = { role: 'leader', email: 'leader@example.org', credentialHash } as const;
   const leaderId = await insertUser(activeInstance.context, leader);
   const group = await insertGroup(activeInstance.context, leaderId, 'Tuesday club');
@@ -79,6 +81,13 @@ export async function startRestartableServer(courses: Course[], clock: Clock) {
       const membership = { groupId: group.id, joinedAt: clock.getCurrentTime() };
       await db.updateTable('users').set(membership).where('id', '=', id).execute();
       return { id, nickname };
+    },
+    async createSession(userId: string): Promise<Session> {
+      const response = await activeInstance.app.inject({
+        method: 'POST',
+        url: `/test/sessions/${userId}`,
+      });
+      return response.json();
     },
     async deleteLearners() {
       await db.deleteFrom('users').where('groupId', '=', group.id).execute();

@@ -80,7 +80,7 @@ async function changeAvatar({ simulation, device, session, model }: ActionContex
 
 async function switchLearner({ simulation, device }: ActionContext) {
   await device.app.sessionManager.signOut();
-  simulation.startSignIn(device, simulation.random.pickItem(simulation.learners));
+  await simulation.startSignIn(device, simulation.random.pickItem(simulation.learners));
   simulation.countEvent('sign-outs');
 }
 

@@ -6,8 +6,6 @@ import { createRange } from '@money-quests/rules/collections';
 import { sumBy } from '@money-quests/rules/math';
 import type { FaultReport } from './run-schedules.ts';
 
-const MAX_PRINTED_FAILURES = 3;
-
 async function runWorker(seeds: number[]): Promise<FaultReport> {
   const worker = new Worker(new URL('worker.mts', import.meta.url), { workerData: seeds });
   const [report] = await once(worker, 'message');
@@ -28,12 +26,9 @@ const eventNames = new Set(reports.flatMap(({ counts }) => Object.keys(counts)))
 for (const name of [...eventNames].sort()) {
   console.log(String(sumBy(reports, ({ counts }) => counts[name] ?? 0)).padStart(8), name);
 }
-const failures = reports.flatMap((report) => report.failures);
-console.log(String(failures.length).padStart(8), 'failed schedules');
-for (const { seed, message } of failures.slice(0, MAX_PRINTED_FAILURES)) {
-  console.error(`\nRepeat with: npm run test:faults -- 1 ${seed}\n${message}`);
-}
-if (failures.length > 0) {
-  console.error(`\nFailed seeds: ${failures.map(({ seed }) => seed).join(' ')}`);
+const failedSeeds = reports.flatMap((report) => report.failedSeeds);
+console.log(String(failedSeeds.length).padStart(8), 'failed schedules');
+if (failedSeeds.length > 0) {
+  console.log(`Failed seeds: ${failedSeeds.join(' ')}`);
   process.exitCode = 1;
 }

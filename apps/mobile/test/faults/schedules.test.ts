@@ -6,8 +6,8 @@ import { runSchedules } from './run-schedules';
 const SEEDS = createRange(100).map((index) => index + 1);
 
 test('every device and the server end in the state that the model predicts', async () => {
-  const { failures } = await runSchedules(SEEDS);
-  expect(failures).toEqual([]);
+  const { failedSeeds } = await runSchedules(SEEDS);
+  expect(failedSeeds).toEqual([]);
 });
 
 test('a game run of the schedules earns an achievement', () => {

@@ -4,10 +4,11 @@ import { deleteCounters } from '../limits/counters.ts';
 import { replaceUserWithTombstone } from './deletion.ts';
 import { checkPassword } from './password-check.ts';
 import { checkPin } from './pin-check.ts';
-import { loadAccount, loadProfile } from './users.ts';
+import { loadProfile } from './profile.ts';
+import { loadAccount } from './users.ts';
 
 export const getProfile: Handler<'getProfile'> = (context, { caller }) =>
-  loadProfile(context, caller.userId);
+  loadProfile(context, caller);
 
 export const updateProfile: Handler<'updateProfile'> = async (context, { caller, body }) => {
   await context.db
@@ -15,7 +16,7 @@ export const updateProfile: Handler<'updateProfile'> = async (context, { caller,
     .set({ isOnGlobalLeaderboard: body.isOnGlobalLeaderboard })
     .where('id', '=', caller.userId)
     .execute();
-  return loadProfile(context, caller.userId);
+  return loadProfile(context, caller);
 };
 
 export const deleteAccount: Handler<'deleteAccount'> = async (context, request) => {

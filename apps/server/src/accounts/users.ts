@@ -1,9 +1,8 @@
-import { ApiError, type Profile } from '@money-quests/api';
+import { ApiError } from '@money-quests/api';
 import { normalizeNickname } from '@money-quests/rules/accounts';
 import { summarizeMember } from '@money-quests/rules/groups';
 import { EMPTY_PROGRESS } from '@money-quests/rules/progress';
 import { sql, type Insertable, type Selectable } from 'kysely';
-import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Context } from '../context.ts';
 import type { Database } from '../db/database.ts';
 import { isConstraintViolation } from '../db/errors.ts';
@@ -80,34 +79,4 @@ export async function insertUser(context: Context, user: NewUser): Promise<strin
     .executeTakeFirstOrThrow()
     .catch(rethrowDuplicateName);
   return id;
-}
-
-export async function markUserActive({ db, clock }: Context, userId: string): Promise<void> {
-  await db
-    .updateTable('users')
-    .set({ lastActiveAt: clock.getCurrentTime() })
-    .where('id', '=', userId)
-    .execute();
-}
-
-export async function loadProfile(context: Context, userId: string): Promise<Profile> {
-  const user = await context.db
-    .selectFrom('users')
-    .select(['id', 'role', 'nickname', 'email', 'avatar', 'totalPoints', 'isOnGlobalLeaderboard'])
-    .select(['avatarChangedAt', 'recoveryCodeExpiresAt', 'createdAt'])
-    .select((eb) =>
-      jsonObjectFrom(
-        eb.selectFrom('groups').select(['groups.id', 'name']).whereRef('groups.id', '=', 'groupId'),
-      ).as('group'),
-    )
-    .where('id', '=', userId)
-    .executeTakeFirst();
-  if (!user) throw await createMissingSessionError(context, userId);
-  return {
-    ...user,
-    avatarChangedAt: user.avatarChangedAt?.toISOString() ?? null,
-    recoveryCodeExpiresAt:
-      user.role === 'learner' ? (user.recoveryCodeExpiresAt?.toISOString() ?? null) : null,
-    createdAt: user.createdAt.toISOString(),
-  };
 }

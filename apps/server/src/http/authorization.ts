@@ -8,13 +8,16 @@ import type { Caller } from '../sessions/token-service.ts';
 
 /** These hot paths check the session in their own statement, through `querySessionRow`. */
 const ENDPOINTS_WITH_OWN_SESSION_CHECK: ReadonlySet<EndpointName> = new Set([
+  'getProfile',
   'pushAttempt',
+  'pushReview',
+  'pushActivityStart',
   'pullProgress',
   'getLeaderboard',
   'getGroupMembers',
 ]);
 
-async function findCaller(context: Context, request: FastifyRequest): Promise<Caller | null> {
+function findCaller(context: Context, request: FastifyRequest): Caller | null {
   const accessToken = request.headers.authorization?.match(/^Bearer (.+)$/i)?.[1];
   return accessToken ? context.tokenService.verifyAccessToken(accessToken) : null;
 }
@@ -30,7 +33,7 @@ export async function authorizeRequest(
   if (name === 'getHealth') return null;
 
   const { auth } = ENDPOINTS[name];
-  const caller = auth === 'public' ? null : await findCaller(context, request);
+  const caller = auth === 'public' ? null : findCaller(context, request);
   await requestLimiter.countRequest(caller?.userId ?? getNetworkId(request.ip));
   if (auth === 'public') return null;
 

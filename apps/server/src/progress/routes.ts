@@ -1,5 +1,5 @@
-import { sql } from 'kysely';
 import type { Handler } from '../http/handler.ts';
+import { recordActivityStart } from './activity-start.ts';
 import { applyAvatarChange } from './avatar.ts';
 import { loadProgressPage } from './progress-page.ts';
 import { convertReceivedReview, requireActivity, scoreReceivedAttempt } from './scoring.ts';
@@ -17,14 +17,7 @@ export const pushReview: Handler<'pushReview'> = async (context, { caller, body 
 
 export const pushActivityStart: Handler<'pushActivityStart'> = async (context, request) => {
   const { id } = requireActivity(context.course, request.body.activityId);
-  await context.db
-    .updateTable('users')
-    .set({
-      startedActivityIds: sql`array_append(array_remove(started_activity_ids, ${id}), ${id})`,
-      lastActiveAt: context.clock.getCurrentTime(),
-    })
-    .where('id', '=', request.caller.userId)
-    .execute();
+  await recordActivityStart(context, request.caller, id);
   return { ok: true };
 };
 

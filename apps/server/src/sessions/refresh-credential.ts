@@ -26,28 +26,22 @@ function isRefreshSecretValid(context: Context, sessionId: string, refreshSecret
   return actual.length === expected.length && timingSafeEqual(actual, expected);
 }
 
-export async function issueTokens(
-  context: Context,
-  reply: FastifyReply,
-  claims: RefreshClaims,
-): Promise<Tokens> {
-  const [accessToken, refreshToken] = await Promise.all([
-    context.tokenService.signAccessToken(claims),
-    context.tokenService.signRefreshToken(claims),
-  ]);
+export function issueTokens(context: Context, reply: FastifyReply, claims: RefreshClaims): Tokens {
+  const accessToken = context.tokenService.signAccessToken(claims);
+  const refreshToken = context.tokenService.signRefreshToken(claims);
   if (!claims.isCookie) return { accessToken, refreshToken };
   reply.setCookie(COOKIE_NAME, refreshToken, { ...COOKIE_OPTIONS, maxAge: COOKIE_MAX_AGE_SEC });
   return { accessToken, refreshSecret: getRefreshSecret(context, claims.sessionId) };
 }
 
 /** Returns null unless the request has a valid refresh token, or a valid cookie and its secret. */
-export async function verifyRefreshCredential(
+export function verifyRefreshCredential(
   context: Context,
   request: FastifyRequest,
   { refreshToken, refreshSecret }: RefreshCredential,
-): Promise<RefreshClaims | null> {
+): RefreshClaims | null {
   const token = refreshToken ?? request.cookies[COOKIE_NAME];
-  const claims = token ? await context.tokenService.verifyRefreshToken(token) : null;
+  const claims = token ? context.tokenService.verifyRefreshToken(token) : null;
   if (claims?.isCookie && !isRefreshSecretValid(context, claims.sessionId, refreshSecret)) {
     return null;
   }

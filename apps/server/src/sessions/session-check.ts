@@ -4,7 +4,7 @@ import { hasTombstone } from '../accounts/deletion.ts';
 import type { Context } from '../context.ts';
 import type { Caller } from './token-service.ts';
 
-/** A prepared statement that selects one row from `sessions` where `id = $1`. */
+/** A prepared statement that returns one row if `sessions` has the id $1, and none otherwise. */
 export interface SessionStatement {
   name: string;
   text: string;

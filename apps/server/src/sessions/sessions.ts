@@ -1,30 +1,56 @@
 import { REFRESH_MODE_HEADER, type Session } from '@money-quests/api';
 import { addDays } from 'date-fns/addDays';
 import type { FastifyReply } from 'fastify';
-import { loadProfile, markUserActive } from '../accounts/users.ts';
+import { loadProfile } from '../accounts/profile.ts';
 import type { Context } from '../context.ts';
 import { issueTokens } from './refresh-credential.ts';
-import { createMissingSessionError } from './session-check.ts';
+import {
+  createMissingSessionError,
+  querySessionRow,
+  type SessionStatement,
+} from './session-check.ts';
 import type { RefreshClaims } from './token-service.ts';
 
 /** Counted from the latest refresh. */
 export const SESSION_LIFETIME_DAYS = 90;
+
+const START_STATEMENT = {
+  name: 'start-session',
+  text: `
+    with account as (update users set last_active_at = $2 where id = $1 returning id, role)
+    insert into sessions (user_id, expires_at) select id, $3 from account
+    returning id as "sessionId", user_id as "userId", generation, (select role from account)`,
+};
+
+const ROTATE_STATEMENT: SessionStatement = {
+  name: 'rotate-session',
+  text: `
+    update sessions set generation = $2, expires_at = $4
+    where id = $1 and generation <= $2 and expires_at > $3
+    returning id`,
+};
+
+/** Apart from the rotation, which would deadlock with a deletion that locks `users` first. */
+const MARK_ACTIVE_STATEMENT = {
+  name: 'mark-user-active',
+  text: 'update users set last_active_at = $2 where id = $1',
+};
 
 export async function startSession(
   context: Context,
   reply: FastifyReply,
   userId: string,
 ): Promise<Session> {
-  await markUserActive(context, userId);
-  const profile = await loadProfile(context, userId);
-  const session = await context.db
-    .insertInto('sessions')
-    .values({ userId, expiresAt: addDays(context.clock.getCurrentTime(), SESSION_LIFETIME_DAYS) })
-    .returning(['id as sessionId', 'generation'])
-    .executeTakeFirstOrThrow();
+  const now = context.clock.getCurrentTime();
+  const { rows } = await context.pool.query<Omit<RefreshClaims, 'isCookie'>>({
+    ...START_STATEMENT,
+    values: [userId, now, addDays(now, SESSION_LIFETIME_DAYS)],
+  });
+  const [session] = rows;
+  if (!session) throw await createMissingSessionError(context, userId);
+  const profile = await loadProfile(context, session);
   const isCookie = reply.request.headers[REFRESH_MODE_HEADER] === 'cookie';
-  const claims = { ...session, userId, role: profile.role, isCookie };
-  return { ...(await issueTokens(context, reply, claims)), profile };
+  return { ...issueTokens(context, reply, { ...session, isCookie }), profile };
 }
 
 /**
@@ -37,16 +63,9 @@ export async function rotateSession(
 ): Promise<RefreshClaims> {
   const now = context.clock.getCurrentTime();
   const generation = claims.generation + 1;
-  const session = await context.db
-    .updateTable('sessions')
-    .set({ generation, expiresAt: addDays(now, SESSION_LIFETIME_DAYS) })
-    .where('id', '=', claims.sessionId)
-    .where('generation', '<=', generation)
-    .where('expiresAt', '>', now)
-    .returning('id')
-    .executeTakeFirst();
-  if (!session) throw await createMissingSessionError(context, claims.userId);
-  await markUserActive(context, claims.userId);
+  const expiresAt = addDays(now, SESSION_LIFETIME_DAYS);
+  await querySessionRow(context, claims, ROTATE_STATEMENT, [generation, now, expiresAt]);
+  await context.pool.query({ ...MARK_ACTIVE_STATEMENT, values: [claims.userId, now] });
   return { ...claims, generation };
 }
 

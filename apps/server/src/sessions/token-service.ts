@@ -1,13 +1,12 @@
 import type { KeyObject } from 'node:crypto';
 import type { Role } from '@money-quests/rules/accounts';
 import { addMinutes } from 'date-fns/addMinutes';
-import { jwtVerify, SignJWT } from 'jose';
-import { LRUCache } from 'lru-cache';
+import { getUnixTime } from 'date-fns/getUnixTime';
+import { createSigner, createVerifier } from 'fast-jwt';
 import type { Keys } from '../keys.ts';
 import type { Clock } from '../services.ts';
 
 export const ACCESS_TOKEN_LIFETIME_MINUTES = 15;
-const MAX_CACHED_ACCESS_TOKENS = 20_000;
 const ALGORITHM = 'HS256';
 
 /** The claims of an access token. */
@@ -25,43 +24,47 @@ export interface RefreshClaims extends Caller {
 
 /** The verify methods return null for an invalid or expired token. */
 export interface TokenService {
-  signAccessToken(caller: Caller): Promise<string>;
-  verifyAccessToken(token: string): Promise<Caller | null>;
+  signAccessToken(caller: Caller): string;
+  verifyAccessToken(token: string): Caller | null;
   /** The session row holds the expiry, so that an old token still identifies a deleted account. */
-  signRefreshToken(claims: RefreshClaims): Promise<string>;
-  verifyRefreshToken(token: string): Promise<RefreshClaims | null>;
+  signRefreshToken(claims: RefreshClaims): string;
+  verifyRefreshToken(token: string): RefreshClaims | null;
 }
 
-type AccessClaims = Caller & { exp: number };
+interface TokenCodec<Claims> {
+  signToken(claims: Claims): string;
+  /** Checks the signature but not the expiry, because the library reads only the system clock. */
+  verifyToken(token: string): Claims | null;
+}
+
+function createTokenCodec<Claims>(keyObject: KeyObject): TokenCodec<Claims> {
+  const key = keyObject.export();
+  const verifySignature = createVerifier({ key, algorithms: [ALGORITHM], ignoreExpiration: true });
+  return {
+    signToken: createSigner<Claims>({ key, algorithm: ALGORITHM, noTimestamp: true }),
+    verifyToken(token) {
+      try {
+        return verifySignature(token) as Claims;
+      } catch {
+        return null;
+      }
+    },
+  };
+}
 
 export function createTokenService(keys: Keys, clock: Clock): TokenService {
-  // Verifying through Web Crypto costs about as much as a database round trip.
-  const verifiedTokens = new LRUCache<string, AccessClaims>({ max: MAX_CACHED_ACCESS_TOKENS });
-
-  async function verifyToken<Claims>(token: string, key: KeyObject): Promise<Claims | null> {
-    const options = { algorithms: [ALGORITHM], currentDate: clock.getCurrentTime() };
-    try {
-      return (await jwtVerify<Claims>(token, key, options)).payload;
-    } catch {
-      return null;
-    }
-  }
-
+  const accessCodec = createTokenCodec<Caller & { exp: number }>(keys.accessToken);
+  const refreshCodec = createTokenCodec<RefreshClaims>(keys.refreshToken);
   return {
-    signAccessToken: ({ userId, sessionId, role }) =>
-      new SignJWT({ userId, sessionId, role })
-        .setProtectedHeader({ alg: ALGORITHM })
-        .setExpirationTime(addMinutes(clock.getCurrentTime(), ACCESS_TOKEN_LIFETIME_MINUTES))
-        .sign(keys.accessToken),
-    async verifyAccessToken(token) {
-      const claims =
-        verifiedTokens.get(token) ?? (await verifyToken<AccessClaims>(token, keys.accessToken));
-      if (!claims || claims.exp * 1000 <= clock.getCurrentTime().getTime()) return null;
-      verifiedTokens.set(token, claims);
-      return claims;
+    signAccessToken({ userId, sessionId, role }) {
+      const exp = getUnixTime(addMinutes(clock.getCurrentTime(), ACCESS_TOKEN_LIFETIME_MINUTES));
+      return accessCodec.signToken({ userId, sessionId, role, exp });
     },
-    signRefreshToken: (claims) =>
-      new SignJWT({ ...claims }).setProtectedHeader({ alg: ALGORITHM }).sign(keys.refreshToken),
-    verifyRefreshToken: (token) => verifyToken<RefreshClaims>(token, keys.refreshToken),
+    verifyAccessToken(token) {
+      const claims = accessCodec.verifyToken(token);
+      return claims && claims.exp > getUnixTime(clock.getCurrentTime()) ? claims : null;
+    },
+    signRefreshToken: refreshCodec.signToken,
+    verifyRefreshToken: refreshCodec.verifyToken,
   };
 }
