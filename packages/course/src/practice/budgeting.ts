@@ -37,7 +37,7 @@ export const BUDGETING_TEMPLATES: QuestionTemplate[] = [
       const takeHome = pay - fee - 2 * fare;
       return {
         speaker: 'kofi',
-        prompt: `A gig pays ${formatDollars(pay)}. The app takes ${formatDollars(fee)}, and the bus is ${formatDollars(fare)} each way. How much can you plan to spend?`,
+        prompt: `A job pays ${formatDollars(pay)}. The app takes ${formatDollars(fee)}, and the bus is ${formatDollars(fare)} each way. How much can you plan to spend?`,
         answer: formatDollars(takeHome),
         wrongAnswers: [
           {
@@ -123,7 +123,7 @@ export const BUDGETING_TEMPLATES: QuestionTemplate[] = [
       const ticket = pickDollars(random, 16, 25);
       return {
         speaker: 'nia',
-        prompt: `My week: ${formatDollars(fares)} for the only bus to school, ${formatDollars(medicine)} for my inhaler and ${formatDollars(ticket)} for a gig I cannot live without. How much is needs?`,
+        prompt: `My week: ${formatDollars(fares)} for the only bus to school, ${formatDollars(medicine)} for my inhaler and ${formatDollars(ticket)} for a show I cannot live without. How much is needs?`,
         answer: formatDollars(fares + medicine),
         wrongAnswers: [
           {

@@ -124,11 +124,11 @@ export const CASH_FLOW_TEMPLATES: QuestionTemplate[] = [
     createBody(random) {
       const sales = pickDollars(random, 45, 80, 5);
       const stock = pickDollars(random, 15, 28);
-      const pitchFee = pickDollars(random, 5, 10);
+      const stallFee = pickDollars(random, 5, 10);
       return {
         speaker: 'lin',
-        prompt: `You sold out and took ${formatDollars(sales)}. The fruit cost you ${formatDollars(stock)} and the pitch cost ${formatDollars(pitchFee)}. What is your profit?`,
-        answer: formatDollars(sales - stock - pitchFee),
+        prompt: `You sold out and took ${formatDollars(sales)}. The fruit cost you ${formatDollars(stock)} and the stall cost ${formatDollars(stallFee)}. What is your profit?`,
+        answer: formatDollars(sales - stock - stallFee),
         wrongAnswers: [
           {
             text: formatDollars(sales),
@@ -136,12 +136,12 @@ export const CASH_FLOW_TEMPLATES: QuestionTemplate[] = [
           },
           {
             text: formatDollars(sales - stock),
-            explanation: 'The fruit is not the only cost. The pitch had to be paid for too.',
+            explanation: 'The fruit is not the only cost. The stall had to be paid for too.',
           },
         ],
         reasoning: [
-          `Your costs were ${formatDollars(stock + pitchFee)}.`,
-          `Sales minus costs is ${formatDollars(sales - stock - pitchFee)}.`,
+          `Your costs were ${formatDollars(stock + stallFee)}.`,
+          `Sales minus costs is ${formatDollars(sales - stock - stallFee)}.`,
         ],
       };
     },

@@ -41,8 +41,11 @@ export const DEBT_TEMPLATES: QuestionTemplate[] = [
     createBody(random) {
       const extra = pickDollars(random, 50, 200, 50);
       const highPercent = random.nextInteger(3, 6);
-      const isCardDearer = random.pickItem([true, false]);
-      const [dearName, cheapName] = isCardDearer ? ['card', 'loan'] : ['loan', 'card'];
+      const isCardRateHigher = random.pickItem([true, false]);
+      const [highRateName, lowRateName] = isCardRateHigher ? ['card', 'loan'] : ['loan', 'card'];
+      // The balances are independent of the rates, so the size of a debt does not reveal the answer.
+      const highRateBalance = pickDollars(random, 300, 900, 100);
+      const lowRateBalance = pickDollars(random, 300, 900, 100);
       const highSaving = calculateMonthlyInterest(
         extra,
         highPercent * ONE_PERCENT_MONTHLY_APR_BASIS_POINTS,
@@ -50,12 +53,12 @@ export const DEBT_TEMPLATES: QuestionTemplate[] = [
       const lowSaving = calculateMonthlyInterest(extra, ONE_PERCENT_MONTHLY_APR_BASIS_POINTS);
       return {
         speaker: 'samira',
-        prompt: `A $900 ${cheapName} costs 1% a month. A $300 ${dearName} costs ${highPercent}% a month. Both minimums are paid. Where does a spare ${formatDollars(extra)} cut the most interest?`,
-        answer: `All on the ${dearName}`,
+        prompt: `You owe ${formatDollars(lowRateBalance)} on a ${lowRateName} at 1% a month, and ${formatDollars(highRateBalance)} on a ${highRateName} at ${highPercent}% a month. Both minimums are paid. Where does a spare ${formatDollars(extra)} cut the most interest?`,
+        answer: `All on the ${highRateName}`,
         wrongAnswers: [
           {
-            text: `All on the ${cheapName}`,
-            explanation: 'It is the bigger debt, but each dollar of it costs less.',
+            text: `All on the ${lowRateName}`,
+            explanation: 'Whatever its size, each dollar of that debt costs less.',
           },
           {
             text: 'Half on each one',
@@ -63,8 +66,8 @@ export const DEBT_TEMPLATES: QuestionTemplate[] = [
           },
         ],
         reasoning: [
-          `On the ${dearName} it saves ${formatDollars(highSaving)} a month.`,
-          `On the ${cheapName} it saves just ${formatDollars(lowSaving)}.`,
+          `On the ${highRateName} it saves ${formatDollars(highSaving)} a month.`,
+          `On the ${lowRateName} it saves just ${formatDollars(lowSaving)}.`,
         ],
       };
     },
