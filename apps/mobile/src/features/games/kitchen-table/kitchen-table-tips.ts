@@ -12,10 +12,10 @@ function getFirstRoundTip(observation: KitchenTableObservation): string | null {
   const { counts, gapCents, ideas } = observation;
   if (gapCents === 0) return null;
   if (gapCents <= getSpareCents(observation))
-    return t`So close! Press your jar to chip in. It takes no tea.`;
+    return t`So close! Press your jar to add spare money. It takes no tea.`;
   if (!RELATIVE_IDS.some((relativeId) => canTalkTo(observation, relativeId))) {
     return ideas.length > 0 && observation.remainingTurnCount > 0
-      ? t`Now press an idea. Spend few hearts, and beware of any that come back!`
+      ? t`Now press an idea. Spend few hearts, and watch out for any that cost more later!`
       : null;
   }
   if (counts.heardWorries === 0) return t`Press someone with a cloud. Each try uses a cup of tea.`;

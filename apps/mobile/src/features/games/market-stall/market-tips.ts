@@ -65,7 +65,7 @@ function getCratePriceTip({ cratePriceCents }: Market): string | null {
   if (cratePriceCents === USUAL_CRATE_PRICE_CENTS) return null;
   return cratePriceCents < USUAL_CRATE_PRICE_CENTS
     ? t`Mr Lin has too much fruit. We could buy some of tomorrow's today!`
-    : t`The fruit boat was half empty. Dear crates need a higher price.`;
+    : t`The fruit boat was half empty. Costly crates need a higher price.`;
 }
 
 function getTutorialTip({

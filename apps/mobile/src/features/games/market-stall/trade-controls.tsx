@@ -43,7 +43,7 @@ function CratePicker({ observation, plan, onChange }: TradeControlsProps): React
   const { market, cashCents } = observation;
   const cratePrice = formatDollars(market.cratePriceCents);
   const unusualPriceNote =
-    market.cratePriceCents < USUAL_CRATE_PRICE_CENTS ? t`Cheap today!` : t`Dear today!`;
+    market.cratePriceCents < USUAL_CRATE_PRICE_CENTS ? t`Cheap today!` : t`Costly today!`;
   return (
     <Row gap="xs" justify="space-between" wrap>
       <FocusTarget>

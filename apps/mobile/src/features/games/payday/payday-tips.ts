@@ -31,7 +31,7 @@ function getEventTip(observation: PaydayObservation): string | null {
   }
   if (weekIndex > 0) return null;
   return event.jarId === 'needs'
-    ? t`This is a need. Skip it and it comes back dearer.`
+    ? t`This is a need. Skip it and it costs more later.`
     : t`This is a want. Is the mood worth the price?`;
 }
 

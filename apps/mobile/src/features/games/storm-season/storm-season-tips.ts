@@ -32,9 +32,9 @@ export function getProtectionTip(
   }
   const tipsByWeek = [
     getFirstWeekTip(observation, protection),
-    t`Yellow is a knock that your fund can take. That needs no cover.`,
+    t`Yellow is a loss that your fund can take. That needs no cover.`,
     t`Cover renews itself. Try taking it off. Any red?`,
-    t`Water hits the quay and wind hits the cliff. You can sandbag one thing a week.`,
+    t`Water hits the dock and wind hits the cliff. You can sandbag one thing a week.`,
   ];
   return tipsByWeek[observation.weekIndex] ?? null;
 }

@@ -23,7 +23,7 @@ interface ToolPickerProps {
 export function ToolPicker({ selectedTool, onChange }: ToolPickerProps): ReactNode {
   const { t } = useLingui();
   const names = { reinforce: t`Sandbags`, insure: t`Cover` };
-  const details = { reinforce: t`Halve a risk for good`, insure: t`Insure for one week` };
+  const details = { reinforce: t`Halve a risk for ever`, insure: t`Insure for one week` };
   return (
     <Row role="radiogroup" aria-label={t`Tool`} align="stretch">
       {TOOLS.map((tool) => {

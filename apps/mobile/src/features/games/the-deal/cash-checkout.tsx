@@ -18,7 +18,7 @@ export function CashCheckout({ observation, onMove }: ControlsProps): ReactNode 
       start={
         <FocusTarget>
           <Paper>
-            <Text variant="heading">{t`At the till`}</Text>
+            <Text variant="heading">{t`Time to pay`}</Text>
             <PriceLines offer={getCheckoutOffer(observation)} />
           </Paper>
         </FocusTarget>

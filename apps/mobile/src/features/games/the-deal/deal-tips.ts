@@ -13,15 +13,15 @@ function getFirstPurchaseTip(offer: Offer): string {
   if (offer.fee?.status === 'undisputed')
     return t`Challenge a silly fee and it goes. Real costs stay.`;
   return {
-    large: t`A grin means lots of room. A push is safe. Cheeky is a gamble.`,
+    large: t`A grin means lots of room. A push is safe. Bold is a gamble.`,
     small: t`Thinking means a little room. Only a nudge is safe.`,
-    none: t`Sweating means rock bottom. Does it beat plan B?`,
+    none: t`Sweating means no room left. Does it beat plan B?`,
   }[offer.margin];
 }
 
 function getFirstLevelTip({ purchaseIndex, offers }: DealObservation, offer: Offer): string | null {
   if (purchaseIndex === 0) return getFirstPurchaseTip(offer);
-  if (purchaseIndex === 2) return t`Some days every shop is too dear. Keep an eye on plan B.`;
+  if (purchaseIndex === 2) return t`Some days every shop costs too much. Keep an eye on plan B.`;
   if (purchaseIndex > 2) return null;
   if (offers.some(({ isInspected }) => !isInspected))
     return t`Read the small print in both shops. Each gives you a quote.`;
@@ -42,8 +42,7 @@ function getFinancingTip({ offers }: DealObservation, offer: Offer): string {
 
 export function getTip(observation: DealObservation, offer: Offer): string | null {
   const { level, purchase, purchaseIndex, remainingTurnCount } = observation;
-  if (!isOfferOpen(offer))
-    return t`Two refusals and the shutter comes down. There is always plan B.`;
+  if (!isOfferOpen(offer)) return t`Two refusals and the shop closes. There is always plan B.`;
   if (remainingTurnCount === 0)
     return t`Closing time. Take the best deal on the street, or walk away.`;
   if (level.number === 1) return getFirstLevelTip(observation, offer);

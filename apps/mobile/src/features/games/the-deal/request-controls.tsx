@@ -15,7 +15,7 @@ export function RequestControls({ observation, offer, onMove }: OfferControlsPro
   const { t } = useLingui();
   const counters = listRequests(observation, offer).filter((request) => request.type === 'counter');
   if (counters.length === 0) return null;
-  const counterNames = [t`Nudge`, t`Push`, t`Cheeky`];
+  const counterNames = [t`Nudge`, t`Push`, t`Bold`];
   const rival = findRivalQuote(observation.offers, offer);
 
   return (
