@@ -5,6 +5,7 @@ import { I18nProvider } from '@lingui/react';
 import { registerRootComponent } from 'expo';
 import { ExpoRoot } from 'expo-router';
 import type { ReactNode } from 'react';
+import { getDeferredChunk } from '@/deferred/chunk-loader';
 import { getClientOptions } from '@/platform/client-options';
 import { network } from '@/platform/network';
 import { createId, createSeed } from '@/platform/random';
@@ -14,7 +15,6 @@ import { systemClock } from '@/services/clock';
 import type { DeviceServices } from '@/services/device-services';
 import { ServicesProvider } from '@/services/services-provider';
 import { createDatabase } from '@/storage/database';
-import { createRestSharedStore } from '@/sync/rest-shared-store';
 import { messages } from './src/locales/en.po';
 
 i18n.loadAndActivate({ locale: 'en', messages });
@@ -24,7 +24,8 @@ const deviceServices: DeviceServices = {
   tokenStore,
   network,
   clock: systemClock,
-  createSharedStore: (tokenStorage) => createRestSharedStore(getClientOptions(), tokenStorage),
+  createSharedStore: (tokenStorage) =>
+    getDeferredChunk().createRestSharedStore(getClientOptions(), tokenStorage),
   createId,
   createSeed,
 };

@@ -1,1 +1,3 @@
-export { PrivacyScreen as default } from '@/features/account/privacy-screen';
+import { createDeferredComponent } from '@/deferred/deferred-component';
+
+export default createDeferredComponent('PrivacyScreen');

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
-import { RecoveryCodeScreen } from '@/features/account/recovery-code/recovery-code-screen';
-import { AccountGate } from '@/features/shell/account-gate';
+import { createDeferredComponent } from '@/deferred/deferred-component';
+
+const AccountGate = createDeferredComponent('AccountGate');
+const RecoveryCodeScreen = createDeferredComponent('RecoveryCodeScreen');
 
 export default function RecoveryCodeRoute(): ReactNode {
   return (

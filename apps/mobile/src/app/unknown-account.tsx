@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
-import { UnknownAccountScreen } from '@/features/account/unknown-account-screen';
-import { AccountGate } from '@/features/shell/account-gate';
+import { createDeferredComponent } from '@/deferred/deferred-component';
+
+const AccountGate = createDeferredComponent('AccountGate');
+const UnknownAccountScreen = createDeferredComponent('UnknownAccountScreen');
 
 export default function UnknownAccountRoute(): ReactNode {
   return (

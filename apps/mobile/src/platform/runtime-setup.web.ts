@@ -1,4 +1,3 @@
-import { z } from 'zod';
-
-// The content security policy forbids the `new Function` call with which zod compiles schemas.
-z.config({ jitless: true });
+// Metro evaluates a module at its first use, which is too late for the side effects of these two.
+import './accessibility';
+import './storage-access';

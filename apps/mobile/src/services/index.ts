@@ -11,10 +11,21 @@ export interface Services extends DeviceServices {
   sharedStore: SharedStore;
 }
 
+export const DeviceServicesContext = createContext<DeviceServices | null>(null);
+
+/** Null until the deferred chunk has loaded. */
 export const ServicesContext = createContext<Services | null>(null);
+
+/** For components that render before the deferred chunk has loaded. */
+export function useDeviceServices(): DeviceServices {
+  const services = use(DeviceServicesContext);
+  if (services === null) throw new Error('useDeviceServices requires a ServicesProvider ancestor');
+  return services;
+}
 
 export function useServices(): Services {
   const services = use(ServicesContext);
-  if (services === null) throw new Error('useServices requires a ServicesProvider ancestor');
+  if (services === null)
+    throw new Error('useServices requires a ServicesProvider and the deferred chunk');
   return services;
 }

@@ -1,27 +1,37 @@
-import { useEffect, useMemo, useState, type PropsWithChildren, type ReactNode } from 'react';
-import { useStore } from 'zustand';
-import { SessionManager } from '@/session/session-manager';
-import { SessionStateContext } from '@/session/use-session';
-import { ServicesContext } from '.';
+import { useEffect, useMemo, type PropsWithChildren, type ReactNode } from 'react';
+import { createStore, useStore } from 'zustand';
+import { useDeferredChunk } from '@/deferred/chunk-loader';
+import { INITIAL_SESSION_STATE, SessionStateContext } from '@/session/use-session';
+import { DeviceServicesContext, ServicesContext } from '.';
 import type { DeviceServices } from './device-services';
+
+/** Supplies the state until the deferred chunk, which contains the SessionManager, has loaded. */
+const INITIAL_SESSION_STORE = createStore(() => INITIAL_SESSION_STATE);
 
 export function ServicesProvider({
   deviceServices,
   children,
 }: PropsWithChildren<{ deviceServices: DeviceServices }>): ReactNode {
-  const [sessionManager] = useState(() => new SessionManager(deviceServices));
-  const sessionState = useStore(sessionManager.store);
-  const sharedStore = sessionState.session?.sharedStore ?? sessionManager.anonymousStore;
-  const services = useMemo(
-    () => ({ ...deviceServices, sessionManager, sharedStore }),
-    [deviceServices, sessionManager, sharedStore],
+  const SessionManager = useDeferredChunk((state) => state.chunk?.SessionManager);
+  const sessionManager = useMemo(
+    () => SessionManager && new SessionManager(deviceServices),
+    [SessionManager, deviceServices],
   );
+  const sessionState = useStore(sessionManager?.store ?? INITIAL_SESSION_STORE);
+  const { session } = sessionState;
+  const services = useMemo(() => {
+    if (!sessionManager) return null;
+    const sharedStore = session?.sharedStore ?? sessionManager.anonymousStore;
+    return { ...deviceServices, sessionManager, sharedStore };
+  }, [deviceServices, sessionManager, session]);
 
-  useEffect(() => sessionState.session?.startSync(), [sessionState.session]);
+  useEffect(() => session?.startSync(), [session]);
 
   return (
-    <ServicesContext value={services}>
-      <SessionStateContext value={sessionState}>{children}</SessionStateContext>
-    </ServicesContext>
+    <DeviceServicesContext value={deviceServices}>
+      <ServicesContext value={services}>
+        <SessionStateContext value={sessionState}>{children}</SessionStateContext>
+      </ServicesContext>
+    </DeviceServicesContext>
   );
 }

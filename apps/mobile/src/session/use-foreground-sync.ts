@@ -1,7 +1,7 @@
 import { focusManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
-import { useServices } from '@/services';
+import { useDeviceServices } from '@/services';
 import { useSessionState } from './use-session';
 
 /** Longer than a visit to the file picker or the share sheet, which must cause no request. */
@@ -9,7 +9,7 @@ const MIN_BACKGROUND_DURATION_MS = 10 * 60 * 1000;
 
 /** Pauses polling in the background, and synchronizes on return from a long absence. */
 export function useForegroundSync(): void {
-  const { clock } = useServices();
+  const { clock } = useDeviceServices();
   const { session } = useSessionState();
 
   useEffect(() => {

@@ -3,10 +3,9 @@ import { createContext, use } from 'react';
 import type { AccountSession } from './account-session';
 import type { SessionState } from './session-manager';
 
-export const SessionStateContext = createContext<SessionState>({
-  isRestored: false,
-  session: null,
-});
+export const INITIAL_SESSION_STATE: SessionState = { isRestored: false, session: null };
+
+export const SessionStateContext = createContext(INITIAL_SESSION_STATE);
 
 export function useSessionState(): SessionState {
   return use(SessionStateContext);

@@ -1,1 +1,3 @@
-export { LeaderRecoveryScreen as default } from '@/features/account/auth/leader-recovery-screen';
+import { createDeferredComponent } from '@/deferred/deferred-component';
+
+export default createDeferredComponent('LeaderRecoveryScreen');

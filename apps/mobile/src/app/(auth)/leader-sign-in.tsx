@@ -1,1 +1,3 @@
-export { LeaderSignInScreen as default } from '@/features/account/auth/leader-sign-in-screen';
+import { createDeferredComponent } from '@/deferred/deferred-component';
+
+export default createDeferredComponent('LeaderSignInScreen');

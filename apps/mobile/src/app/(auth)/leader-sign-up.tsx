@@ -1,1 +1,3 @@
-export { LeaderSignUpScreen as default } from '@/features/account/auth/leader-sign-up-screen';
+import { createDeferredComponent } from '@/deferred/deferred-component';
+
+export default createDeferredComponent('LeaderSignUpScreen');

@@ -1,1 +1,3 @@
-export { LearnerRecoveryScreen as default } from '@/features/account/auth/learner-recovery-screen';
+import { createDeferredComponent } from '@/deferred/deferred-component';
+
+export default createDeferredComponent('LearnerRecoveryScreen');

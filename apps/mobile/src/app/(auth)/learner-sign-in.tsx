@@ -1,1 +1,3 @@
-export { LearnerSignInScreen as default } from '@/features/account/auth/learner-sign-in-screen';
+import { createDeferredComponent } from '@/deferred/deferred-component';
+
+export default createDeferredComponent('LearnerSignInScreen');

@@ -1,1 +1,3 @@
-export { LearnerSignUpScreen as default } from '@/features/account/auth/learner-sign-up-screen';
+import { createDeferredComponent } from '@/deferred/deferred-component';
+
+export default createDeferredComponent('LearnerSignUpScreen');

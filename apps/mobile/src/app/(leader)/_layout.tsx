@@ -1,11 +1,3 @@
-import type { ReactNode } from 'react';
-import { AccountGate } from '@/features/shell/account-gate';
-import { ScreenStack } from '@/features/shell/screen-stack';
+import { createDeferredComponent } from '@/deferred/deferred-component';
 
-export default function LeaderLayout(): ReactNode {
-  return (
-    <AccountGate>
-      <ScreenStack />
-    </AccountGate>
-  );
-}
+export default createDeferredComponent('AccountStack');

@@ -1,1 +1,3 @@
-export { AccountScreen as default } from '@/features/account/profile/account-screen';
+import { createDeferredComponent } from '@/deferred/deferred-component';
+
+export default createDeferredComponent('AccountScreen');

@@ -1,1 +1,3 @@
-export { AvatarBuilderScreen as default } from '@/features/avatar/avatar-builder-screen';
+import { createDeferredComponent } from '@/deferred/deferred-component';
+
+export default createDeferredComponent('AvatarBuilderScreen');

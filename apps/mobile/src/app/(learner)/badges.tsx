@@ -1,1 +1,3 @@
-export { BadgesScreen as default } from '@/features/badges/badges-screen';
+import { createDeferredComponent } from '@/deferred/deferred-component';
+
+export default createDeferredComponent('BadgesScreen');

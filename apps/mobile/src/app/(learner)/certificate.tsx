@@ -1,1 +1,3 @@
-export { CertificateScreen as default } from '@/features/printing/certificate-screen';
+import { createDeferredComponent } from '@/deferred/deferred-component';
+
+export default createDeferredComponent('CertificateScreen');

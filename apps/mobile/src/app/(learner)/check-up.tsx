@@ -1,1 +1,3 @@
-export { CheckUpScreen as default } from '@/features/review/check-up-screen';
+import { createDeferredComponent } from '@/deferred/deferred-component';
+
+export default createDeferredComponent('CheckUpScreen');

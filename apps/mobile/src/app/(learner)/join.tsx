@@ -1,1 +1,3 @@
-export { JoinScreen as default } from '@/features/groups/join/join-screen';
+import { createDeferredComponent } from '@/deferred/deferred-component';
+
+export default createDeferredComponent('JoinScreen');

@@ -1,1 +1,3 @@
-export { MoneyRulesScreen as default } from '@/features/quests/money-rules/money-rules-screen';
+import { createDeferredComponent } from '@/deferred/deferred-component';
+
+export default createDeferredComponent('MoneyRulesScreen');

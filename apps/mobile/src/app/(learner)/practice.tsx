@@ -1,1 +1,3 @@
-export { PracticeScreen as default } from '@/features/review/practice-screen';
+import { createDeferredComponent } from '@/deferred/deferred-component';
+
+export default createDeferredComponent('PracticeScreen');

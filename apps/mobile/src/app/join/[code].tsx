@@ -1,1 +1,3 @@
-export { InvitationScreen as default } from '@/features/groups/join/invitation-screen';
+import { createDeferredComponent } from '@/deferred/deferred-component';
+
+export default createDeferredComponent('InvitationScreen');

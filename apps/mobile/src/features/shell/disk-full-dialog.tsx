@@ -1,7 +1,7 @@
 import { msg } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { useEffect, useState, type ReactNode } from 'react';
-import { useServices } from '@/services';
+import { useDeviceServices } from '@/services';
 import { Button } from '@/ui/button';
 import { Dialog } from '@/ui/dialog';
 import { Text } from '@/ui/text';
@@ -14,7 +14,7 @@ export const DISK_FULL_TEXT = {
 /** Opens when any statement fails because the disk is full. */
 export function DiskFullDialog(): ReactNode {
   const { t } = useLingui();
-  const { database } = useServices();
+  const { database } = useDeviceServices();
   const [isOpen, setIsOpen] = useState(false);
   useEffect(() => database.subscribeToDiskFull(() => setIsOpen(true)), [database]);
 

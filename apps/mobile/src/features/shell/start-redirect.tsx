@@ -1,9 +1,10 @@
-import { router, useIsFocused, type Href } from 'expo-router';
-import { useEffect, type ReactNode } from 'react';
-import { useAccount } from '@/features/account';
-import { getLearnerStartHref } from '@/features/groups/join/pending-join-code';
+import type { ReactNode } from 'react';
+import { createDeferredComponent } from '@/deferred/deferred-component';
 import { useAccessLevel } from '@/session/use-session';
-import { AccountGate } from './account-gate';
+import { Redirect } from './redirect';
+
+const AccountGate = createDeferredComponent('AccountGate');
+const LearnerRedirect = createDeferredComponent('LearnerRedirect');
 
 const START_HREFS = {
   'signed-out': '/welcome',
@@ -11,20 +12,6 @@ const START_HREFS = {
   'unknown-account': '/unknown-account',
   leader: '/groups',
 };
-
-/** expo-router's Redirect misses the focus event of a screen that a guard mounts as its fallback. */
-function Redirect({ href }: { href: Href }): ReactNode {
-  const isFocused = useIsFocused();
-  useEffect(() => {
-    if (isFocused) router.replace(href);
-  }, [isFocused, href]);
-  return null;
-}
-
-function LearnerRedirect(): ReactNode {
-  const { avatar } = useAccount();
-  return <Redirect href={avatar === null ? '/avatar' : getLearnerStartHref()} />;
-}
 
 /** The route guards fall back to this screen, which opens the first screen of the access level. */
 export function StartRedirect(): ReactNode {

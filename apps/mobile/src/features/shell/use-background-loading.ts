@@ -1,19 +1,26 @@
 import { useEffect } from 'react';
+import { loadDeferredChunk } from '@/deferred/chunk-loader';
 import { loadAnimation } from '@/platform/animation';
 import { startServiceWorker } from '@/platform/service-worker';
-import { useServices } from '@/services';
+import { useDeviceServices } from '@/services';
+import type { Database } from '@/storage/database';
 
 /** Lets the first screen become interactive before other downloads compete with it. */
 const START_DELAY_MS = 300;
 
+/** Loads in the order of need, so that on a slow network each download has the full bandwidth. */
+async function loadInBackground(database: Database): Promise<void> {
+  await loadDeferredChunk();
+  // A database error recurs at first use, where a screen reports it.
+  await database.open().catch(() => undefined);
+  await Promise.allSettled([startServiceWorker(), loadAnimation()]);
+}
+
 /** Opens the database and fetches the lazily loaded files before a screen needs them. */
 export function useBackgroundLoading(): void {
-  const { clock, database } = useServices();
-  useEffect(() => {
-    // These are optimizations. A database error recurs at first use, where a screen reports it.
-    return clock.startTimer(
-      () => void Promise.allSettled([database.open(), startServiceWorker(), loadAnimation()]),
-      START_DELAY_MS,
-    );
-  }, [clock, database]);
+  const { clock, database } = useDeviceServices();
+  useEffect(
+    () => clock.startTimer(() => void loadInBackground(database), START_DELAY_MS),
+    [clock, database],
+  );
 }

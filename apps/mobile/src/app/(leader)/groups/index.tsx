@@ -1,1 +1,3 @@
-export { LeaderHomeScreen as default } from '@/features/groups/home/leader-home-screen';
+import { createDeferredComponent } from '@/deferred/deferred-component';
+
+export default createDeferredComponent('LeaderHomeScreen');

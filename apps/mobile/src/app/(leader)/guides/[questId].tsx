@@ -1,1 +1,3 @@
-export { GuideScreen as default } from '@/features/groups/guides/guide-screen';
+import { createDeferredComponent } from '@/deferred/deferred-component';
+
+export default createDeferredComponent('GuideScreen');

@@ -1,1 +1,3 @@
-export { BudgetScreen as default } from '@/features/budget/overview/budget-screen';
+import { createDeferredComponent } from '@/deferred/deferred-component';
+
+export default createDeferredComponent('BudgetScreen');

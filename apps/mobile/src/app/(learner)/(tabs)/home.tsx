@@ -1,1 +1,3 @@
-export { HomeScreen as default } from '@/features/quests/home/home-screen';
+import { createDeferredComponent } from '@/deferred/deferred-component';
+
+export default createDeferredComponent('HomeScreen');

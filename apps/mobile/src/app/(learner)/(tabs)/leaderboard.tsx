@@ -1,1 +1,3 @@
-export { LeaderboardScreen as default } from '@/features/leaderboard/leaderboard-screen';
+import { createDeferredComponent } from '@/deferred/deferred-component';
+
+export default createDeferredComponent('LeaderboardScreen');

@@ -1,1 +1,3 @@
-export { ProfileScreen as default } from '@/features/account/profile/profile-screen';
+import { createDeferredComponent } from '@/deferred/deferred-component';
+
+export default createDeferredComponent('ProfileScreen');

@@ -1,6 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { ActivityScreen } from '@/features/activity/activity-screen';
+import { createDeferredComponent } from '@/deferred/deferred-component';
+
+const ActivityScreen = createDeferredComponent('ActivityScreen');
 
 export default function ActivityRoute(): ReactNode {
   const { activityId } = useLocalSearchParams<{ activityId: string }>();

@@ -1,1 +1,3 @@
-export { CurrencyScreen as default } from '@/features/budget/settings/currency-screen';
+import { createDeferredComponent } from '@/deferred/deferred-component';
+
+export default createDeferredComponent('CurrencyScreen');

@@ -1,1 +1,3 @@
-export { EntryScreen as default } from '@/features/budget/forms/entry-screen';
+import { createDeferredComponent } from '@/deferred/deferred-component';
+
+export default createDeferredComponent('EntryScreen');

@@ -1,1 +1,3 @@
-export { GoalScreen as default } from '@/features/budget/forms/goal-screen';
+import { createDeferredComponent } from '@/deferred/deferred-component';
+
+export default createDeferredComponent('GoalScreen');

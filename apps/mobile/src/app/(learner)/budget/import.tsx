@@ -1,1 +1,3 @@
-export { ImportScreen as default } from '@/features/budget/transfer/import-screen';
+import { createDeferredComponent } from '@/deferred/deferred-component';
+
+export default createDeferredComponent('ImportScreen');

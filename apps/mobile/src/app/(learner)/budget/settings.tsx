@@ -1,1 +1,3 @@
-export { BudgetSettingsScreen as default } from '@/features/budget/settings/budget-settings-screen';
+import { createDeferredComponent } from '@/deferred/deferred-component';
+
+export default createDeferredComponent('BudgetSettingsScreen');

@@ -1,1 +1,3 @@
-export { QuestScreen as default } from '@/features/quests/map/quest-screen';
+import { createDeferredComponent } from '@/deferred/deferred-component';
+
+export default createDeferredComponent('QuestScreen');

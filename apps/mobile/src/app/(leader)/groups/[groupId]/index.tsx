@@ -1,1 +1,3 @@
-export { DashboardScreen as default } from '@/features/groups/dashboard/dashboard-screen';
+import { createDeferredComponent } from '@/deferred/deferred-component';
+
+export default createDeferredComponent('DashboardScreen');

@@ -1,1 +1,3 @@
-export { ProjectorScreen as default } from '@/features/groups/projector/projector-screen';
+import { createDeferredComponent } from '@/deferred/deferred-component';
+
+export default createDeferredComponent('ProjectorScreen');

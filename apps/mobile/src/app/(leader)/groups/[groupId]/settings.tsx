@@ -1,1 +1,3 @@
-export { GroupSettingsScreen as default } from '@/features/groups/dashboard/group-settings-screen';
+import { createDeferredComponent } from '@/deferred/deferred-component';
+
+export default createDeferredComponent('GroupSettingsScreen');

@@ -1,1 +1,3 @@
-export { MemberScreen as default } from '@/features/groups/member/member-screen';
+import { createDeferredComponent } from '@/deferred/deferred-component';
+
+export default createDeferredComponent('MemberScreen');
