@@ -20,7 +20,8 @@ export default defineConfig({
     serviceWorkers: 'block',
   },
   projects: [
-    { name: 'default', testIgnore: 'e2e/full/**' },
+    { name: 'default', testIgnore: ['e2e/full/**', 'e2e/screenshots/**'] },
+    { name: 'screenshots', testDir: 'e2e/screenshots' },
     { name: 'full', testDir: 'e2e/full', timeout: 30 * 60_000 },
   ],
 });

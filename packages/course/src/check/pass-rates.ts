@@ -12,7 +12,14 @@ import {
 } from '@money-quests/rules/steps';
 
 const SEEDS = createRange(200);
-const GUESS_STRATEGIES: GuessStrategy[] = ['first', 'longest', 'shortest', 'true', 'false'];
+const GUESS_STRATEGIES: GuessStrategy[] = [
+  'first',
+  'longest',
+  'median',
+  'shortest',
+  'true',
+  'false',
+];
 
 export interface LevelMetrics {
   step: GameStep;

@@ -10,5 +10,12 @@ export function guessOption<Option extends { text: string }>(
   if (strategy === 'first') return getItemAt(options, 0);
   if (strategy === 'longest') return findMaxBy(options, (option) => option.text.length);
   if (strategy === 'shortest') return findMaxBy(options, (option) => -option.text.length);
+  if (strategy === 'median') {
+    const sortedOptions = [...options].sort((left, right) => left.text.length - right.text.length);
+    const middleIndex = (options.length - 1) / 2;
+    return random.pickItem(
+      sortedOptions.slice(Math.floor(middleIndex), Math.ceil(middleIndex) + 1),
+    );
+  }
   return random.pickItem(options);
 }

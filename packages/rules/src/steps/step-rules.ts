@@ -40,7 +40,7 @@ export interface StepResult {
   achievementIds: string[];
 }
 
-export type GuessStrategy = 'first' | 'longest' | 'shortest' | 'true' | 'false';
+export type GuessStrategy = 'first' | 'longest' | 'median' | 'shortest' | 'true' | 'false';
 export type Strategy = 'sensible' | 'random' | 'idle' | 'badHabit' | GuessStrategy;
 
 /** The input of the time model for one state. */
