@@ -73,6 +73,13 @@ describe('the CSV file', () => {
     expect(rows).toContainEqual(['Managing debt', '0', '100']);
   });
 
+  test('names the activity on which a member is stuck', async () => {
+    const { addMember, renderDashboard } = await createGroupFixture();
+    await addMember('Maple_Fox', [30, 40]);
+    await renderDashboard();
+    expect((await exportRows()).firstMember['Stuck on']).toBe('Help Wanted');
+  });
+
   test.each(['007', '1e5', 'TRUE'])('keeps the nickname %s as text', async (nickname) => {
     await renderGroup({ nickname });
     expect((await exportRows()).firstMember.Nickname).toBe(`'${nickname}`);

@@ -33,15 +33,18 @@ export function formatLastActive(member: GroupMember): string {
   return formatDate(getLastActiveDate(member), 'short');
 }
 
+export function getActivityTitle(activityId: string): string {
+  // A server with a newer course can report an activityId that this version does not have.
+  return findActivity(COURSE, activityId)?.title ?? t`A new activity`;
+}
+
 /** `separator` goes between the activity's title and the attempt figures. */
 export function formatStuckActivity(
   { activityId, attemptCount, bestScore }: StuckActivity,
   separator = ' · ',
 ): string {
-  // A server with a newer course can report an activityId that this version does not have.
-  const title = findActivity(COURSE, activityId)?.title ?? t`A new activity`;
   const figures = t`${plural(attemptCount, { one: '# try', other: '# tries' })} · best ${bestScore}`;
-  return title + separator + figures;
+  return getActivityTitle(activityId) + separator + figures;
 }
 
 export function formatScoresLabel(

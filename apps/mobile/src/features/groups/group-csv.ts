@@ -3,7 +3,7 @@ import { formatCsv, type CsvRow } from '@money-quests/rules/csv';
 import { summarizeCheckUps, type GroupMember } from '@money-quests/rules/groups';
 import { getCheckUpNote, listCheckUpRows } from './check-up-text';
 import { listConceptColumns, listProgressColumns } from './columns';
-import { formatStuckActivity, getLastActiveDate } from './format';
+import { getActivityTitle, getLastActiveDate } from './format';
 
 /** Letters and digits are the only characters that are safe in a file name on every platform. */
 const UNSAFE_FILE_NAME_PATTERN = /[^\p{L}\p{M}\p{N}]+/gu;
@@ -27,7 +27,7 @@ function listMemberRows(members: readonly GroupMember[]): CsvRow[] {
     member.nickname,
     ...numberColumns.map((column) => column.getValue(member)),
     { literal: getLastActiveDate(member) },
-    member.stuckActivity && formatStuckActivity(member.stuckActivity),
+    member.stuckActivity && getActivityTitle(member.stuckActivity.activityId),
   ]);
   return [headerRow, ...memberRows];
 }

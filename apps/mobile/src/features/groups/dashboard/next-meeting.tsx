@@ -75,7 +75,7 @@ function MeetingAgenda({ group, members }: GroupDashboard): ReactNode {
           </Row>
           <GuideCard
             quest={findMostCommonQuest(COURSE, members)}
-            description={t`Your group's busiest Quest. Open its 45-minute plan.`}
+            description={t`The Quest with the most members. Open its 45-minute plan.`}
           />
         </>
       }

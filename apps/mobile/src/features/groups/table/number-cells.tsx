@@ -1,13 +1,54 @@
 import { getScoreLevel } from '@money-quests/rules/groups';
-import { use, type ReactNode } from 'react';
-// A sort updates hundreds of cells, so they use the plain Text with precompiled styles.
-import { Text, View } from 'react-native';
-import { createThemedStyles, DarkModeContext, getQuestEnamelName } from '@/ui/theme';
-import { ENAMELS, SPACING } from '@/ui/tokens';
+import { memo, type ReactNode } from 'react';
+import { Text, View, type StyleProp, type TextStyle } from 'react-native';
+import { createThemedStyles } from '@/ui/theme';
+import { SPACING, TEXT_VARIANTS } from '@/ui/tokens';
 import { formatColumnValue, type NumberColumn } from '../columns';
 import { formatCellLabel } from '../format';
 import type { TableModel } from './table-model';
 import { useScoreLevelStyles, useTableStyles } from './table-styles';
+
+/** 20% opacity, as the last two digits of a #RRGGBBAA colour. */
+const TINT_ALPHA_HEX = '33';
+
+interface NumberCellProps {
+  table: TableModel;
+  column: NumberColumn;
+  value: number | null;
+}
+
+/** A sort updates hundreds of cells, so each is a single memoized element. */
+const NumberCell = memo(function NumberCell({
+  table: { layout, isHeatMap },
+  column,
+  value,
+}: NumberCellProps): ReactNode {
+  const styles = useStyles();
+  const levelStyles = useScoreLevelStyles();
+  const text = formatColumnValue(column, value);
+  const isStacked = layout === 'stacked';
+
+  function getColorStyle(): StyleProp<TextStyle> {
+    if (isHeatMap) return levelStyles[getScoreLevel(value)];
+    if (column.questId === undefined) return null;
+    if (!value) return levelStyles.none;
+    return value === 100 ? styles.completedQuest : styles.startedQuest;
+  }
+
+  return (
+    <Text
+      aria-label={formatCellLabel(column.label, text)}
+      style={[
+        styles.cell,
+        styles[layout],
+        getColorStyle(),
+        !isStacked && { flex: column.flex ?? 1 },
+      ]}
+    >
+      {isStacked ? `${column.label}: ${text}` : text}
+    </Text>
+  );
+});
 
 interface NumberCellsProps {
   table: TableModel;
@@ -15,73 +56,34 @@ interface NumberCellsProps {
 }
 
 /** The numeric cells of one row. */
-export function NumberCells({
-  table: { layout, isHeatMap, numberColumns },
-  getValue,
-}: NumberCellsProps): ReactNode {
-  const styles = useStyles();
+export function NumberCells({ table, getValue }: NumberCellsProps): ReactNode {
   const tableStyles = useTableStyles();
-  const levelStyles = useScoreLevelStyles();
-  const isDark = use(DarkModeContext);
-  const isWide = layout === 'wide';
-
-  function renderCell(column: NumberColumn): ReactNode {
-    const { id, questId, flex = 1 } = column;
-    const value = getValue(column);
-    const text = formatColumnValue(column, value);
-    const label = formatCellLabel(column.label, text);
-    const textStyle = [
-      tableStyles.cellText,
-      isWide && tableStyles.wideCellText,
-      isHeatMap && [styles.heatCell, levelStyles[getScoreLevel(value)]],
-      isHeatMap && isWide && styles.wideHeatCell,
-    ];
-
-    if (layout === 'stacked') {
-      return (
-        <Text key={id} aria-label={label} style={[textStyle, styles.stackedCell]}>
-          {`${column.label}: ${text}`}
-        </Text>
-      );
-    }
-    if (questId === undefined) {
-      return (
-        <Text key={id} aria-label={label} style={[textStyle, { flex }]}>
-          {text}
-        </Text>
-      );
-    }
-    const backgroundColor = ENAMELS[getQuestEnamelName(questId)][isDark ? 'tint' : 'base'];
-    return (
-      <View key={id} style={styles.questCell}>
-        <Text aria-label={label} style={textStyle}>
-          {text}
-        </Text>
-        <View style={styles.track}>
-          <View style={[styles.bar, { width: `${value ?? 0}%`, backgroundColor }]} />
-        </View>
-      </View>
-    );
-  }
-
   return (
     <View
       style={[
         tableStyles.numberCells,
-        isWide && tableStyles.wideNumberCells,
-        layout === 'stacked' && tableStyles.stackedNumberCells,
+        table.layout === 'wide' && tableStyles.wideNumberCells,
+        table.layout === 'stacked' && tableStyles.stackedNumberCells,
       ]}
     >
-      {numberColumns.map(renderCell)}
+      {table.numberColumns.map((column) => (
+        <NumberCell key={column.id} table={table} column={column} value={getValue(column)} />
+      ))}
     </View>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  heatCell: { marginHorizontal: 1, paddingVertical: SPACING.xs, borderRadius: 3 },
-  wideHeatCell: { paddingVertical: 10 },
-  stackedCell: { paddingHorizontal: SPACING.xs, textAlign: 'left' },
-  questCell: { flex: 1, gap: 2 },
-  track: { width: '80%', alignSelf: 'center', backgroundColor: colors.surfaceSunken },
-  bar: { height: SPACING.xs },
+  cell: {
+    ...TEXT_VARIANTS.caption,
+    marginHorizontal: 1,
+    paddingVertical: SPACING.xs,
+    borderRadius: 3,
+    color: colors.text,
+  },
+  wide: { ...TEXT_VARIANTS.small, paddingVertical: 10, textAlign: 'center' },
+  compact: { textAlign: 'center' },
+  stacked: { paddingHorizontal: SPACING.xs },
+  startedQuest: { backgroundColor: colors.link + TINT_ALPHA_HEX },
+  completedQuest: { color: colors.surface, backgroundColor: colors.link },
 }));

@@ -1,5 +1,5 @@
 import { createThemedStyles } from '@/ui/theme';
-import { ENAMELS, PAINT, SPACING, TEXT_VARIANTS } from '@/ui/tokens';
+import { ENAMELS, PAINT, SPACING } from '@/ui/tokens';
 
 /** The geometry that the header and the rows share, so that their columns line up. */
 export const useTableStyles = createThemedStyles((colors) => ({
@@ -30,8 +30,6 @@ export const useTableStyles = createThemedStyles((colors) => ({
   wideNumberCells: { flex: 8.5 },
   stackedNumberCells: { flexWrap: 'wrap', gap: SPACING.xs },
   wideDateCell: { flex: 1.2 },
-  cellText: { ...TEXT_VARIANTS.caption, color: colors.text, textAlign: 'center' },
-  wideCellText: TEXT_VARIANTS.small,
 }));
 
 /** One style per ScoreLevel. `low` also differs in lightness, so it stands out without hue. */

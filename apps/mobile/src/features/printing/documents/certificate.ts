@@ -41,7 +41,7 @@ const STYLES = html`<style>
     margin-bottom: 10pt;
     padding-bottom: 6pt;
     border-bottom: 2pt solid var(--gold);
-    font-size: 34pt;
+    font-size: 30pt;
     line-height: 1.2;
   }
   .quests {
