@@ -99,6 +99,8 @@ function checkAndroidProject(projectDirectory: string): void {
   const permissions = [...declared].filter((permission) => !blocked.has(permission));
   assert.deepEqual(permissions.sort(), EXPECTED_PERMISSIONS);
   assert(manifest.includes('android:allowBackup="false"'), 'android:allowBackup is not false');
+  // A right-to-left layout would mirror the views on a scene but not the SVG drawing behind them.
+  assert(manifest.includes('android:supportsRtl="false"'), 'android:supportsRtl is not false');
   console.log(`android: allowBackup is false; permissions are ${EXPECTED_PERMISSIONS.join(', ')}`);
 }
 

@@ -1,11 +1,20 @@
 import { getLocales } from 'expo-localization';
+import { AppState } from 'react-native';
+
+// getLocales is a synchronous native call, and lists format an amount or a date for every row.
+let [deviceLocale] = getLocales();
+
+// Android does not restart the app after the locale changes in Settings.
+AppState.addEventListener('change', () => {
+  [deviceLocale] = getLocales();
+});
 
 /** The BCP 47 tag that decides how numbers and dates are written. */
 export function getDeviceLocale(): string {
-  return getLocales()[0].languageTag;
+  return deviceLocale.languageTag;
 }
 
 /** The ISO 4217 code of the currency used in the device's region. */
 export function getRegionCurrency(): string | null {
-  return getLocales()[0].currencyCode;
+  return deviceLocale.currencyCode;
 }

@@ -9,7 +9,9 @@ export function LoadingState(): ReactNode {
   const colors = useColors();
   return (
     <ActivityIndicator
-      aria-label={t`Loading`}
+      accessible
+      // On iOS and Android, ActivityIndicator ignores `aria-label`.
+      accessibilityLabel={t`Loading`}
       size="large"
       color={colors.link}
       style={{ flexGrow: 1, padding: SPACING.xxl }}

@@ -50,6 +50,8 @@ export function TextField({
           aria-describedby={descriptionId}
           accessibilityHint={error ?? hint}
           placeholderTextColor={colors.textMuted}
+          // Blurring before the next field takes focus would close and reopen the keyboard.
+          submitBehavior={props.enterKeyHint === 'next' ? 'submit' : 'blurAndSubmit'}
           {...props}
           style={[styles.input, Boolean(error) && styles.invalid, style]}
         />

@@ -2,10 +2,10 @@ import { useLingui } from '@lingui/react/macro';
 import { isStepComplete, scoreStep, type GameStep } from '@money-quests/rules/steps';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
-import { Modal } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Banner } from '@/ui/banner';
 import { Button, IconButton } from '@/ui/button';
+import { Modal } from '@/ui/modal';
 import { Screen } from '@/ui/screen';
 import { GameBoard } from './game-board';
 
@@ -38,12 +38,7 @@ export function GameRewind({ step, seed, moves, moveIndex, onClose }: GameRewind
   }
 
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <Modal label={title} onClose={onClose}>
       {/* On Android a Modal is a separate native window and needs its own gesture root. */}
       <GestureHandlerRootView>
         <Screen

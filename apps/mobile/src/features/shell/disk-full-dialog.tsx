@@ -4,6 +4,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { useDeviceServices } from '@/services';
 import { Button } from '@/ui/button';
 import { Dialog } from '@/ui/dialog';
+import { isModalOpen } from '@/ui/modal';
 import { Text } from '@/ui/text';
 
 export const DISK_FULL_TEXT = {
@@ -11,12 +12,16 @@ export const DISK_FULL_TEXT = {
   message: msg`Your last change was not saved. Everything before it is safe. Delete some photos, videos or downloads, then try again.`,
 };
 
-/** Opens when any statement fails because the disk is full. */
+/** Opens when a statement fails on a full disk. An open dialog shows that error inline instead. */
 export function DiskFullDialog(): ReactNode {
   const { t } = useLingui();
   const { database } = useDeviceServices();
   const [isOpen, setIsOpen] = useState(false);
-  useEffect(() => database.subscribeToDiskFull(() => setIsOpen(true)), [database]);
+  useEffect(() => {
+    return database.subscribeToDiskFull(() => {
+      if (!isModalOpen()) setIsOpen(true);
+    });
+  }, [database]);
 
   if (!isOpen) return null;
   return (

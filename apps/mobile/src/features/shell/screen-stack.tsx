@@ -13,6 +13,8 @@ export function ScreenStack({ children }: PropsWithChildren): ReactNode {
         headerShown: false,
         contentStyle: { backgroundColor: colors.background },
         animation: isMotionReduced ? 'none' : 'default',
+        // From iOS 26, a swipe anywhere would go back, which competes with sliders and dragged cards.
+        fullScreenGestureEnabled: false,
       }}
     >
       {children}

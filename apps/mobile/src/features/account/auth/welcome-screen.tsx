@@ -36,7 +36,11 @@ export function WelcomeScreen(): ReactNode {
     <ScrollView role="main" contentContainerStyle={[styles.content, isWide && styles.wideContent]}>
       <WelcomeHero />
       <Column
-        style={[styles.actions, isWide && styles.wideActions, { paddingBottom: insets.bottom }]}
+        style={[
+          styles.actions,
+          isWide && [styles.wideActions, { marginRight: insets.right }],
+          { paddingBottom: insets.bottom },
+        ]}
       >
         <SignOutNotice />
         <Column gap="xs">
