@@ -103,7 +103,7 @@ export const BUDGETING_TEMPLATES: QuestionTemplate[] = [
             explanation: `The raise counts on all ${hourCount} hours, not just on one.`,
           },
           {
-            text: 'They tie',
+            text: 'They both add the same',
             explanation: `One hour adds ${formatDollars(rate)}. The course adds ${formatDollars(gain)} with no more time.`,
           },
         ],

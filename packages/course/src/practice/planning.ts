@@ -44,7 +44,7 @@ export const PLANNING_TEMPLATES: QuestionTemplate[] = [
         answer: `${weekCount} weeks later`,
         wrongAnswers: [
           {
-            text: 'No later at all',
+            text: 'No later',
             explanation: 'The same dollars cannot buy both. Every one has to be saved again.',
           },
           {
@@ -104,7 +104,7 @@ export const PLANNING_TEMPLATES: QuestionTemplate[] = [
             explanation: 'The old date needs money that Theo no longer earns.',
           },
           {
-            text: 'Drop the goal',
+            text: 'Give up on the telescope',
             explanation: 'The goal is still in reach. Only the date has to move.',
           },
         ],

@@ -13,7 +13,20 @@ test('a literal is written without escaping', () => {
   expect(formatCsvRows([[{ literal: '2027-01-05' }]], 'en-US')).toBe('2027-01-05\r\n');
 });
 
-const CONVERTIBLE_TEXTS = ['=1+1', '+1', '-x', '@SUM(A1)', "'quoted", '007', '1/2', '1e5', 'TRUE'];
+const CONVERTIBLE_TEXTS = [
+  '3 May',
+  'May2011',
+  '5 pm',
+  '=1+1',
+  '+1',
+  '-x',
+  '@SUM(A1)',
+  "'quoted",
+  '007',
+  '1/2',
+  '1e5',
+  'TRUE',
+];
 
 test.each(CONVERTIBLE_TEXTS)('%s is escaped so that it stays text', (text) => {
   expect(formatCsvRows([[text]], 'en-US')).toBe(`'${text}\r\n`);
