@@ -58,7 +58,15 @@ export default defineConfig(
     ignores: [...TEST_FILES, '**/*.web.{ts,tsx}'],
     rules: {
       'no-restricted-globals': ['error', 'crypto', 'document', 'window', 'localStorage'],
-      'no-restricted-properties': ['error', ...HERMES_RESTRICTIONS],
+      'no-restricted-properties': [
+        'error',
+        ...HERMES_RESTRICTIONS,
+        {
+          object: 'router',
+          property: 'push',
+          message: 'A double tap would push the screen twice. Use router.navigate.',
+        },
+      ],
       'no-restricted-syntax': [
         'error',
         {

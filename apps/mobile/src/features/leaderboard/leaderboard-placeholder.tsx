@@ -30,7 +30,7 @@ export function LeaderboardPlaceholder({
         title={t`Better with friends`}
         message={t`Ask your Quest Leader for a join code to see your club or class here.`}
       >
-        <Button label={t`Join a group`} onPress={() => router.push('/join')} />
+        <Button label={t`Join a group`} onPress={() => router.navigate('/join')} />
       </EmptyState>
     );
   }

@@ -39,7 +39,7 @@ export function NextActivityCard({ activity }: { activity: Activity }): ReactNod
       <Button
         icon={Play}
         label={t`Continue`}
-        onPress={() => router.push(`/activity/${activity.id}`)}
+        onPress={() => router.navigate(`/activity/${activity.id}`)}
       />
     </Panel>
   );

@@ -27,7 +27,7 @@ interface ReviewCardProps {
 function ReviewCard({ speaker, title, description, href, action }: ReviewCardProps): ReactNode {
   return (
     <Row gap="none" align="stretch" style={{ flexGrow: 1, flexShrink: 1, flexBasis: 400 }}>
-      <OptionCard onPress={() => router.push(href)} style={{ flex: 1 }}>
+      <OptionCard onPress={() => router.navigate(href)} style={{ flex: 1 }}>
         <Row gap="md">
           <SpeakerTile speaker={speaker} expression="happy" size={44} />
           <Column gap="none" fill>

@@ -57,13 +57,17 @@ export function WelcomeScreen(): ReactNode {
           </Text>
         </Column>
         <Column gap="sm">
-          <Button label={t`I'm a learner`} onPress={() => router.push('/learner-sign-up')} />
+          <Button label={t`I'm a learner`} onPress={() => router.navigate('/learner-sign-up')} />
           <Button
             variant="secondary"
             label={t`I'm a Quest Leader`}
-            onPress={() => router.push('/leader-sign-up')}
+            onPress={() => router.navigate('/leader-sign-up')}
           />
-          <Button variant="plain" label={t`Your privacy`} onPress={() => router.push('/privacy')} />
+          <Button
+            variant="plain"
+            label={t`Your privacy`}
+            onPress={() => router.navigate('/privacy')}
+          />
         </Column>
       </Column>
     </ScrollView>

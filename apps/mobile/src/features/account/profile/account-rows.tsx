@@ -16,7 +16,11 @@ export function AccountRows(): ReactNode {
   const DeleteDialog = role === 'learner' ? DeleteLearnerDialog : DeleteLeaderDialog;
   return (
     <>
-      <LinkRow icon={ShieldCheck} label={t`Your privacy`} onPress={() => router.push('/privacy')} />
+      <LinkRow
+        icon={ShieldCheck}
+        label={t`Your privacy`}
+        onPress={() => router.navigate('/privacy')}
+      />
       <SignOutRow />
       <LinkRow
         icon={UserRoundX}

@@ -31,12 +31,16 @@ export function ProfileScreen(): ReactNode {
             <SyncStatusBanner />
             <RenewalBanner />
             <Panel gap="xs">
-              <LinkRow icon={Shirt} label={t`Edit avatar`} onPress={() => router.push('/avatar')} />
-              <LinkRow icon={Award} label={t`Badges`} onPress={() => router.push('/badges')} />
+              <LinkRow
+                icon={Shirt}
+                label={t`Edit avatar`}
+                onPress={() => router.navigate('/avatar')}
+              />
+              <LinkRow icon={Award} label={t`Badges`} onPress={() => router.navigate('/badges')} />
               <LinkRow
                 icon={ScrollText}
                 label={t`My money rules`}
-                onPress={() => router.push('/money-rules')}
+                onPress={() => router.navigate('/money-rules')}
               />
             </Panel>
             <Section title={t`Groups`}>
@@ -44,7 +48,7 @@ export function ProfileScreen(): ReactNode {
               <LinkRow
                 icon={Megaphone}
                 label={t`Lead a group`}
-                onPress={() => router.push('/groups')}
+                onPress={() => router.navigate('/groups')}
               />
             </Section>
           </>

@@ -51,7 +51,7 @@ export function DashboardScreen(): ReactNode {
           <IconButton
             icon={Settings}
             label={t`Group settings`}
-            onPress={() => router.push(getGroupSettingsHref(groupId))}
+            onPress={() => router.navigate(getGroupSettingsHref(groupId))}
           />
         )
       }

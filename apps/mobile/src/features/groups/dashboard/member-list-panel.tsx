@@ -47,7 +47,10 @@ export function MemberListPanel<Member extends GroupMember>({
         </Text>
       )}
       {members.slice(0, rowCount).map((member) => (
-        <Touchable key={member.id} onPress={() => router.push(getMemberHref(groupId, member.id))}>
+        <Touchable
+          key={member.id}
+          onPress={() => router.navigate(getMemberHref(groupId, member.id))}
+        >
           <Row>
             <AvatarImage avatar={member.avatar} size={44} />
             <Column gap="none" fill>

@@ -23,7 +23,7 @@ export function GuideCard({
 }: GuideCardProps): ReactNode {
   const { t } = useLingui();
   return (
-    <OptionCard onPress={() => router.push(getGuideHref(questId))}>
+    <OptionCard onPress={() => router.navigate(getGuideHref(questId))}>
       <Row gap="md">
         <View style={styles.thumbnail}>
           <QuestScene questId={questId} />

@@ -19,7 +19,7 @@ export function CreateGroupDialog({ onClose }: { onClose: () => void }): ReactNo
     async onSubmit(body) {
       const group = await sharedStore.createGroup({ body });
       onClose();
-      router.push(getGroupHref(group.id));
+      router.navigate(getGroupHref(group.id));
     },
   });
   return (

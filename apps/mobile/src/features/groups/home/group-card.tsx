@@ -16,7 +16,7 @@ export function GroupCard({ group }: { group: GroupOverview }): ReactNode {
   return (
     <Touchable
       accessibilityHint={t`Opens the dashboard`}
-      onPress={() => router.push(getGroupHref(group.id))}
+      onPress={() => router.navigate(getGroupHref(group.id))}
     >
       <Sign gap="sm">
         <Row justify="space-between">

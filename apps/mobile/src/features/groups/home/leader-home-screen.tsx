@@ -43,7 +43,11 @@ export function LeaderHomeScreen(): ReactNode {
       refresh={query.refresh}
       headerActions={
         !isLearner && (
-          <IconButton icon={UserRound} label={t`Account`} onPress={() => router.push('/account')} />
+          <IconButton
+            icon={UserRound}
+            label={t`Account`}
+            onPress={() => router.navigate('/account')}
+          />
         )
       }
       footer={<Button icon={Plus} label={t`Create group`} onPress={() => setIsDialogOpen(true)} />}

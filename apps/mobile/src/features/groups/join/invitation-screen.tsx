@@ -39,11 +39,11 @@ function Invitation({ joinCode }: { joinCode: string }): ReactNode {
       <Text align="center">
         {t`First you need a nickname. Then you can see the group and choose whether to join.`}
       </Text>
-      <Button label={t`I'm new here`} onPress={() => router.push('/learner-sign-up')} />
+      <Button label={t`I'm new here`} onPress={() => router.navigate('/learner-sign-up')} />
       <Button
         variant="secondary"
         label={t`I already have a nickname`}
-        onPress={() => router.push('/learner-sign-in')}
+        onPress={() => router.navigate('/learner-sign-in')}
       />
     </Screen>
   );

@@ -21,7 +21,9 @@ export function MembershipRow(): ReactNode {
   }
 
   if (group === null) {
-    return <LinkRow icon={UsersRound} label={t`Join group`} onPress={() => router.push('/join')} />;
+    return (
+      <LinkRow icon={UsersRound} label={t`Join group`} onPress={() => router.navigate('/join')} />
+    );
   }
   const groupName = group.name;
   return (

@@ -11,7 +11,7 @@ export function ProjectorButton({ groupId }: { groupId: string }): ReactNode {
     <Button
       icon={Presentation}
       label={t`Projector view`}
-      onPress={() => router.push(getProjectorHref(groupId))}
+      onPress={() => router.navigate(getProjectorHref(groupId))}
     />
   );
 }

@@ -43,7 +43,7 @@ export const MemberRow = memo(function MemberRow({
   return (
     <Touchable
       testID={`member-row-${member.nickname}`}
-      onPress={() => router.push(getMemberHref(groupId, member.id))}
+      onPress={() => router.navigate(getMemberHref(groupId, member.id))}
       style={[styles.row, isWide && styles.wideRow, { outlineOffset: -2 }]}
     >
       <View style={[styles.nicknameCell, isWide && styles.wideNicknameCell]}>

@@ -28,7 +28,7 @@ export function CollectionLinks(): ReactNode {
             icon={Award}
             label={t`Badges`}
             description={t`${earnedCount} of ${badgeCount} earned`}
-            onPress={() => router.push('/badges')}
+            onPress={() => router.navigate('/badges')}
           />
         </Panel>
       }
@@ -38,7 +38,7 @@ export function CollectionLinks(): ReactNode {
             icon={Signpost}
             label={t`My money rules`}
             description={t`${completedCount} of ${activityCount} collected`}
-            onPress={() => router.push('/money-rules')}
+            onPress={() => router.navigate('/money-rules')}
           />
         </Panel>
       }

@@ -37,7 +37,7 @@ export function CourseCompletedCard(): ReactNode {
       <Button
         icon={Award}
         label={t`Get your certificate`}
-        onPress={() => router.push('/certificate')}
+        onPress={() => router.navigate('/certificate')}
       />
     </Panel>
   );

@@ -40,7 +40,7 @@ export function QuestCard({ quest }: { quest: Quest }): ReactNode {
     <EnamelContext value={enamelName}>
       <OptionCard
         disabled={status === 'locked'}
-        onPress={() => router.push(`/quest/${questId}`)}
+        onPress={() => router.navigate(`/quest/${questId}`)}
         style={[styles.card, sizeStyle]}
       >
         <Sign gap="none" justify="center" style={styles.sign}>

@@ -48,7 +48,7 @@ export function ActivityRow({ activity, side, isCurrent, onLayout }: ActivityRow
       <StraightRoad side={side} isReached={!isLocked} />
       <Touchable
         disabled={isLocked}
-        onPress={() => router.push(`/activity/${activity.id}`)}
+        onPress={() => router.navigate(`/activity/${activity.id}`)}
         style={styles[side]}
       >
         <View style={styles.margin} />

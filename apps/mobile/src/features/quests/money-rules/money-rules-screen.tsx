@@ -32,7 +32,7 @@ export function MoneyRulesScreen(): ReactNode {
         >
           <Button
             label={t`Earn your first rule`}
-            onPress={() => router.push(`/activity/${firstActivity.id}`)}
+            onPress={() => router.navigate(`/activity/${firstActivity.id}`)}
           />
         </EmptyState>
       )}

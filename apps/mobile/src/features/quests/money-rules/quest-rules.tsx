@@ -38,7 +38,7 @@ export function QuestRules({ quest }: { quest: Quest }): ReactNode {
           variant="secondary"
           icon={MapIcon}
           label={t`Open the map of ${location}`}
-          onPress={() => router.push(`/quest/${quest.id}`)}
+          onPress={() => router.navigate(`/quest/${quest.id}`)}
         />
       </Row>
       <Row role="list" gap="lg" align="stretch" wrap style={styles.list}>
