@@ -7,6 +7,9 @@ import { ScreenHeader, type ScreenHeaderProps } from './screen-header';
 import { createThemedStyles } from './theme';
 import { BORDER_WIDTH, CONTENT_WIDTHS, SPACING } from './tokens';
 
+/** Keeps the content clear of the awning. */
+export const SCREEN_TOP_PADDING = AWNING_HEIGHT + SPACING.sm;
+
 export interface ScreenProps extends ScreenHeaderProps {
   children: ReactNode;
   /** Stays visible under the scrolling content. */
@@ -81,7 +84,7 @@ export function Screen({
 const useStyles = createThemedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   column: { width: '100%', alignSelf: 'center' },
-  content: { flexGrow: 1, gap: SPACING.md, paddingTop: AWNING_HEIGHT + SPACING.sm },
+  content: { flexGrow: 1, gap: SPACING.md, paddingTop: SCREEN_TOP_PADDING },
   footer: {
     paddingTop: SPACING.sm,
     borderTopWidth: BORDER_WIDTH,

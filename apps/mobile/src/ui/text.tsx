@@ -1,7 +1,7 @@
 import { createContext, use, type ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { useColors } from './theme';
-import { TEXT_VARIANTS, type TextVariant } from './tokens';
+import { PAINT, TEXT_VARIANTS, type TextVariant } from './tokens';
 
 export type TextTone = 'text' | 'textMuted' | 'link' | 'positive' | 'negative' | 'warning';
 
@@ -13,6 +13,9 @@ interface Foreground {
 
 /** Set by surfaces whose colour does not follow the theme, such as a Sign. It overrides `tone`. */
 export const ForegroundContext = createContext<Foreground | null>(null);
+
+/** For a surface that is light in both themes, such as paper. */
+export const INK_FOREGROUND: Foreground = { color: PAINT.ink };
 
 export function useForegroundColor(tone: TextTone = 'text'): string {
   const colors = useColors();

@@ -31,6 +31,14 @@ export const PAINT = {
   slate: '#5B6478',
 } as const;
 
+/** Clips an illustrated scene to a rounded ink border. */
+export const SCENE_FRAME_STYLE = {
+  overflow: 'hidden',
+  borderRadius: RADIUS.large,
+  borderWidth: BORDER_WIDTH,
+  borderColor: PAINT.ink,
+} as const;
+
 /** PAINT.cream text reaches 4.5:1 on every `base` and `shade`, and PAINT.ink text on every `tint`. */
 export const ENAMELS = {
   teal: { base: '#0B6470', shade: '#073F47', tint: '#BFE6EA' },

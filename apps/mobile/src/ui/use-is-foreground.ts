@@ -1,11 +1,7 @@
 import { useIsFocused } from 'expo-router';
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
-
-function subscribeToAppState(onChange: () => void): () => void {
-  const subscription = AppState.addEventListener('change', onChange);
-  return () => subscription.remove();
-}
+import { subscribeToAppState } from '@/platform/app-state';
 
 function isAppActive(): boolean {
   return AppState.currentState !== 'background' && AppState.currentState !== 'inactive';

@@ -6,6 +6,7 @@ export {
   calculateFutureValue,
   calculateMonthlyInterest,
   calculatePeriodInterest,
+  MONTHS_PER_YEAR,
 } from './interest.ts';
 export * from './loans.ts';
 export * from './numerals.ts';

@@ -3,7 +3,7 @@ import type { Badge } from '@money-quests/rules/badges';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { formatDate } from '@/features/budget/format';
+import { formatDate } from '@/ui/format';
 import { Panel } from '@/ui/panel';
 import { Tag } from '@/ui/tag';
 import { Text } from '@/ui/text';

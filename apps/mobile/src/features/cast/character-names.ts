@@ -1,9 +1,8 @@
 import type { MessageDescriptor } from '@lingui/core';
-import { msg } from '@lingui/core/macro';
-import { useLingui } from '@lingui/react/macro';
+import { msg, t } from '@lingui/core/macro';
 import type { CharacterId } from '@money-quests/rules/curriculum';
 
-export const CHARACTER_NAMES: Record<CharacterId, MessageDescriptor> = {
+const CHARACTER_NAMES: Record<CharacterId, MessageDescriptor> = {
   nia: msg`Nia`,
   theo: msg`Theo`,
   rosa: msg`Rosa`,
@@ -16,7 +15,6 @@ export const CHARACTER_NAMES: Record<CharacterId, MessageDescriptor> = {
   blaze: msg`Blaze`,
 };
 
-export function useCharacterName(characterId: CharacterId): string {
-  const { t } = useLingui();
+export function getCharacterName(characterId: CharacterId): string {
   return t(CHARACTER_NAMES[characterId]);
 }

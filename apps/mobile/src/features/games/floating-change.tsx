@@ -3,19 +3,13 @@ import { StyleSheet } from 'react-native';
 import Animated, { type CSSAnimationKeyframes } from 'react-native-reanimated';
 import { useKeyframeStyle } from '@/ui/motion';
 import { Tag } from '@/ui/tag';
+import { formatSignedChange } from './format';
 
 const FLOAT_KEYFRAMES: CSSAnimationKeyframes = {
   from: { opacity: 1, transform: [{ translateY: 24 }] },
   '75%': { opacity: 1, transform: [{ translateY: 0 }] },
   to: { opacity: 0, transform: [{ translateY: -6 }] },
 };
-
-export function formatSignedChange(
-  change: number,
-  format: (value: number) => string = String,
-): string {
-  return `${change < 0 ? '−' : '+'}${format(Math.abs(change))}`;
-}
 
 interface FloatingChangeProps {
   change: number;

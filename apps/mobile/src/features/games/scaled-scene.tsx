@@ -6,7 +6,7 @@ import {
   type PropsWithChildren,
   type ReactNode,
 } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { Illustration } from '@/ui/drawing/illustration';
 import type { Drawing } from '@/ui/drawing/shapes';
@@ -70,14 +70,16 @@ export function Sprite({ x, y, width, height, drawing, style, children }: Sprite
       ]}
     >
       {drawing && (
-        <Illustration drawing={drawing} viewBox={`0 0 ${width} ${height}`} style={FILL_STYLE} />
+        <Illustration
+          drawing={drawing}
+          viewBox={`0 0 ${width} ${height}`}
+          style={StyleSheet.absoluteFill}
+        />
       )}
       {children}
     </Animated.View>
   );
 }
-
-const FILL_STYLE = { position: 'absolute', inset: 0 } as const;
 
 interface SceneTextProps extends PropsWithChildren {
   fontSize: number;

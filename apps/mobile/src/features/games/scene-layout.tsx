@@ -2,7 +2,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Column } from '@/ui/layout';
 import { createThemedStyles, useIsWideLayout } from '@/ui/theme';
-import { BORDER_WIDTH, RADIUS, SPACING } from '@/ui/tokens';
+import { BORDER_WIDTH, RADIUS, SCENE_FRAME_STYLE, SPACING } from '@/ui/tokens';
 
 interface SceneLayoutProps {
   scene: ReactNode;
@@ -40,11 +40,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.divider,
     backgroundColor: colors.surface,
   },
-  frame: {
-    overflow: 'hidden',
-    borderRadius: RADIUS.large,
-    borderWidth: BORDER_WIDTH,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
-  },
+  frame: { ...SCENE_FRAME_STYLE, borderColor: colors.border, backgroundColor: colors.surface },
 }));

@@ -2,8 +2,8 @@ import { plural, t } from '@lingui/core/macro';
 import { COURSE } from '@money-quests/course';
 import { findActivity } from '@money-quests/rules/content';
 import type { ActivityReport, GroupMember, StuckActivity } from '@money-quests/rules/groups';
-import { formatDate } from '@/features/budget/format';
 import { getLocalDate } from '@/services';
+import { formatDate } from '@/ui/format';
 
 const NO_VALUE = '–';
 

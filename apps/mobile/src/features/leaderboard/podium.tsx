@@ -1,4 +1,3 @@
-import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import type { LeaderboardEntry } from '@money-quests/api';
 import Crown from 'lucide-react-native/icons/crown';
@@ -6,6 +5,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { AvatarImage } from '@/features/avatar/avatar-image';
 import { Appear } from '@/ui/appear';
+import { formatPoints } from '@/ui/format';
 import { Icon } from '@/ui/icon';
 import { Column, Row } from '@/ui/layout';
 import { Sign } from '@/ui/sign';
@@ -51,7 +51,7 @@ function PodiumStep({
             {rank}
           </Text>
           <Text variant="caption" align="center">
-            {plural(totalPoints, { one: '# point', other: '# points' })}
+            {formatPoints(totalPoints)}
           </Text>
         </Sign>
       </Column>

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { CharacterPortrait } from '@/features/cast/character-portrait';
 import { QuestScene } from '@/features/quests/quest-scene';
 import { Appear } from '@/ui/appear';
-import { BORDER_WIDTH, PAINT, RADIUS } from '@/ui/tokens';
+import { SCENE_FRAME_STYLE } from '@/ui/tokens';
 
 /** The Quest whose location is drawn behind speakers. */
 export const SceneQuestIdContext = createContext(1);
@@ -32,9 +32,6 @@ const styles = StyleSheet.create({
   frame: {
     alignItems: 'center',
     justifyContent: 'flex-end',
-    overflow: 'hidden',
-    borderRadius: RADIUS.large,
-    borderWidth: BORDER_WIDTH,
-    borderColor: PAINT.ink,
+    ...SCENE_FRAME_STYLE,
   },
 });

@@ -1,7 +1,7 @@
 import type { CharacterId, Expression } from '@money-quests/rules/curriculum';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useCharacterName } from '@/features/cast/character-names';
+import { getCharacterName } from '@/features/cast/character-names';
 import { CharacterPortrait } from '@/features/cast/character-portrait';
 import { Column, Row } from '@/ui/layout';
 import { Panel } from '@/ui/panel';
@@ -24,14 +24,6 @@ export function SpeakerTile({ speaker, expression, size = 64 }: SpeakerTileProps
   );
 }
 
-function SpeakerName({ speaker }: { speaker: CharacterId }): ReactNode {
-  return (
-    <Text variant="caption" tone="textMuted">
-      {useCharacterName(speaker)}
-    </Text>
-  );
-}
-
 interface SpeechPanelProps {
   speaker: CharacterId | undefined;
   /** Shows the speaker's face. Omit it when a SpeakerScene already does. */
@@ -45,7 +37,11 @@ export function SpeechPanel({ speaker, expression, text }: SpeechPanelProps): Re
       <Row gap="md" align="flex-start">
         {speaker && expression && <SpeakerTile speaker={speaker} expression={expression} />}
         <Column gap="none" fill>
-          {speaker && <SpeakerName speaker={speaker} />}
+          {speaker && (
+            <Text variant="caption" tone="textMuted">
+              {getCharacterName(speaker)}
+            </Text>
+          )}
           <Text>{text}</Text>
         </Column>
       </Row>

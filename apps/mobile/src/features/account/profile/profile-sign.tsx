@@ -1,7 +1,7 @@
-import { plural } from '@lingui/core/macro';
 import type { ReactNode } from 'react';
 import { AvatarImage } from '@/features/avatar/avatar-image';
 import { useLearnerProgress } from '@/sync';
+import { formatPoints } from '@/ui/format';
 import { Column, Row } from '@/ui/layout';
 import { Sign } from '@/ui/sign';
 import { Text } from '@/ui/text';
@@ -18,9 +18,7 @@ export function ProfileSign(): ReactNode {
           <Text variant="heading" headingLevel={2}>
             {nickname}
           </Text>
-          <Text variant="bodyStrong">
-            {plural(totalPoints, { one: '# point', other: '# points' })}
-          </Text>
+          <Text variant="bodyStrong">{formatPoints(totalPoints)}</Text>
         </Column>
       </Row>
     </Sign>

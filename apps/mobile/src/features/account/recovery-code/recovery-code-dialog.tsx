@@ -2,10 +2,11 @@ import { useLingui } from '@lingui/react/macro';
 import { pinConfirmationSchema, type IssuedRecoveryCode } from '@money-quests/api';
 import { useState, type ReactNode } from 'react';
 import { useSchemaForm } from '@/forms/use-schema-form';
-import { useServices } from '@/services';
+import { getLocalDate, useServices } from '@/services';
 import { Button } from '@/ui/button';
 import { Dialog } from '@/ui/dialog';
 import { FocusTarget } from '@/ui/focus-target';
+import { formatDate } from '@/ui/format';
 import { Text } from '@/ui/text';
 import { FieldError } from '@/ui/text-field';
 import { ToggleRow } from '@/ui/toggle-row';
@@ -49,11 +50,8 @@ function PinCheckForm({ onIssued }: { onIssued: (code: IssuedRecoveryCode) => vo
 }
 
 function IssuedCode({ recoveryCode, expiresAt }: IssuedRecoveryCode): ReactNode {
-  const { t, i18n } = useLingui();
-  const expiryMonth = new Date(expiresAt).toLocaleDateString(i18n.locale, {
-    month: 'long',
-    year: 'numeric',
-  });
+  const { t } = useLingui();
+  const expiryMonth = formatDate(getLocalDate(new Date(expiresAt)), 'month');
   return (
     <>
       <FocusTarget>

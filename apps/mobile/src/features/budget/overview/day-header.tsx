@@ -1,10 +1,10 @@
 import { useLingui } from '@lingui/react/macro';
 import { shiftDate } from '@money-quests/rules/budget';
 import type { ReactNode } from 'react';
+import { formatDate } from '@/ui/format';
 import { Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { SPACING } from '@/ui/tokens';
-import { formatDate } from '../format';
 import { useToday } from '../use-today';
 
 export function DayHeader({ date, total }: { date: string; total: string }): ReactNode {

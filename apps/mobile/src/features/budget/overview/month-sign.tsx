@@ -5,12 +5,13 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { IconButton } from '@/ui/button';
+import { formatDate } from '@/ui/format';
 import { Column, Row } from '@/ui/layout';
 import { RollingNumber } from '@/ui/rolling-number';
 import { Sign } from '@/ui/sign';
 import { Text } from '@/ui/text';
 import { SPACING } from '@/ui/tokens';
-import { formatDate, formatMoney } from '../format';
+import { formatMoney } from '../format';
 import type { MonthReport } from '../queries';
 import { useUpdateViewState } from '../view-state';
 

@@ -3,11 +3,12 @@ import { useLingui } from '@lingui/react/macro';
 import { getSignedCents, isBudgetEmpty, type ImportPlan } from '@money-quests/rules/budget';
 import type { ReactNode } from 'react';
 import { Banner } from '@/ui/banner';
+import { formatDate } from '@/ui/format';
 import { Column, Row } from '@/ui/layout';
 import { Section } from '@/ui/section';
 import { Text } from '@/ui/text';
 import { useAnnouncement } from '@/ui/use-announcement';
-import { formatDate, formatSignedMoney } from '../format';
+import { formatSignedMoney } from '../format';
 import { useCategoryLabel } from '../labels';
 
 const SAMPLE_ENTRY_COUNT = 5;

@@ -3,9 +3,9 @@ import type { FileAnswers, FileQuestion } from '@money-quests/rules/budget';
 import type { ReactNode } from 'react';
 import { Button } from '@/ui/button';
 import { FocusTarget } from '@/ui/focus-target';
+import { formatDate } from '@/ui/format';
 import { Section } from '@/ui/section';
 import { Text } from '@/ui/text';
-import { formatDate } from '../format';
 
 interface ImportQuestionProps {
   question: FileQuestion;

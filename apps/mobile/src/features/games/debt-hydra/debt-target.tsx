@@ -14,14 +14,13 @@ import { Appear } from '@/ui/appear';
 import { Icon } from '@/ui/icon';
 import { Column, Row } from '@/ui/layout';
 import { RollingNumber } from '@/ui/rolling-number';
-import { ForegroundContext, Text } from '@/ui/text';
+import { ForegroundContext, INK_FOREGROUND, Text } from '@/ui/text';
 import { useIsWideLayout } from '@/ui/theme';
 import { BORDER_WIDTH, ENAMELS, PAINT, RADIUS } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
-import { FloatingChange, formatSignedChange } from '../floating-change';
+import { FloatingChange } from '../floating-change';
+import { formatSignedChange } from '../format';
 import { formatApr, formatTimeToDeadline, getDebtName, getDebtStatusLabel } from './hydra-text';
-
-const INK_FOREGROUND = { color: PAINT.ink };
 
 function DebtFigures({ debt }: { debt: Debt }): ReactNode {
   const { t } = useLingui();

@@ -6,7 +6,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { useIsWideLayout } from '@/ui/theme';
-import { BORDER_WIDTH, ENAMELS, PAINT, RADIUS, SPACING } from '@/ui/tokens';
+import { ENAMELS, PAINT, SCENE_FRAME_STYLE, SPACING } from '@/ui/tokens';
 import { SEA_COLOR } from './art/harbour';
 import { DebtTarget } from './debt-target';
 import { DEBT_ROW_MAX_WIDTH, getBalanceChangeCents, HydraFigure } from './hydra-figure';
@@ -73,12 +73,7 @@ export function HarbourScene({ observation, previous, onPressDebt }: HarbourScen
 }
 
 const styles = StyleSheet.create({
-  frame: {
-    overflow: 'hidden',
-    borderRadius: RADIUS.large,
-    borderWidth: BORDER_WIDTH,
-    borderColor: PAINT.ink,
-  },
+  frame: SCENE_FRAME_STYLE,
   header: {
     paddingHorizontal: SPACING.sm,
     paddingVertical: 2,

@@ -1,7 +1,7 @@
 import type { MonthEvent } from '@money-quests/rules/games/debt-hydra';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useCharacterName } from '@/features/cast/character-names';
+import { getCharacterName } from '@/features/cast/character-names';
 import { SpeakerTile } from '@/features/player/speech-panel';
 import { Appear } from '@/ui/appear';
 import { Row } from '@/ui/layout';
@@ -12,7 +12,7 @@ import { SPACING } from '@/ui/tokens';
 
 export function MonthEventPanel({ event }: { event: MonthEvent }): ReactNode {
   const isWide = useIsWideLayout();
-  const speakerName = useCharacterName(event.speaker);
+  const speakerName = getCharacterName(event.speaker);
   return (
     <Appear key={event.text}>
       <Panel justify="center" style={styles.panel}>

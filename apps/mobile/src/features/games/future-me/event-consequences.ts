@@ -9,7 +9,7 @@ import {
   type FutureMeObservation,
 } from '@money-quests/rules/games/future-me';
 import { formatDollars } from '@money-quests/rules/money';
-import { formatSignedChange } from '../floating-change';
+import { formatSignedChange } from '../format';
 import { formatSmileCount } from './future-me-text';
 
 interface Consequence {

@@ -7,8 +7,8 @@ import { StyleSheet, View } from 'react-native';
 import { Illustration } from '@/ui/drawing/illustration';
 import { Column, Row } from '@/ui/layout';
 import { useIsWideLayout } from '@/ui/theme';
-import { BORDER_WIDTH, ENAMELS, PAINT, RADIUS, SPACING } from '@/ui/tokens';
-import { useSceneScale } from '../scene-scale';
+import { BORDER_WIDTH, ENAMELS, PAINT, SCENE_FRAME_STYLE, SPACING } from '@/ui/tokens';
+import { useArtScale } from '../scene-scale';
 import { AfternoonCalendar } from './afternoon-calendar';
 import { IdeaNote } from './idea-note';
 import {
@@ -35,7 +35,7 @@ interface KitchenSceneProps {
 
 export function KitchenScene({ selection, onSelect, ...turn }: KitchenSceneProps): ReactNode {
   const isWide = useIsWideLayout();
-  const scale = useSceneScale();
+  const scale = useArtScale();
   const wallHeight = SPACING.xs + SEAT_HEIGHT * scale;
   const { level, phase, ideas } = turn.observation;
   const hasCalendar = phase !== 'finished' && level.worries.some((worry) => worry.idea?.commitment);
@@ -97,13 +97,7 @@ export function KitchenScene({ selection, onSelect, ...turn }: KitchenSceneProps
 }
 
 const styles = StyleSheet.create({
-  scene: {
-    overflow: 'hidden',
-    borderRadius: RADIUS.large,
-    borderWidth: BORDER_WIDTH,
-    borderColor: PAINT.ink,
-    backgroundColor: ENAMELS.blue.shade,
-  },
+  scene: { ...SCENE_FRAME_STYLE, backgroundColor: ENAMELS.blue.shade },
   seats: { flexDirection: 'row', paddingTop: SPACING.xs },
   room: { position: 'absolute', top: 0, left: 0, right: 0 },
   tableTop: {

@@ -3,11 +3,12 @@ import {
   type KitchenTableMove,
   type KitchenTableObservation,
 } from '@money-quests/rules/games/kitchen-table';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useIsWideLayout } from '@/ui/theme';
 import { CoachTip } from '../coach-tip';
 import type { BoardProps } from '../game-view';
 import { SceneLayout } from '../scene-layout';
+import { useMoveDraft } from '../use-move-draft';
 import { EndRoundButton } from './end-round-button';
 import { KitchenScene } from './kitchen-scene';
 import { getTip } from './kitchen-table-tips';
@@ -26,9 +27,9 @@ export function KitchenTableBoard({
   onMove,
 }: BoardProps<KitchenTableObservation, KitchenTableMove>): ReactNode {
   const isWide = useIsWideLayout();
-  const [draft, setDraft] = useState<{ moveCount: number; selection: Selection } | null>(null);
+  const [pressedSelection, setPressedSelection] = useMoveDraft<Selection | null>(moveCount, null);
   const retrySelection = getRetrySelection(observation, lastTurn?.move);
-  const selection = draft?.moveCount === moveCount ? draft.selection : retrySelection;
+  const selection = pressedSelection ?? retrySelection;
   const speech = selection
     ? getSelectionSpeech(observation, selection)
     : getTurnSpeech(observation, lastTurn);
@@ -45,7 +46,7 @@ export function KitchenTableBoard({
           previous={lastTurn?.observation ?? observation}
           moveCount={moveCount}
           selection={selection}
-          onSelect={(nextSelection) => setDraft({ moveCount, selection: nextSelection })}
+          onSelect={setPressedSelection}
         />
       }
       controls={

@@ -1,4 +1,3 @@
-import { i18n } from '@lingui/core';
 import { plural, t } from '@lingui/core/macro';
 import { getItemAt, getItemById } from '@money-quests/rules/collections';
 import {
@@ -9,14 +8,9 @@ import {
   type Feeling,
   type KitchenTableMove,
   type KitchenTableObservation,
-  type RelativeId,
 } from '@money-quests/rules/games/kitchen-table';
 import { formatDollars } from '@money-quests/rules/money';
-import { CHARACTER_NAMES } from '@/features/cast/character-names';
-
-export function getRelativeName(relativeId: RelativeId): string {
-  return i18n._(CHARACTER_NAMES[relativeId]);
-}
+import { getCharacterName } from '@/features/cast/character-names';
 
 export function getFeelingName(feeling: Feeling): string {
   return { puzzled: t`Puzzled`, ashamed: t`Ashamed`, scared: t`Scared` }[feeling];
@@ -73,7 +67,7 @@ export function getMoveLabel(observation: KitchenTableObservation, move: Kitchen
 export function describeMove(observation: KitchenTableObservation, move: KitchenTableMove): string {
   const label = getMoveLabel(observation, move);
   if (move.type === 'talk') {
-    const name = getRelativeName(move.relativeId);
+    const name = getCharacterName(move.relativeId);
     const cueText = observation.cues[move.relativeId]?.cueText ?? '';
     return t`${label} (${name}). ${cueText}`;
   }

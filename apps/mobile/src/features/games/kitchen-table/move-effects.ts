@@ -16,8 +16,9 @@ import {
   type KitchenTableObservation,
 } from '@money-quests/rules/games/kitchen-table';
 import { formatDollars } from '@money-quests/rules/money';
-import { formatSignedChange } from '../floating-change';
-import { describeHearts, getRelativeName } from './kitchen-table-text';
+import { getCharacterName } from '@/features/cast/character-names';
+import { formatSignedChange } from '../format';
+import { describeHearts } from './kitchen-table-text';
 
 function describeTrustChange(trustChange: number): string {
   return trustChange === 0 ? t`No hearts lost` : formatSignedChange(trustChange, describeHearts);
@@ -40,7 +41,7 @@ export function describeIdeaCost(idea: Idea): string {
   }
   const repayment = formatDollars(getRepaymentCents(idea));
   if (idea.feeBasisPoints > 0) return t`It comes back as ${repayment} next week.`;
-  const name = getRelativeName(idea.relativeId);
+  const name = getCharacterName(idea.relativeId);
   const hearts = describeHearts(idea.trustCost);
   return idea.trustCost > 0 ? t`It costs ${name} ${hearts}.` : t`${name} does not mind at all.`;
 }

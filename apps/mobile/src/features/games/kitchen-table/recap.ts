@@ -7,7 +7,7 @@ import {
   type KitchenTableMove,
   type KitchenTableObservation,
 } from '@money-quests/rules/games/kitchen-table';
-import { getRelativeName } from './kitchen-table-text';
+import { getCharacterName } from '@/features/cast/character-names';
 
 function listOpeningLines(approach: Approach): string[] {
   return {
@@ -31,7 +31,7 @@ function listOpeningLines(approach: Approach): string[] {
 }
 
 function describeResponse(previous: KitchenTableObservation, response: CommitmentResponse): string {
-  const name = getRelativeName(getItemAt(previous.commitments, 0).relativeId);
+  const name = getCharacterName(getItemAt(previous.commitments, 0).relativeId);
   if (response === 'keep') return t`You turned up. ${name} will remember that.`;
   if (response === 'break') return t`${name} waited for you. The job was not done.`;
   return canKeepCommitment(previous)

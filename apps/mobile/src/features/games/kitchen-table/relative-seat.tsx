@@ -10,6 +10,7 @@ import { formatDollars } from '@money-quests/rules/money';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { type CSSAnimationKeyframes } from 'react-native-reanimated';
+import { getCharacterName } from '@/features/cast/character-names';
 import { CharacterPortrait } from '@/features/cast/character-portrait';
 import { useKeyframeStyle } from '@/ui/motion';
 import { Text } from '@/ui/text';
@@ -18,7 +19,7 @@ import { Touchable } from '@/ui/touchable';
 import { useAnnouncement } from '@/ui/use-announcement';
 import { FloatingChange } from '../floating-change';
 import { useSceneTextVariant } from '../scene-scale';
-import { describeHearts, getRelativeName } from './kitchen-table-text';
+import { describeHearts } from './kitchen-table-text';
 import { RELATIVE_COLORS, TableLabel } from './table-label';
 import { TrustHearts } from './trust-hearts';
 import { CloudBurst, WorryCloud } from './worry-cloud';
@@ -65,7 +66,7 @@ function describeSeat(
   { cues, relatives }: KitchenTableObservation,
   relativeId: RelativeId,
 ): string {
-  const name = getRelativeName(relativeId);
+  const name = getCharacterName(relativeId);
   const hearts = describeHearts(relatives[relativeId].trust);
   const cue = cues[relativeId];
   if (!cue) return t`${name}, ${hearts}, no worries`;
@@ -129,7 +130,7 @@ export function RelativeSeat({
           isSelected={isSelected}
           style={[styles.nameplate, { backgroundColor: RELATIVE_COLORS[relativeId] }]}
         >
-          <Text variant={textVariant}>{getRelativeName(relativeId)}</Text>
+          <Text variant={textVariant}>{getCharacterName(relativeId)}</Text>
           <TrustHearts filledCount={trust} totalCount={MAX_TRUST} size={10.5 * scale} />
         </TableLabel>
       </Touchable>

@@ -12,8 +12,9 @@ import {
   type RelativeId,
 } from '@money-quests/rules/games/kitchen-table';
 import { formatDollars } from '@money-quests/rules/money';
+import { getCharacterName } from '@/features/cast/character-names';
 import type { BoardProps } from '../game-view';
-import { getFeelingName, getRelativeName } from './kitchen-table-text';
+import { getFeelingName } from './kitchen-table-text';
 import { describeIdeaCost } from './move-effects';
 import type { Selection } from './selection';
 
@@ -23,7 +24,7 @@ export interface Speech {
 }
 
 function createQuote(relativeId: RelativeId, text: string): Speech {
-  return { heading: getRelativeName(relativeId), text: t`“${text}”` };
+  return { heading: getCharacterName(relativeId), text: t`“${text}”` };
 }
 
 function getAgreementReply(idea: Idea): string {
@@ -72,7 +73,7 @@ function getReply(previous: KitchenTableObservation, move: KitchenTableMove): Sp
 
 function getCommitmentSpeech(observation: KitchenTableObservation): Speech {
   const { relativeId, dueText } = getItemAt(observation.commitments, 0);
-  const name = getRelativeName(relativeId);
+  const name = getCharacterName(relativeId);
   const pay = formatDollars(observation.shiftPayCents);
   return {
     heading: t`Your promise to ${name} is due`,
@@ -103,7 +104,7 @@ export function getTurnSpeech(
 }
 
 function describeRelative(observation: KitchenTableObservation, relativeId: RelativeId): Speech {
-  const name = getRelativeName(relativeId);
+  const name = getCharacterName(relativeId);
   const cue = observation.cues[relativeId];
   if (!cue) return { heading: name, text: t`${name} has said it all for tonight.` };
   if (observation.remainingTurnCount === 0) {
@@ -128,7 +129,7 @@ function describeRelative(observation: KitchenTableObservation, relativeId: Rela
 function describeIdea(observation: KitchenTableObservation, idea: Idea): string {
   if (observation.gapCents === 0) return t`The gap is closed, so nobody needs to do this.`;
   if (observation.remainingTurnCount === 0) return t`There is no tea left to talk this over.`;
-  const name = getRelativeName(idea.relativeId);
+  const name = getCharacterName(idea.relativeId);
   const cost = describeIdeaCost(idea);
   const saving = formatDollars(idea.savingCents);
   return observation.relatives[idea.relativeId].trust < idea.trustCost

@@ -2,7 +2,7 @@ import type { RelativeId } from '@money-quests/rules/games/kitchen-table';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Row, type StackProps } from '@/ui/layout';
-import { ForegroundContext } from '@/ui/text';
+import { ForegroundContext, INK_FOREGROUND } from '@/ui/text';
 import { BORDER_WIDTH, ENAMELS, PAINT, RADIUS, SPACING } from '@/ui/tokens';
 
 export const RELATIVE_COLORS: Record<RelativeId, string> = {
@@ -10,8 +10,6 @@ export const RELATIVE_COLORS: Record<RelativeId, string> = {
   pip: PAINT.cream,
   kofi: ENAMELS.green.tint,
 };
-
-const INK_FOREGROUND = { color: PAINT.ink };
 
 /** A paper label that keeps its text legible on the illustration in both themes. */
 export function TableLabel({

@@ -7,15 +7,14 @@ import { StyleSheet, View } from 'react-native';
 import { Appear } from '@/ui/appear';
 import { Illustration } from '@/ui/drawing/illustration';
 import { Icon } from '@/ui/icon';
-import { ForegroundContext, Text } from '@/ui/text';
+import { ForegroundContext, INK_FOREGROUND, Text } from '@/ui/text';
 import { useIsWideLayout } from '@/ui/theme';
 import { BORDER_WIDTH, PAINT, RADIUS, SPACING } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
+import { getShortDayName } from '../format';
 import { AppTile } from './app-tile';
 import { DROP, DROP_VIEW_BOX, STAR, STAR_VIEW_BOX } from './leak-art';
-import { describeCharge, getShortDayName } from './leak-detective-text';
-
-const INK_FOREGROUND = { color: PAINT.ink };
+import { describeCharge } from './leak-detective-text';
 
 interface ChargeMarkProps {
   charge: Charge;

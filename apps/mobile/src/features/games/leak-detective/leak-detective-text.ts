@@ -9,23 +9,11 @@ import {
   type Suspect,
   type Transaction,
 } from '@money-quests/rules/games/leak-detective';
-import { formatDollars } from '@money-quests/rules/money';
-
-const MONTHS_PER_YEAR = 12;
+import { formatDollars, MONTHS_PER_YEAR } from '@money-quests/rules/money';
+import { getDayName, getShortDayName } from '../format';
 
 export function formatYearlyAmount(monthlyCents: number): string {
   return formatDollars(monthlyCents * MONTHS_PER_YEAR);
-}
-
-function getDayName(dayIndex: number): string {
-  return getItemAt(
-    [t`Monday`, t`Tuesday`, t`Wednesday`, t`Thursday`, t`Friday`, t`Saturday`, t`Sunday`],
-    dayIndex,
-  );
-}
-
-export function getShortDayName(dayIndex: number): string {
-  return getItemAt([t`Mon`, t`Tue`, t`Wed`, t`Thu`, t`Fri`, t`Sat`, t`Sun`], dayIndex);
 }
 
 export function formatTransaction({ dayIndex, amountCents }: Transaction): string {

@@ -8,7 +8,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Illustration } from '@/ui/drawing/illustration';
 import { useIsWideLayout } from '@/ui/theme';
-import { BORDER_WIDTH, ENAMELS, PAINT, RADIUS } from '@/ui/tokens';
+import { BORDER_WIDTH, ENAMELS, PAINT, SCENE_FRAME_STYLE } from '@/ui/tokens';
 import { ChargeTag } from './charge-tag';
 import { FallingDrops } from './falling-drops';
 import { BRICKS, BRICKS_VIEW_BOX } from './leak-art';
@@ -69,9 +69,7 @@ export function StatementScene({
 
 const styles = StyleSheet.create({
   scene: {
-    overflow: 'hidden',
-    borderRadius: RADIUS.large,
-    borderWidth: BORDER_WIDTH,
+    ...SCENE_FRAME_STYLE,
     borderColor: ENAMELS.teal.shade,
     backgroundColor: ENAMELS.teal.base,
   },

@@ -15,7 +15,8 @@ import { useStatusColors, type Status } from '@/ui/status';
 import { Text } from '@/ui/text';
 import { createThemedStyles, useIsWideLayout } from '@/ui/theme';
 import { SPACING } from '@/ui/tokens';
-import { getDayName, getShortDayName, getWeatherName } from './market-text';
+import { getDayName, getShortDayName } from '../format';
+import { getWeatherName } from './market-text';
 import { WEATHER_ICONS } from './weather-icons';
 
 const EMPTY_CELL = '·';

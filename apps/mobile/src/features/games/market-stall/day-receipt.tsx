@@ -13,7 +13,7 @@ import { Panel } from '@/ui/panel';
 import type { Status } from '@/ui/status';
 import { Tag } from '@/ui/tag';
 import { Text } from '@/ui/text';
-import { formatSignedChange } from '../floating-change';
+import { formatSignedChange } from '../format';
 import { formatCrateCount, formatMangoCount } from './market-text';
 
 interface Note {

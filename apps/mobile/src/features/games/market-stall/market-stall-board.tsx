@@ -12,6 +12,7 @@ import { useIsWideLayout } from '@/ui/theme';
 import { CoachTip } from '../coach-tip';
 import type { BoardProps } from '../game-view';
 import { SceneFrame, SceneLayout } from '../scene-layout';
+import { useMoveDraft } from '../use-move-draft';
 import { CashCalendar } from './cash-calendar';
 import { ClosingSign } from './closing-sign';
 import { DayHeader } from './day-header';
@@ -33,9 +34,8 @@ export function MarketStallBoard({
   const { t } = useLingui();
   const isWide = useIsWideLayout();
   const { isFinished, pendingOrder, cashCents } = observation;
-  const [draft, setDraft] = useState({ moveCount, plan: INITIAL_PLAN });
+  const [plan, setPlan] = useMoveDraft(moveCount, INITIAL_PLAN);
   const [dismissedReportCount, setDismissedReportCount] = useState(0);
-  const plan = draft.moveCount === moveCount ? draft.plan : INITIAL_PLAN;
 
   // A trade move advances the state to the next day. The board stays on the day that was traded
   // until the player dismisses its report.
@@ -81,7 +81,7 @@ export function MarketStallBoard({
         observation={observation}
         plan={plan}
         tip={coachTip}
-        onChange={(nextPlan) => setDraft({ moveCount, plan: nextPlan })}
+        onChange={setPlan}
         onMove={onMove}
       />
     );

@@ -1,42 +1,19 @@
-import { i18n } from '@lingui/core';
 import { plural, t } from '@lingui/core/macro';
-import { getItemAt, getItemById } from '@money-quests/rules/collections';
+import { getItemById } from '@money-quests/rules/collections';
 import {
   MAX_BUYER_COUNT_OFFSET,
   RESCHEDULE_DAY_COUNT,
   scaleOrder,
   type MarketStallMove,
   type MarketStallObservation,
-  type Order,
   type WeatherId,
 } from '@money-quests/rules/games/market-stall';
 import { formatDollars } from '@money-quests/rules/money';
-import { CHARACTER_NAMES } from '@/features/cast/character-names';
-
-export function getDayName(dayIndex: number): string {
-  const names = [
-    t`Monday`,
-    t`Tuesday`,
-    t`Wednesday`,
-    t`Thursday`,
-    t`Friday`,
-    t`Saturday`,
-    t`Sunday`,
-  ];
-  return getItemAt(names, dayIndex % names.length);
-}
-
-export function getShortDayName(dayIndex: number): string {
-  const names = [t`Mon`, t`Tue`, t`Wed`, t`Thu`, t`Fri`, t`Sat`, t`Sun`];
-  return getItemAt(names, dayIndex % names.length);
-}
+import { getCharacterName } from '@/features/cast/character-names';
+import { getDayName } from '../format';
 
 export function getWeatherName(weather: WeatherId): string {
   return { rain: t`Rain`, cloud: t`Cloudy`, sun: t`Sunny`, festival: t`Festival` }[weather];
-}
-
-export function getCustomerName({ customer }: Order): string {
-  return i18n.t(CHARACTER_NAMES[customer]);
 }
 
 export function formatCrateCount(crateCount: number): string {
@@ -68,14 +45,14 @@ export function describeMove(observation: MarketStallObservation, move: MarketSt
     case 'credit': {
       if (!observation.pendingOrder || move.sharePercent === 0) return t`Turn the order down`;
       const order = scaleOrder(observation.pendingOrder, move.sharePercent);
-      const name = getCustomerName(order);
+      const name = getCharacterName(order.customer);
       const cost = formatDollars(order.costCents);
       const payment = formatDollars(order.paymentCents);
       return t`Spend ${cost} for a ${payment} IOU from ${name}`;
     }
     case 'chase': {
       const order = getItemById(observation.receivables, move.receivableId);
-      const name = getCustomerName(order);
+      const name = getCharacterName(order.customer);
       const payment = formatDollars(order.paymentCents);
       const dayNumber = order.dueDayIndex + 1;
       return t`Chase ${name} for ${payment}, due on day ${dayNumber}`;

@@ -13,10 +13,10 @@ import {
   type Order,
 } from '@money-quests/rules/games/market-stall';
 import { formatDollars } from '@money-quests/rules/money';
-import { getCustomerName } from './market-text';
+import { getCharacterName } from '@/features/cast/character-names';
 
 function describePayment(order: Order): string {
-  const name = getCustomerName(order);
+  const name = getCharacterName(order.customer);
   const payment = formatDollars(order.paymentCents);
   return t`${name} paid us ${payment}.`;
 }
@@ -42,7 +42,7 @@ function getErrandTip(observation: MarketStallObservation): string | null {
     ({ reliability }) => reliability === 'late',
   );
   if (order) {
-    const name = getCustomerName(order);
+    const name = getCharacterName(order.customer);
     return t`${name} has not paid. Shall I go and knock?`;
   }
   const nextDay = createForecast(observation)[1];

@@ -9,13 +9,14 @@ import {
 import { formatDollars } from '@money-quests/rules/money';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { getCharacterName } from '@/features/cast/character-names';
 import { Row } from '@/ui/layout';
 import { OptionCard } from '@/ui/option-card';
 import { Tag } from '@/ui/tag';
 import { Text } from '@/ui/text';
 import { SPACING } from '@/ui/tokens';
+import { getShortDayName } from '../format';
 import { OfferCard } from '../offer-card';
-import { getCustomerName, getShortDayName } from './market-text';
 
 interface OrderPanelProps {
   order: Order;
@@ -51,7 +52,7 @@ export function OrderPanel({ order, cashCents, onSelect }: OrderPanelProps): Rea
       <OfferCard
         speaker={order.customer}
         expression={order.reliability === 'never' ? 'sly' : 'happy'}
-        title={getCustomerName(order)}
+        title={getCharacterName(order.customer)}
         tag={<Tag label={paymentHistory} />}
         text={order.text}
       />

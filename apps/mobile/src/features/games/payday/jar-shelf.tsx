@@ -9,7 +9,7 @@ import { Column, Row } from '@/ui/layout';
 import { RollingNumber } from '@/ui/rolling-number';
 import { Text } from '@/ui/text';
 import { useIsWideLayout } from '@/ui/theme';
-import { BORDER_WIDTH, PAINT, RADIUS, SPACING } from '@/ui/tokens';
+import { PAINT, SCENE_FRAME_STYLE, SPACING } from '@/ui/tokens';
 import { useAnnouncement } from '@/ui/use-announcement';
 import { Jar } from './jar';
 import { MoodBar } from './mood-bar';
@@ -83,13 +83,7 @@ export function JarShelf({
 }
 
 const styles = StyleSheet.create({
-  frame: {
-    overflow: 'hidden',
-    borderRadius: RADIUS.large,
-    borderWidth: BORDER_WIDTH,
-    borderColor: PAINT.ink,
-    backgroundColor: PAINT.cream,
-  },
+  frame: { ...SCENE_FRAME_STYLE, backgroundColor: PAINT.cream },
   jars: { paddingTop: SPACING.xs },
   shelf: {
     paddingBottom: SPACING.xs,

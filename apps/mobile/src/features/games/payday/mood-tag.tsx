@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { Tag } from '@/ui/tag';
-import { formatSignedChange } from '../floating-change';
+import { formatSignedChange } from '../format';
 
 export function MoodTag({ moodChange }: { moodChange: number }): ReactNode {
   const { t } = useLingui();

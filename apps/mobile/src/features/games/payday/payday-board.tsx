@@ -1,9 +1,10 @@
 import { getItemAt } from '@money-quests/rules/collections';
 import type { JarAmounts, PaydayMove, PaydayObservation } from '@money-quests/rules/games/payday';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { SplitLayout } from '@/ui/layout';
 import { CoachTip } from '../coach-tip';
 import type { BoardProps } from '../game-view';
+import { useMoveDraft } from '../use-move-draft';
 import { EventCard } from './event-card';
 import { EventMoves } from './event-moves';
 import { JarShelf } from './jar-shelf';
@@ -22,13 +23,8 @@ export function PaydayBoard({
   onMove,
 }: BoardProps<PaydayObservation, PaydayMove>): ReactNode {
   const { phase, weekIndex } = observation;
-  const [draft, setDraft] = useState({ moveCount, splitCents: EMPTY_SPLIT });
-  const splitCents = draft.moveCount === moveCount ? draft.splitCents : EMPTY_SPLIT;
-  const splitProps = {
-    observation,
-    splitCents,
-    onChange: (nextCents: JarAmounts) => setDraft({ moveCount, splitCents: nextCents }),
-  };
+  const [splitCents, setSplitCents] = useMoveDraft(moveCount, EMPTY_SPLIT);
+  const splitProps = { observation, splitCents, onChange: setSplitCents };
 
   const previous = lastTurn?.observation ?? observation;
   const tip =

@@ -9,7 +9,7 @@ import { Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { BORDER_WIDTH, PAINT, RADIUS } from '@/ui/tokens';
 import { Touchable, type TouchableProps } from '@/ui/touchable';
-import { useSceneScale, useSceneTextVariant } from '../scene-scale';
+import { useArtScale, useSceneTextVariant } from '../scene-scale';
 import { ASSET_VIEW_BOX, drawAsset, SANDBAGS, UMBRELLA } from './asset-art';
 import { useAssetTagHeight } from './headland';
 import { DRAW_DURATION_MS } from './weather-layers';
@@ -45,7 +45,7 @@ export function AssetMarker({
   control,
 }: AssetMarkerProps): ReactNode {
   const textVariant = useSceneTextVariant();
-  const size = ART_SIZE * useSceneScale();
+  const size = ART_SIZE * useArtScale();
   const tagHeight = useAssetTagHeight();
   const content = (
     <>

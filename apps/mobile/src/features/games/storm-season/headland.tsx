@@ -3,8 +3,8 @@ import { Fragment, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Illustration } from '@/ui/drawing/illustration';
 import { useIsWideLayout } from '@/ui/theme';
-import { BORDER_WIDTH, PAINT, RADIUS, SPACING } from '@/ui/tokens';
-import { useSceneScale } from '../scene-scale';
+import { PAINT, SCENE_FRAME_STYLE, SPACING } from '@/ui/tokens';
+import { useArtScale } from '../scene-scale';
 import { CLIFF, GROUND_VIEW_BOX, LIGHTHOUSE, LIGHTHOUSE_VIEW_BOX, QUAY } from './headland-art';
 import { Sea, Sky } from './weather-layers';
 
@@ -30,7 +30,7 @@ export function Headland({
   renderAsset,
 }: HeadlandProps): ReactNode {
   const isWide = useIsWideLayout();
-  const scale = useSceneScale();
+  const scale = useArtScale();
   const tagHeight = useAssetTagHeight();
   const cliffHeight = GROUND_HEIGHTS.cliff * scale;
 
@@ -79,10 +79,7 @@ export function Headland({
 const styles = StyleSheet.create({
   scene: {
     flexDirection: 'row',
-    overflow: 'hidden',
-    borderRadius: RADIUS.large,
-    borderWidth: BORDER_WIDTH,
-    borderColor: PAINT.ink,
+    ...SCENE_FRAME_STYLE,
     backgroundColor: PAINT.sky,
   },
   quay: { position: 'absolute', left: 0, bottom: 0, width: '48%' },

@@ -15,7 +15,7 @@ import {
 } from '@money-quests/rules/games/storm-season';
 import { formatDollars } from '@money-quests/rules/money';
 
-export function formatWholeDollars(cents: number): string {
+export function formatRoundedDollars(cents: number): string {
   return formatDollars(Math.round(cents / 100) * 100);
 }
 

@@ -10,7 +10,7 @@ import {
 import { formatDollars } from '@money-quests/rules/money';
 import type { GameStat, GameView } from '../game-view';
 import { StormSeasonBoard } from './storm-season-board';
-import { describeMoment, describeMove, formatWholeDollars } from './storm-season-text';
+import { describeMoment, describeMove, formatRoundedDollars } from './storm-season-text';
 
 function getNetFundCents({ fundCents, debtCents }: StormSeasonObservation): number {
   return fundCents - debtCents;
@@ -22,7 +22,7 @@ function listStats(ending: StormSeasonObservation): GameStat[] {
       label: t`Seasons with no loan`,
       value: `${countLoanFreeSeasons(ending)} / ${SIMULATED_SEASON_COUNT}`,
     },
-    { label: t`Gain with average luck`, value: formatWholeDollars(getMeanGainCents(ending)) },
+    { label: t`Gain with average luck`, value: formatRoundedDollars(getMeanGainCents(ending)) },
     { label: t`Money left, with this luck`, value: formatDollars(getNetFundCents(ending)) },
   ];
   if (ending.level.jobs.length === 1) return stats;

@@ -11,7 +11,7 @@ import { Panel } from '@/ui/panel';
 import { Text } from '@/ui/text';
 import { SPACING } from '@/ui/tokens';
 import { useAnnouncement } from '@/ui/use-announcement';
-import { formatSignedChange } from '../floating-change';
+import { formatSignedChange } from '../format';
 import { describeWeekResult } from './storm-season-text';
 import { getWeatherName } from './weather';
 import { DRAW_DURATION_MS } from './weather-layers';

@@ -23,7 +23,7 @@ import { ForecastChart } from './forecast-chart';
 import { JobStall } from './job-stall';
 import type { PhaseProps } from './phase-props';
 import { SeasonStatus } from './season-status';
-import { formatWholeDollars } from './storm-season-text';
+import { formatRoundedDollars } from './storm-season-text';
 
 const JOB_ENAMELS = [ENAMELS.red, ENAMELS.green, ENAMELS.plum];
 
@@ -45,7 +45,7 @@ export function WorkPhase({ observation, onMove }: PhaseProps): ReactNode {
       return t`${plural(unassignedCount, { one: '# shift', other: '# shifts' })} to place. Can you pay the ${bills} of bills in any weather?`;
     }
     const meanPayCents = sumBy(scenarios, (scenario) => scenario.payCents) / SCENARIO_COUNT;
-    const meanPay = formatWholeDollars(meanPayCents);
+    const meanPay = formatRoundedDollars(meanPayCents);
     return t`I did the sum. On average, this mix pays about ${meanPay}.`;
   }
 

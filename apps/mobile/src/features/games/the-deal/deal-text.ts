@@ -9,11 +9,7 @@ import {
   type SellerId,
 } from '@money-quests/rules/games/the-deal';
 import { formatDollars } from '@money-quests/rules/money';
-import { CHARACTER_NAMES } from '@/features/cast/character-names';
-
-export function getSellerName(sellerId: SellerId): string {
-  return t(CHARACTER_NAMES[sellerId]);
-}
+import { getCharacterName } from '@/features/cast/character-names';
 
 export function getMarginLabel(margin: Margin): string {
   return { large: t`Grinning`, small: t`Thinking`, none: t`Sweating` }[margin];
@@ -23,7 +19,7 @@ function describeSellerMove(
   observation: DealObservation,
   move: Extract<DealMove, { sellerId: SellerId }>,
 ): string {
-  const seller = getSellerName(move.sellerId);
+  const seller = getCharacterName(move.sellerId);
   switch (move.type) {
     case 'inspect':
       return t`Read ${seller}'s small print`;

@@ -8,6 +8,7 @@ import {
 } from '@money-quests/rules/games/the-deal';
 import { formatDollars } from '@money-quests/rules/money';
 import { useState, type ReactNode } from 'react';
+import { getCharacterName } from '@/features/cast/character-names';
 import { SpeakerTile } from '@/features/player/speech-panel';
 import { FocusTarget } from '@/ui/focus-target';
 import { Column, Row, SplitLayout } from '@/ui/layout';
@@ -18,7 +19,6 @@ import { useIsWideLayout } from '@/ui/theme';
 import { useAnnouncement } from '@/ui/use-announcement';
 import { CheckoutActions } from './checkout-actions';
 import type { ControlsProps } from './controls-props';
-import { getSellerName } from './deal-text';
 import { ItemImage } from './item-image';
 import { Paper, PaperLine } from './paper';
 import { PlanCard } from './plan-card';
@@ -44,7 +44,7 @@ export function FinancedCheckout({
   const loanApr = getAvailableLoanApr(observation);
   const loanPercent = (loanApr ?? 0) / 100;
   const shopPercent = offer.aprBasisPoints / 100;
-  const seller = getSellerName(offer.id);
+  const seller = getCharacterName(offer.id);
   const limit = formatDollars(limitCents);
   const total = formatDollars(selectedPlan.totalCents);
   const lateFees = formatDollars(selectedPlan.lateFeesCents);

@@ -3,10 +3,9 @@ import { StyleSheet } from 'react-native';
 import Animated, { type CSSAnimationKeyframes } from 'react-native-reanimated';
 import { Row } from '@/ui/layout';
 import { useKeyframeStyle } from '@/ui/motion';
-import { ForegroundContext, Text } from '@/ui/text';
+import { ForegroundContext, INK_FOREGROUND, Text } from '@/ui/text';
 import { BORDER_WIDTH, PAINT, RADIUS, RAISED_EDGE_WIDTH, SPACING } from '@/ui/tokens';
 
-const INK_FOREGROUND = { color: PAINT.ink };
 const UNROLL_KEYFRAMES: CSSAnimationKeyframes = { from: { transform: [{ scaleY: 0.1 }] } };
 
 /** A document that unrolls on mount. Its colours are the same in both themes. */

@@ -8,13 +8,13 @@ import {
 } from '@money-quests/rules/games/the-deal';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { getCharacterName } from '@/features/cast/character-names';
 import { FocusTarget } from '@/ui/focus-target';
 import { Panel } from '@/ui/panel';
 import { Text } from '@/ui/text';
 import { useIsWideLayout } from '@/ui/theme';
 import { PAINT, SPACING } from '@/ui/tokens';
 import { SHOP_ART } from './art/street';
-import { getSellerName } from './deal-text';
 import { SELLER_LINES } from './seller-lines';
 
 function getResponseType({ lastResponse }: DealObservation, offer: Offer): ResponseType | null {
@@ -35,7 +35,7 @@ export function SellerSpeech({
   const responseType = getResponseType(observation, offer);
   const lines = responseType && SELLER_LINES[offer.id][responseType];
   const text = lines ? t(getItemAt(lines, remainingTurnCount % lines.length)) : offer.pitch;
-  const seller = getSellerName(offer.id);
+  const seller = getCharacterName(offer.id);
   const { tint, base } = SHOP_ART[offer.id].enamel;
   return (
     <FocusTarget focusKey={`${offer.id}-${remainingTurnCount}`}>

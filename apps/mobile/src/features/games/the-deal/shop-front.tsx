@@ -2,13 +2,14 @@ import { useLingui } from '@lingui/react/macro';
 import { isOfferOpen, type DealObservation, type Offer } from '@money-quests/rules/games/the-deal';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { getCharacterName } from '@/features/cast/character-names';
 import { Illustration } from '@/ui/drawing/illustration';
 import { Text } from '@/ui/text';
 import { useIsWideLayout } from '@/ui/theme';
 import { BORDER_WIDTH, PAINT, RADIUS, SPACING } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
 import { AWNING_VIEW_BOX, SHOP_ART } from './art/street';
-import { getMarginLabel, getSellerName } from './deal-text';
+import { getMarginLabel } from './deal-text';
 import { getPriceTagContent, PriceTag } from './price-tag';
 import { ShopWindow } from './shop-window';
 
@@ -28,7 +29,7 @@ export function ShopFront({ observation, offer, isSelected, onPress }: ShopFront
   const { maxWidth, awningHeight, windowHeight } = isWide ? WIDE_SIZES : NARROW_SIZES;
   const { fontScale } = useWindowDimensions();
   const { enamel, awning } = SHOP_ART[offer.id];
-  const name = getSellerName(offer.id);
+  const name = getCharacterName(offer.id);
   const tag = getPriceTagContent(observation, offer.id);
   const status = isOfferOpen(offer) ? getMarginLabel(offer.margin) : t`Closed`;
 

@@ -12,7 +12,7 @@ import { useTransitionStyle } from '@/ui/motion';
 import { Tag } from '@/ui/tag';
 import { Text } from '@/ui/text';
 import { useIsWideLayout } from '@/ui/theme';
-import { BORDER_WIDTH, DURATION_MS, PAINT, RADIUS, SPACING } from '@/ui/tokens';
+import { BORDER_WIDTH, DURATION_MS, PAINT, SCENE_FRAME_STYLE, SPACING } from '@/ui/tokens';
 import { LearnerPortrait } from '../learner-portrait';
 import { STREET_ART, STREET_VIEW_BOX } from './art/street';
 import { ShopFront } from './shop-front';
@@ -114,12 +114,7 @@ export function StreetScene({
 }
 
 const styles = StyleSheet.create({
-  frame: {
-    overflow: 'hidden',
-    borderRadius: RADIUS.large,
-    borderWidth: BORDER_WIDTH,
-    borderColor: PAINT.ink,
-  },
+  frame: SCENE_FRAME_STYLE,
   header: { padding: SPACING.xs, paddingLeft: SPACING.sm },
   wideHeader: { padding: SPACING.md },
   wideInset: { marginHorizontal: 96 },

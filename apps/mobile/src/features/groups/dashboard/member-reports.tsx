@@ -3,8 +3,8 @@ import type { GroupDashboard } from '@money-quests/api';
 import { useMemo, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
 import type { CachedQuery } from '@/sync';
-import { AWNING_HEIGHT } from '@/ui/awning';
 import { Column } from '@/ui/layout';
+import { SCREEN_TOP_PADDING } from '@/ui/screen';
 import { SegmentedControl } from '@/ui/segmented-control';
 import { Text } from '@/ui/text';
 import { SPACING } from '@/ui/tokens';
@@ -19,7 +19,6 @@ import { CheckUpPanel } from './check-up-panel';
 
 /** In screen heights. A sort renders every mounted row again, so the window is small. */
 const RENDER_WINDOW_SIZE = 2;
-const TOP_PADDING = AWNING_HEIGHT + SPACING.sm;
 
 interface MemberReportsProps extends PropsWithChildren {
   dashboard: GroupDashboard;
@@ -92,7 +91,11 @@ export function MemberReports({
 
 const styles = StyleSheet.create({
   // Cancels the padding of Screen, so that rows reach the edges and scroll under the awning.
-  container: { flex: 1, marginTop: -TOP_PADDING, marginHorizontal: -SPACING.lg },
+  container: { flex: 1, marginTop: -SCREEN_TOP_PADDING, marginHorizontal: -SPACING.lg },
   content: { paddingBottom: SPACING.lg },
-  header: { paddingTop: TOP_PADDING, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
+  header: {
+    paddingTop: SCREEN_TOP_PADDING,
+    paddingHorizontal: SPACING.lg,
+    paddingBottom: SPACING.md,
+  },
 });

@@ -5,10 +5,8 @@ import { StyleSheet } from 'react-native';
 import { Icon } from '@/ui/icon';
 import { Column, Row } from '@/ui/layout';
 import { Sign } from '@/ui/sign';
-import { ForegroundContext, Text } from '@/ui/text';
+import { ForegroundContext, INK_FOREGROUND, Text } from '@/ui/text';
 import { BORDER_WIDTH, PAINT, RADIUS, SPACING } from '@/ui/tokens';
-
-const INK_FOREGROUND = { color: PAINT.ink };
 
 export function ExhibitView({ exhibit }: { exhibit: Exhibit }): ReactNode {
   const lines = exhibit.lines.map(({ text, value }, index) => (

@@ -7,7 +7,6 @@ import {
   type CommonMisconception,
   type GroupMember,
 } from '@money-quests/rules/groups';
-import { formatDate } from '@/features/budget/format';
 import {
   formatLastActive,
   formatMemberCount,
@@ -15,6 +14,7 @@ import {
   formatStuckActivity,
 } from '@/features/groups/format';
 import { getLocalDate } from '@/services';
+import { formatDate } from '@/ui/format';
 import { html, type Markup } from '../html';
 import { createDocumentHtml } from './document';
 import { renderCheckUp, renderHeatMap, renderMemberTable } from './group-report-tables';

@@ -1,10 +1,9 @@
-import { plural } from '@lingui/core/macro';
-import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAccount } from '@/features/account';
 import { AvatarImage } from '@/features/avatar/avatar-image';
 import { useLearnerProgress } from '@/sync';
+import { formatPoints } from '@/ui/format';
 import { Column, Row } from '@/ui/layout';
 import { RollingNumber } from '@/ui/rolling-number';
 import { Text } from '@/ui/text';
@@ -16,14 +15,8 @@ const AVATAR_SIZE = 80;
 const AVATAR_OVERLAP = 28;
 
 export function LearnerBanner(): ReactNode {
-  const { t } = useLingui();
   const { avatar, nickname } = useAccount();
   const { totalPoints } = useLearnerProgress();
-
-  function formatPoints(points: number): string {
-    return t`${plural(points, { one: '# point', other: '# points' })}`;
-  }
-
   return (
     <SceneSign scene={<TownScene />} sceneAspectRatio={2.4}>
       <Row gap="md" align="flex-end">

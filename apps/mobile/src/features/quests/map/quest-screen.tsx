@@ -8,11 +8,10 @@ import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { NotFoundScreen } from '@/features/shell/not-found-screen';
 import { useLearnerProgress } from '@/sync';
-import { AWNING_HEIGHT } from '@/ui/awning';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { Row } from '@/ui/layout';
-import { Screen } from '@/ui/screen';
+import { Screen, SCREEN_TOP_PADDING } from '@/ui/screen';
 import { createThemedStyles, EnamelContext, getQuestEnamelName, useIsWideLayout } from '@/ui/theme';
 import { BORDER_WIDTH, RADIUS, SPACING } from '@/ui/tokens';
 import { NextActivityCard } from '../next-activity-card';
@@ -80,7 +79,7 @@ export function QuestScreen(): ReactNode {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  fullBleedMap: { flex: 1, marginHorizontal: -SPACING.lg, marginTop: -AWNING_HEIGHT - SPACING.sm },
+  fullBleedMap: { flex: 1, marginHorizontal: -SPACING.lg, marginTop: -SCREEN_TOP_PADDING },
   sidebar: { flex: 1 },
   sidebarContent: { gap: SPACING.md, paddingBottom: SPACING.lg },
   framedMap: {
