@@ -1,6 +1,6 @@
-import { COURSE } from '@money-quests/course';
 import { expect, type Page } from '@playwright/test';
 import { playSteps } from '../apps/mobile/test/drivers/play-steps.ts';
+import { QUIZ } from '../apps/mobile/test/support/quiz.ts';
 import { createPageAdapter } from './drivers/page-adapter.ts';
 import {
   createLearner,
@@ -10,8 +10,6 @@ import {
   test,
   waitForAnimationFrame,
 } from './support/index.ts';
-
-const QUIZ = COURSE.quests[0].activities.find(({ kind }) => kind === 'quiz')!;
 
 test.use({ contextOptions: { reducedMotion: 'no-preference' } });
 

@@ -1,6 +1,6 @@
-import { COURSE } from '@money-quests/course';
 import type { BrowserContext, Page, Request } from '@playwright/test';
 import { playSteps } from '../apps/mobile/test/drivers/play-steps.ts';
+import { QUIZ } from '../apps/mobile/test/support/quiz.ts';
 import { createPageAdapter } from './drivers/page-adapter.ts';
 import {
   addExpense,
@@ -21,7 +21,6 @@ import {
   waitForPrecache,
 } from './support/index.ts';
 
-const QUIZ = COURSE.quests[0]!.activities.find(({ kind }) => kind === 'quiz')!;
 const PRIVATE_PATTERN = /7,?319\.?46|4,?286\.?53|allowance|family.{1,3}support|medicine|\bsaver\b/i;
 
 /** Enters every value that PRIVATE_PATTERN matches and earns the Saver badge. */

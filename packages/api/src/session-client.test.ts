@@ -10,7 +10,9 @@ function createFixture(initialTokens: Partial<Tokens> | null) {
   let tokens = initialTokens;
   const storage = {
     loadTokens: async () => tokens,
-    saveTokens: async (newTokens: Tokens) => void (tokens = newTokens),
+    saveTokens: async (newTokens: Tokens) => {
+      tokens = newTokens;
+    },
   };
   const handleRefresh = vi.fn(async () => Response.json(FRESH_TOKENS));
   const fetch: Fetch = async (url, { headers }) => {

@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createEntry, storeBudget, TODAY } from '../budget/fixtures';
 import {
-  advanceTime,
   createGroupFixture,
   findMemberRow,
   JOIN_CODE,
@@ -9,7 +8,14 @@ import {
   openMemberDetail,
   submitJoinCode,
 } from '../groups/fixtures';
-import { createLearner, createTestDevice, pressButton, renderApp, signInDevice } from '../support';
+import {
+  advanceTime,
+  createLearner,
+  createTestDevice,
+  pressButton,
+  renderApp,
+  signInDevice,
+} from '../support';
 
 describe('acceptance check 8', () => {
   test('a learner who enters the code K7PX2M is on the group dashboard', async () => {

@@ -15,13 +15,23 @@ import {
 } from '../support';
 import { createQuizAttempt } from '../support/quiz';
 
-test('sign-in ignores case and outer spaces, and restores the points on a new device', async () => {
+test('sign-in ignores case and outer spaces', async () => {
   const server = createMemoryServer();
-  const { store } = await createLearner(server, { nickname: 'Maple_Fox' });
-  await store.pushProgress({ body: createQuizAttempt(80) });
+  await createLearner(server, { nickname: 'Maple_Fox' });
   await renderApp(createTestDevice(server));
 
   await submitSignIn('maple_fox ');
+
+  expect(await screen.findByText('Maple_Fox')).toBeOnTheScreen();
+});
+
+test('sign-in on a new device restores the points', async () => {
+  const server = createMemoryServer();
+  const { nickname, store } = await createLearner(server);
+  await store.pushProgress({ body: createQuizAttempt(80) });
+  await renderApp(createTestDevice(server));
+
+  await submitSignIn(nickname);
 
   expect(await screen.findByTestId('total-points')).toHaveTextContent('80 points');
 });
@@ -30,7 +40,7 @@ test('a locked PIN shows the remaining time', async () => {
   const server = createMemoryServer();
   const { nickname, store } = await createLearner(server);
   await renderApp(createTestDevice(server));
-  for (let tryIndex = 0; tryIndex < 5; tryIndex += 1) {
+  for (let attemptIndex = 0; attemptIndex < 5; attemptIndex += 1) {
     await getOutcome(store.signInLearner({ body: { nickname, pin: WRONG_PIN } }));
   }
 

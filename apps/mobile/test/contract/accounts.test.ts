@@ -57,7 +57,7 @@ describeContract((backend) => {
 
   test('five wrong PINs lock sign-in', async () => {
     const { nickname } = await createLearner(backend);
-    for (let tryIndex = 0; tryIndex < 5; tryIndex += 1) {
+    for (let attemptIndex = 0; attemptIndex < 5; attemptIndex += 1) {
       expect(await getOutcome(signIn(nickname, WRONG_PIN))).toBe('invalid_credentials');
     }
     expect(await getOutcome(signIn(nickname))).toBe('pin_locked');

@@ -1,4 +1,4 @@
-import { act, screen, within } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 import {
   createLeader,
   createLearner,
@@ -69,10 +69,6 @@ export function listRowNicknames(): string[] {
 
 export function openMemberDetail(nickname: string): Promise<void> {
   return pressButton(new RegExp(`^${nickname}.*Quest 1`));
-}
-
-export function advanceTime(durationMs: number): Promise<void> {
-  return act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
 /** Starts on the join screen. */

@@ -1,14 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 import { AppState, type AppStateStatus } from 'react-native';
 import * as format from '@/features/groups/format';
-import { pressButton, renderApp } from '../support';
-import {
-  advanceTime,
-  createGroupFixture,
-  findMemberRow,
-  listRowNicknames,
-  POLL_INTERVAL_MS,
-} from './fixtures';
+import { advanceTime, pressButton, renderApp } from '../support';
+import { createGroupFixture, findMemberRow, listRowNicknames, POLL_INTERVAL_MS } from './fixtures';
 import { createQuizAttempt } from '../support/quiz';
 
 const appStateListeners = new Set<(state: AppStateStatus) => void>();

@@ -1,15 +1,11 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { findChallenge } from '../drivers/course-lookup';
 import { nativeAdapter } from '../drivers/native-adapter';
 import { playSteps, playUntilStep } from '../drivers/play-steps';
-import { pressButton, renderApp, renderAsLearner } from '../support';
+import { advanceTime, pressButton, renderApp, renderAsLearner } from '../support';
 
 function openActivity({ id }) {
   return renderAsLearner(`/activity/${id}`, { nextActivityId: id });
-}
-
-function advanceTime(durationMs: number) {
-  return act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
 test('acceptance check 4: a Quest 4 challenge has no timer bar', async () => {

@@ -14,7 +14,9 @@ export function createDirectStore(backend: Backend, tokens: Tokens | null = null
   let currentTokens = tokens;
   return backend.createSharedStore({
     loadTokens: async () => currentTokens,
-    saveTokens: async (newTokens) => void (currentTokens = newTokens),
+    saveTokens: async (newTokens) => {
+      currentTokens = newTokens;
+    },
   });
 }
 

@@ -1,15 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-
-type Role = 'button' | 'radio' | 'tab' | 'checkbox' | 'switch';
+import type { Control } from '../drivers/control';
 
 /** Waits until the control exists and is enabled. */
-export async function pressControl({
-  role,
-  name,
-}: {
-  role: Role;
-  name: string | RegExp;
-}): Promise<void> {
+export async function pressControl({ role, name }: Control): Promise<void> {
   await fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
 }
 

@@ -22,8 +22,12 @@ function createMemoryTokenStore(): TokenStore {
   let storedSession: StoredSession | null = null;
   return {
     loadSession: async () => storedSession,
-    saveSession: async (session) => void (storedSession = session),
-    deleteSession: async () => void (storedSession = null),
+    saveSession: async (session) => {
+      storedSession = session;
+    },
+    deleteSession: async () => {
+      storedSession = null;
+    },
   };
 }
 

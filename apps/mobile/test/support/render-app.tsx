@@ -38,3 +38,7 @@ export async function renderAsLearner(
 export function setOnline(device: TestDevice, isOnline: boolean): Promise<void> {
   return act(async () => device.setOnline(isOnline));
 }
+
+export function advanceTime(durationMs: number): Promise<void> {
+  return act(() => jest.advanceTimersByTimeAsync(durationMs));
+}

@@ -1,4 +1,5 @@
 import { describe, expect, test } from 'vitest';
+import { createResults } from '../../test/fixtures.ts';
 import type { Course } from '../content/index.ts';
 import { summarizeProgress } from '../progress/index.ts';
 import {
@@ -26,26 +27,12 @@ const course = {
   misconceptions: ['a', 'b', 'c', 'd'].map((id) => ({ id })),
 } as unknown as Course;
 
-/** Returns one result per score, on consecutive days. */
-function createResults(...scores: [activityId: string, score: number][]) {
-  return scores.map(([activityId, score], index) => ({
-    id: `attempt-${index}`,
-    activityId,
-    score,
-    points: score,
-    finishedAt: `2027-01-0${index + 1}T12:00:00.000Z`,
-    localDate: `2027-01-0${index + 1}`,
-    misconceptionIds: [],
-    achievementIds: [],
-  }));
-}
-
 function createProgress(...scores: Parameters<typeof createResults>) {
   return summarizeProgress(createResults(...scores));
 }
 
 function summarizeScores(...scores: Parameters<typeof createProgress>) {
-  return summarizeMember(course, createProgress(...scores), []);
+  return summarizeMember(course, createProgress(...scores));
 }
 
 function createMember(overrides: Partial<GroupMember>): GroupMember {

@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import {
   applyMoves,
   createDebt,
@@ -26,26 +26,26 @@ function getCard(state: HydraState) {
 }
 
 describe('payments', () => {
-  it('pays one increment', () => {
+  test('pays one increment', () => {
     expect(getCard(applyMoves(createState(), PAY_CARD))).toMatchObject({
       balanceCents: 40_000,
       dueCents: 0,
     });
   });
 
-  it('never pays more than the balance', () => {
+  test('never pays more than the balance', () => {
     const state = createState({
       debts: [createDebt('card', 750, 0), createDebt('phone', 5000, 0)],
     });
     expect(applyMoves(state, PAY_CARD).cashCents).toBe(9250);
   });
 
-  it('pays all cash to the last debt', () => {
+  test('pays all cash to the last debt', () => {
     const state = createState({ debts: [createDebt('card', 42_000, 0)] });
     expect(applyMoves(state, PAY_CARD).cashCents).toBe(0);
   });
 
-  it('pays one increment to the last debt when a bill is announced', () => {
+  test('pays one increment to the last debt when a bill is announced', () => {
     const state = createState({
       debts: [createDebt('card', 42_000, 0)],
       ...scheduleEvent(2, BILL),
@@ -53,40 +53,40 @@ describe('payments', () => {
     expect(applyMoves(state, PAY_CARD).cashCents).toBe(8000);
   });
 
-  it('rejects payMinimums when cash cannot cover them', () => {
+  test('rejects payMinimums when cash cannot cover them', () => {
     expect(rules.listLegalMoves(createState({ monthlyIncomeCents: 3999 }))).not.toContainEqual(
       PAY_MINIMUMS,
     );
   });
 
-  it('finishes the game at a zero balance', () => {
+  test('finishes the game at a zero balance', () => {
     const state = createState({ debts: [createDebt('card', 2000, 0)] });
     expect(rules.isFinished(applyMoves(state, PAY_MINIMUMS))).toBe(true);
   });
 });
 
 describe('month end', () => {
-  it('charges interest on the balance after payments', () => {
+  test('charges interest on the balance after payments', () => {
     expect(getCard(applyMoves(createState(), PAY_MINIMUMS, END_MONTH)).balanceCents).toBe(41_200);
   });
 
-  it('adds a late fee for a missed minimum', () => {
+  test('adds a late fee for a missed minimum', () => {
     expect(getCard(applyMoves(createState(), END_MONTH)).balanceCents).toBe(42_000 + 1260 + 500);
   });
 
-  it('charges a deadline fee once', () => {
+  test('charges a deadline fee once', () => {
     const deadline = { monthNumber: 1, feeCents: 2500 };
     const initialState = createState({ debts: [createDebt('card', 10_000, 0, { deadline })] });
     const state = applyMoves(initialState, PAY_MINIMUMS, END_MONTH, PAY_MINIMUMS, END_MONTH);
     expect(sumCharges(state.charges).feeCents).toBe(2500);
   });
 
-  it('opens a quick loan for the uncovered part of a bill, plus its fee', () => {
+  test('opens a quick loan for the uncovered part of a bill, plus its fee', () => {
     const state = applyMoves(createState(scheduleEvent(2, BILL)), PAY_MINIMUMS, END_MONTH);
     expect(getItemById(state.debts, 'quick-loan').balanceCents).toBe(4000 + 1500);
   });
 
-  it('applies a rate change', () => {
+  test('applies a rate change', () => {
     const state = createState(
       scheduleEvent(2, { rateChange: { debtId: 'card', aprBasisPoints: 4800 } }),
     );
@@ -95,17 +95,17 @@ describe('month end', () => {
 });
 
 describe('deferrals', () => {
-  it('charges interest but no late fee', () => {
+  test('charges interest but no late fee', () => {
     const state = applyMoves(createState({ deferralCount: 1 }), DEFER_CARD, END_MONTH);
     expect(getCard(state).balanceCents).toBe(42_000 + 1260);
   });
 
-  it('stops at deferralCount', () => {
+  test('stops at deferralCount', () => {
     const state = applyMoves(createState({ deferralCount: 1 }), DEFER_CARD, END_MONTH);
     expect(rules.listLegalMoves(state)).not.toContainEqual(DEFER_CARD);
   });
 
-  it('excludes the quick loan', () => {
+  test('excludes the quick loan', () => {
     const state = createState({
       deferralCount: 1,
       debts: [createDebt('quick-loan', 5000, 24_000)],
@@ -115,7 +115,7 @@ describe('deferrals', () => {
 });
 
 describe('refinancing', () => {
-  it('moves the largest balance to the new terms and adds the fee', () => {
+  test('moves the largest balance to the new terms and adds the fee', () => {
     const state = createState(
       scheduleEvent(1, { refinance: { aprBasisPoints: 1200, feeCents: 1000, minimumCents: 4000 } }),
     );
@@ -128,7 +128,7 @@ describe('refinancing', () => {
 });
 
 describe('accounting', () => {
-  it('balances cash, debts and charges after random play on 100 seeds', () => {
+  test('balances cash, debts and charges after random play on 100 seeds', () => {
     for (const seed of createRange(100)) {
       const random = createRandom(seed);
       let state = createState({ deferralCount: 2, ...scheduleEvent(3, BILL) });

@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import {
   applyMoves,
   createDebt,
@@ -13,18 +13,18 @@ const PAY_PHONE: HydraMove = { type: 'pay', debtId: 'phone' };
 const END_MONTH: HydraMove = { type: 'endMonth' };
 
 describe('sensible strategy', () => {
-  it('pays the minimums first', () => {
+  test('pays the minimums first', () => {
     expect(rules.chooseSensibleMove(createState())).toEqual(PAY_MINIMUMS);
   });
 
-  it('pays extra on the highest rate', () => {
+  test('pays extra on the highest rate', () => {
     expect(rules.chooseSensibleMove(applyMoves(createState(), PAY_MINIMUMS))).toEqual({
       type: 'pay',
       debtId: 'card',
     });
   });
 
-  it('prefers a near deadline to the highest rate', () => {
+  test('prefers a near deadline to the highest rate', () => {
     const deadline = { monthNumber: 2, feeCents: 2500 };
     const state = createState({
       debts: [createDebt('card', 42_000, 3600), createDebt('phone', 8000, 0, { deadline })],
@@ -32,20 +32,20 @@ describe('sensible strategy', () => {
     expect(rules.chooseSensibleMove(applyMoves(state, PAY_MINIMUMS))).toEqual(PAY_PHONE);
   });
 
-  it('reserves exactly enough for an announced bill and the minimums', () => {
+  test('reserves exactly enough for an announced bill and the minimums', () => {
     const state = createState(scheduleEvent(2, { bill: { title: 'Bill', costCents: 10_000 } }));
     expect(playSensibly(rules, state).find(({ monthNumber }) => monthNumber === 2)!.cashCents).toBe(
       4000,
     );
   });
 
-  it('defers a minimum when cash is short', () => {
+  test('defers a minimum when cash is short', () => {
     expect(
       rules.chooseSensibleMove(createState({ monthlyIncomeCents: 2000, deferralCount: 1 })).type,
     ).toBe('defer');
   });
 
-  it.each([
+  test.each([
     { feeCents: 1000, expectedType: 'acceptRefinance' },
     { feeCents: 6000, expectedType: 'declineRefinance' },
   ])(
@@ -60,7 +60,7 @@ describe('sensible strategy', () => {
 });
 
 describe('misconceptions', () => {
-  it.each([
+  test.each([
     { monthMoves: [END_MONTH], expectedId: 'ignoring-debt-helps' },
     { monthMoves: [PAY_MINIMUMS, END_MONTH], expectedId: 'minimum-is-enough' },
     {
@@ -73,7 +73,7 @@ describe('misconceptions', () => {
     ).toEqual([expectedId]);
   });
 
-  it('reports nothing for a single missed month', () => {
+  test('reports nothing for a single missed month', () => {
     expect(rules.listMisconceptionIds(applyMoves(createState(), END_MONTH))).toEqual([]);
   });
 });
@@ -81,13 +81,13 @@ describe('misconceptions', () => {
 describe('achievement', () => {
   const initialState = createState({ debts: [createDebt('phone', 4000, 0)] });
 
-  it('rewards a zero balance', () => {
+  test('rewards a zero balance', () => {
     expect(rules.listAchievementIds(applyMoves(initialState, PAY_PHONE))).toEqual([
       'debt-hydra-debt-free',
     ]);
   });
 
-  it('is withheld after a late fee', () => {
+  test('is withheld after a late fee', () => {
     expect(rules.listAchievementIds(applyMoves(initialState, END_MONTH, PAY_PHONE))).toEqual([]);
   });
 });

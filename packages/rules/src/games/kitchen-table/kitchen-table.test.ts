@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import {
   kitchenTableRules as rules,
   type KitchenTableMove,
@@ -44,48 +44,48 @@ function playMoves(initialState: KitchenTableState, moves: KitchenTableMove[]) {
 }
 
 describe('talking', () => {
-  it('reveals an idea and adds trust when the approach matches the feeling', () => {
+  test('reveals an idea and adds trust when the approach matches the feeling', () => {
     expect(playMoves(createState(), [ASK_NANA])).toMatchObject({
       ideas: [{ id: 'first' }],
       relatives: { nana: { trust: 3 } },
     });
   });
 
-  it('consumes a turn and reveals nothing when the approach does not match', () => {
+  test('consumes a turn and reveals nothing when the approach does not match', () => {
     const state = playMoves(createState(), [{ ...ASK_NANA, approach: 'comfort' }]);
     expect(state).toMatchObject({ remainingTurnCount: 5, ideas: [] });
   });
 
-  it('locks the deep worry after blame', () => {
+  test('locks the deep worry after blame', () => {
     const state = playMoves(createState(), [{ ...ASK_NANA, approach: 'blame' }]);
     expect(rules.listLegalMoves(state)).not.toContainEqual(ASK_NANA);
   });
 
-  it('labels the feelings once Pip has been heard', () => {
+  test('labels the feelings once Pip has been heard', () => {
     expect(createState().areFeelingsLabelled).toBe(false);
     expect(playMoves(createState(), [ASK_PIP]).areFeelingsLabelled).toBe(true);
   });
 
-  it('omits the text of an unrevealed worry from its cue', () => {
+  test('omits the text of an unrevealed worry from its cue', () => {
     expect(JSON.stringify(rules.getObservation(createState()).cues)).not.toContain('Hidden text');
   });
 
-  it('lowers the trust of a relative who was not heard by the end of the round', () => {
+  test('lowers the trust of a relative who was not heard by the end of the round', () => {
     expect(playMoves(createState(), [ASK_NANA, AGREE, END_ROUND]).relatives.kofi.trust).toBe(1);
   });
 });
 
 describe('the gap', () => {
-  it('grows by the late fee when a round ends with it open', () => {
+  test('grows by the late fee when a round ends with it open', () => {
     expect(playMoves(createState(), [...HEAR_EVERYONE, END_ROUND]).gapCents).toBe(5500);
   });
 
-  it('is deferred with a fee by a loan', () => {
+  test('is deferred with a fee by a loan', () => {
     const state = playMoves(createState({ feeBasisPoints: 5000 }), [ASK_NANA, AGREE]);
     expect(state).toMatchObject({ gapCents: 0, deferredCents: 7500 });
   });
 
-  it("gives the same outcome whether or not the player's goal money reduces it", () => {
+  test("gives the same outcome whether or not the player's goal money reduces it", () => {
     const state = playMoves(createState(), [
       ...HEAR_EVERYONE,
       { type: 'contribute', amountCents: 1000 },
@@ -105,15 +105,15 @@ describe('a due commitment', () => {
     return playMoves(state, [...HEAR_EVERYONE, AGREE, END_ROUND]);
   }
 
-  it('cannot be kept without enough free afternoons', () => {
+  test('cannot be kept without enough free afternoons', () => {
     expect(rules.listLegalMoves(createDueState(3))).not.toContainEqual(KEEP);
   });
 
-  it('reopens the gap when it was overbooked', () => {
+  test('reopens the gap when it was overbooked', () => {
     expect(playMoves(createDueState(3), [RENEGOTIATE]).gapCents).toBe(5000);
   });
 
-  it('trades trust for the shift pay when renegotiated with time available', () => {
+  test('trades trust for the shift pay when renegotiated with time available', () => {
     expect(playMoves(createDueState(2), [RENEGOTIATE])).toMatchObject({
       gapCents: 0,
       savingsCents: 12_500,
@@ -121,13 +121,13 @@ describe('a due commitment', () => {
     });
   });
 
-  it('earns the achievement when kept after hearing everyone', () => {
+  test('earns the achievement when kept after hearing everyone', () => {
     expect(rules.listAchievementIds(playMoves(createDueState(2), [KEEP]))).toEqual([
       'kitchen-table-all-heard',
     ]);
   });
 
-  it('reports a misconception when it was overbooked', () => {
+  test('reports a misconception when it was overbooked', () => {
     expect(rules.listMisconceptionIds(playMoves(createDueState(3), [RENEGOTIATE]))).toEqual([
       'saying-no-is-selfish',
     ]);
@@ -138,11 +138,11 @@ describe('refusing a request', () => {
   const REFUSE = { type: 'answerRequest', isAccepted: false } as const;
   const initialState = createState({}, { requestCents: 4000 });
 
-  it('costs the trust gained by listening', () => {
+  test('costs the trust gained by listening', () => {
     expect(playMoves(initialState, [ASK_NANA, REFUSE]).relatives.nana.trust).toBe(2);
   });
 
-  it('costs no trust after the limit was disclosed', () => {
+  test('costs no trust after the limit was disclosed', () => {
     const state = playMoves(initialState, [{ type: 'discloseLimit' }, ASK_NANA, REFUSE]);
     expect(state.relatives.nana.trust).toBe(3);
   });

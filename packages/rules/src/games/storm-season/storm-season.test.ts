@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { createRange } from '../../collections/index.ts';
 import {
   countLoanFreeSeasons,
@@ -58,26 +58,26 @@ function getOutcomeAfter(state: StormSeasonState, moves: StormSeasonMove[]) {
 }
 
 describe('a flood', () => {
-  it('causes a loan with a 50% fee for the damage that the fund cannot pay', () => {
+  test('causes a loan with a 50% fee for the damage that the fund cannot pay', () => {
     expect(playMoves(createState(FLOOD_INDEX), [UNPROTECTED])).toMatchObject({
       fundCents: 0,
       debtCents: 22_500,
     });
   });
 
-  it('costs an insured player only the $28 premium', () => {
+  test('costs an insured player only the $28 premium', () => {
     expect(playMoves(createState(FLOOD_INDEX), [INSURED])).toMatchObject({
       fundCents: 2200,
       debtCents: 0,
     });
   });
 
-  it('does half the damage to a reinforced asset', () => {
+  test('does half the damage to a reinforced asset', () => {
     const { reports } = playMoves(createState(FLOOD_INDEX), [REINFORCED]);
     expect(reports[0]!.scenarios[FLOOD_INDEX]!.repairCents).toBe(10_000);
   });
 
-  it('is drawn as often as the forecast says', () => {
+  test('is drawn as often as the forecast says', () => {
     const level = createLevel({ weeks: [WEEK, WEEK, WEEK] });
     const floodSeeds = createRange(2000).filter(
       (seed) => rules.applyMove(rules.createInitialState(level, seed), UNPROTECTED).debtCents > 0,
@@ -85,44 +85,44 @@ describe('a flood', () => {
     expect(Math.abs(floodSeeds.length - 200)).toBeLessThan(40);
   });
 
-  it('denies the achievement only to a player who had to borrow', () => {
+  test('denies the achievement only to a player who had to borrow', () => {
     const state = createState(FLOOD_INDEX);
     expect(rules.listAchievementIds(playMoves(state, [UNPROTECTED]))).toEqual([]);
     expect(rules.listAchievementIds(playMoves(state, [INSURED]))).toEqual(['storm-season-no-loan']);
   });
 });
 
-it('lowers the premium of a reinforced asset', () => {
+test('lowers the premium of a reinforced asset', () => {
   const { assets, forecast } = playMoves(createState(SUN_INDEX), [REINFORCED]);
   expect(getPremiumCents(assets[0]!, forecast)).toBe(1600);
 });
 
-it('needs a loan in some simulated seasons after a lucky unprotected week', () => {
+test('needs a loan in some simulated seasons after a lucky unprotected week', () => {
   const state = createState(SUN_INDEX);
   expect(countLoanFreeSeasons(playMoves(state, [UNPROTECTED]))).toBeLessThan(100);
   expect(countLoanFreeSeasons(playMoves(state, [INSURED]))).toBe(100);
 });
 
 describe('the outcome', () => {
-  it("does not depend on the week's drawn weather", () => {
+  test("does not depend on the week's drawn weather", () => {
     expect(getOutcomeAfter(createState(SUN_INDEX), [UNPROTECTED])).toBe(
       getOutcomeAfter(createState(FLOOD_INDEX), [UNPROTECTED]),
     );
   });
 
-  it('rises when an unaffordable loss is insured', () => {
+  test('rises when an unaffordable loss is insured', () => {
     const state = createState(SUN_INDEX);
     expect(getOutcomeAfter(state, [INSURED])).toBeGreaterThan(
       getOutcomeAfter(state, [UNPROTECTED]),
     );
   });
 
-  it('falls when an affordable loss is insured', () => {
+  test('falls when an affordable loss is insured', () => {
     const state = createState(SUN_INDEX, { initialFundCents: 20_000 });
     expect(getOutcomeAfter(state, [INSURED])).toBeLessThan(getOutcomeAfter(state, [UNPROTECTED]));
   });
 
-  it('is higher for shifts that always pay the bills than for the highest mean pay', () => {
+  test('is higher for shifts that always pay the bills than for the highest mean pay', () => {
     const state = createState(SUN_INDEX, {
       initialFundCents: 30_000,
       jobs: [SUNNY_JOB, STEADY_JOB],
@@ -147,28 +147,28 @@ describe('recovery', () => {
     weeks: [WEEK, WEEK],
   });
 
-  it('assigns no shift to a job whose asset is broken', () => {
+  test('assigns no shift to a job whose asset is broken', () => {
     expect(playMoves(initialState, [{ type: 'skipRecovery' }]).shiftCounts).toEqual([0, 2]);
   });
 
-  it('opens a job when its asset is rebuilt', () => {
+  test('opens a job when its asset is rebuilt', () => {
     const state = playMoves(initialState, [{ type: 'rebuild', assetId: 'bike' }]);
     expect(rules.listLegalMoves(state)).toContainEqual({ type: 'work', shiftCounts: [2, 0] });
   });
 
-  it('decreases an unclaimed grant each week', () => {
+  test('decreases an unclaimed grant each week', () => {
     const { offers } = playMoves(initialState, [{ type: 'skipRecovery' }, UNPROTECTED]);
     expect(offers[0]).toMatchObject({ id: 'grant', amountCents: 6000 });
   });
 
-  it('adds an accepted loan and its fee to the debt', () => {
+  test('adds an accepted loan and its fee to the debt', () => {
     expect(playMoves(initialState, [{ type: 'acceptOffer', offerId: 'loan' }]).debtCents).toBe(
       12_000,
     );
   });
 });
 
-it('rejects a forecast whose counts do not add up to 20', () => {
+test('rejects a forecast whose counts do not add up to 20', () => {
   expect(() => createLevel({ weeks: [{ ...WEEK, forecasts: [{ sun: 19 }] }] })).toThrow(
     'must add up to 20',
   );

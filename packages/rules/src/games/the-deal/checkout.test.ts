@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import {
   applyMoves,
   createFee,
@@ -29,22 +29,22 @@ function signPlan(months: number, lenderId: LenderId = 'seller') {
 }
 
 describe('cash checkout', () => {
-  it('charges a fee that was never inspected', () => {
+  test('charges a fee that was never inspected', () => {
     const state = applyMoves(createState({ hiddenFee: createFee(true) }), ACCEPT, PAY);
     expect(state.receipts[0]!.totalCents).toBe(33_000);
   });
 
-  it('charges one turn for cancelling', () => {
+  test('charges one turn for cancelling', () => {
     expect(applyMoves(createState(), ACCEPT, CANCEL).remainingTurnCount).toBe(6);
   });
 
-  it('allows one cancellation per offer', () => {
+  test('allows one cancellation per offer', () => {
     expect(rules.listLegalMoves(applyMoves(createState(), ACCEPT, CANCEL, ACCEPT))).toEqual([PAY]);
   });
 });
 
 describe('financing', () => {
-  it('totals the level payments', () => {
+  test('totals the level payments', () => {
     expect(signPlan(12).receipts[0]!.plan).toMatchObject({
       paymentCents: 2665,
       interestCents: 1980,
@@ -52,15 +52,15 @@ describe('financing', () => {
     });
   });
 
-  it('adds a late fee to each payment above the limit', () => {
+  test('adds a late fee to each payment above the limit', () => {
     expect(signPlan(6).receipts[0]!.plan!.lateFeesCents).toBe(6000);
   });
 
-  it('applies the credit union rate', () => {
+  test('applies the credit union rate', () => {
     expect(signPlan(12, 'credit-union').receipts[0]!.plan!.paymentCents).toBe(2582);
   });
 
-  it('offers the credit union loan once', () => {
+  test('offers the credit union loan once', () => {
     const state = applyMoves(signPlan(12, 'credit-union'), { type: 'nextPurchase' }, ACCEPT);
     expect(rules.listLegalMoves(state)).not.toContainEqual(
       expect.objectContaining({ lenderId: 'credit-union' }),
@@ -69,7 +69,7 @@ describe('financing', () => {
 });
 
 describe('misconceptions', () => {
-  it.each([
+  test.each([
     { months: 6, expectedIds: ['approved-means-affordable'] },
     { months: 12, expectedIds: [] },
     { months: 36, expectedIds: ['low-payment-is-cheap'] },
@@ -77,7 +77,7 @@ describe('misconceptions', () => {
     expect(rules.listMisconceptionIds(signPlan(months))).toEqual(expectedIds);
   });
 
-  it('reports paying the opening price to a seller with a large margin', () => {
+  test('reports paying the opening price to a seller with a large margin', () => {
     expect(rules.listMisconceptionIds(applyMoves(createState(), ACCEPT, PAY))).toEqual([
       'price-is-final',
     ]);
@@ -85,7 +85,7 @@ describe('misconceptions', () => {
 });
 
 describe('achievements', () => {
-  it('rewards a waived fee', () => {
+  test('rewards a waived fee', () => {
     const state = applyMoves(
       createState({ hiddenFee: createFee(true) }),
       INSPECT,
@@ -96,13 +96,13 @@ describe('achievements', () => {
     expect(rules.listAchievementIds(state)).toEqual(['the-deal-fee-dropped']);
   });
 
-  it('does not reward declining an offer that beats the fallback', () => {
+  test('does not reward declining an offer that beats the fallback', () => {
     expect(
       rules.listAchievementIds(applyMoves(createState(), INSPECT, { type: 'declineAll' })),
     ).toEqual([]);
   });
 
-  it('rewards sensible play of an overpriced purchase on each of 100 seeds', () => {
+  test('rewards sensible play of an overpriced purchase on each of 100 seeds', () => {
     const level = createLevel({ purchases: [createPurchase({ canBeOverpriced: true })] });
     for (const seed of createRange(100)) {
       const finalState = playSensibly(rules, rules.createInitialState(level, seed)).at(-1)!;
@@ -112,7 +112,7 @@ describe('achievements', () => {
 });
 
 describe('sensible strategy', () => {
-  it('is never refused, so its result does not depend on a guess', () => {
+  test('is never refused, so its result does not depend on a guess', () => {
     for (const seed of createRange(100)) {
       const finalState = playSensibly(rules, rules.createInitialState(createLevel(), seed)).at(-1)!;
       expect(finalState.offers.map((offer) => offer.refusalCount)).toEqual([0, 0]);

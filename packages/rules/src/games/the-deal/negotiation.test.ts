@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import {
   applyMoves,
   createFee,
@@ -14,29 +14,29 @@ const SHOW_QUOTE: DealMove = { type: 'showQuote', sellerId: 'vic' };
 const COUNTER: DealMove = { type: 'counter', sellerId: 'vic', discountCents: 5000 };
 
 describe('inspection', () => {
-  it('hides the floor and the fee from the observation', () => {
+  test('hides the floor and the fee from the observation', () => {
     const observation = rules.getObservation(createState({ hiddenFee: createFee(true) }));
     expect(JSON.stringify(observation)).not.toMatch(/floorCents|hiddenFee|amountCents/);
   });
 
-  it('adds the fee to the quote', () => {
+  test('adds the fee to the quote', () => {
     const state = applyMoves(createState({ hiddenFee: createFee(true) }), INSPECT);
     expect(getQuoteCents(state.offers[0]!)).toBe(33_000);
   });
 });
 
 describe('counter-offers', () => {
-  it('accepts a price equal to the floor', () => {
+  test('accepts a price equal to the floor', () => {
     const state = applyMoves(createState({ floorCents: 23_000 }), COUNTER);
     expect(state.offers[0]).toMatchObject({ priceCents: 23_000, margin: 'none' });
   });
 
-  it('refuses a price below the floor', () => {
+  test('refuses a price below the floor', () => {
     const state = applyMoves(createState({ floorCents: 24_000 }), COUNTER);
     expect(state.offers[0]).toMatchObject({ priceCents: 28_000, refusalCount: 1 });
   });
 
-  it('removes a seller after two refusals', () => {
+  test('removes a seller after two refusals', () => {
     const state = applyMoves(createState({ floorCents: 24_000 }), COUNTER, COUNTER);
     expect(rules.listLegalMoves(state)).not.toContainEqual(
       expect.objectContaining({ sellerId: 'vic' }),
@@ -45,28 +45,28 @@ describe('counter-offers', () => {
 });
 
 describe('fee disputes', () => {
-  it('removes a waivable fee from the quote', () => {
+  test('removes a waivable fee from the quote', () => {
     const state = applyMoves(createState({ hiddenFee: createFee(true) }), INSPECT, DISPUTE);
     expect(getQuoteCents(state.offers[0]!)).toBe(28_000);
   });
 
-  it('counts a dispute of a fixed fee as a refusal', () => {
+  test('counts a dispute of a fixed fee as a refusal', () => {
     const state = applyMoves(createState({ hiddenFee: createFee(false) }), INSPECT, DISPUTE);
     expect(state.offers[0]).toMatchObject({ refusalCount: 1, fee: { status: 'upheld' } });
   });
 });
 
 describe('rival quotes', () => {
-  it('requires the rival to be inspected', () => {
+  test('requires the rival to be inspected', () => {
     expect(rules.listLegalMoves(applyMoves(createState(), INSPECT))).not.toContainEqual(SHOW_QUOTE);
   });
 
-  it('undercuts the rival by one increment', () => {
+  test('undercuts the rival by one increment', () => {
     const state = applyMoves(createState(), INSPECT, INSPECT_RIVAL, SHOW_QUOTE);
     expect(state.offers[0]!.priceCents).toBe(23_000);
   });
 
-  it('stops at the floor', () => {
+  test('stops at the floor', () => {
     const state = applyMoves(
       createState({ floorCents: 26_000 }),
       INSPECT,
@@ -78,12 +78,12 @@ describe('rival quotes', () => {
 });
 
 describe('turns', () => {
-  it('allows only accepting or declining when none remain', () => {
+  test('allows only accepting or declining when none remain', () => {
     const moves = rules.listLegalMoves({ ...createState(), remainingTurnCount: 0 });
     expect(moves.map((move) => move.type)).toEqual(['declineAll', 'accept', 'accept']);
   });
 
-  it.each([
+  test.each([
     { keepsUnusedTurns: false, expectedCount: 7 },
     { keepsUnusedTurns: true, expectedCount: 13 },
   ])(
