@@ -21,9 +21,11 @@ interface ButtonProps {
 
 function useLabelColor(variant: ButtonVariant, isDisabled: boolean): string {
   const colors = useColors();
-  const plain = useForegroundColor('link');
+  const linkColor = useForegroundColor('link');
   if (isDisabled) return colors.textMuted;
-  return { primary: PAINT.ink, secondary: colors.text, danger: PAINT.cream, plain }[variant];
+  return { primary: PAINT.ink, secondary: colors.text, danger: PAINT.cream, plain: linkColor }[
+    variant
+  ];
 }
 
 export function Button({

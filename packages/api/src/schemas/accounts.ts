@@ -73,7 +73,6 @@ export const sessionSchema = tokensSchema.extend({ profile: profileSchema });
 export type Session = z.infer<typeof sessionSchema>;
 
 export const sessionWithRecoveryCodeSchema = sessionSchema.extend({ recoveryCode: z.string() });
-export type SessionWithRecoveryCode = z.infer<typeof sessionWithRecoveryCodeSchema>;
 
 export const issuedRecoveryCodeSchema = z.object({
   recoveryCode: z.string(),

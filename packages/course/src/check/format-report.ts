@@ -45,7 +45,7 @@ function getSourcePath(course: Course, source: Fault['source']): string {
   return getItemAt(listActivityFiles(questFilePath), source.order - 1);
 }
 
-export function formatFault(course: Course, { source, stepId, message }: Fault): string {
+function formatFault(course: Course, { source, stepId, message }: Fault): string {
   const filePath = path.relative(process.cwd(), getSourcePath(course, source));
   return stepId ? `${filePath}, step "${stepId}": ${message}` : `${filePath}: ${message}`;
 }

@@ -10,7 +10,7 @@ export const LEADER_RECOVERY_CODE_LIFETIME_MINUTES = 30;
 const RENEWAL_WINDOW_MS = 180 * 24 * 60 * 60 * 1000;
 
 /** Converts to upper case and removes whitespace, hyphens and Unicode dashes. */
-export function normalizeCode(text: string): string {
+function normalizeCode(text: string): string {
   return text.replace(/[\s\u2010-\u2015-]/g, '').toUpperCase();
 }
 

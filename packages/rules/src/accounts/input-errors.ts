@@ -11,4 +11,3 @@ export const ACCOUNT_INPUT_ERROR_CODES = [
   'password_too_short',
   'password_too_long',
 ] as const;
-export type AccountInputErrorCode = (typeof ACCOUNT_INPUT_ERROR_CODES)[number];

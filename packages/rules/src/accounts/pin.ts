@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
 export const PIN_LENGTH = 6;
-export const MAX_FAILED_PIN_CHECKS = 5;
-export const PIN_LOCK_MINUTES = 15;
+const MAX_FAILED_PIN_CHECKS = 5;
+const PIN_LOCK_MINUTES = 15;
 
 const SINGLE_DIGIT_PATTERN = /^(\d)\1+$/;
 const COMMON_PINS = new Set([

@@ -1,7 +1,6 @@
 import type { CurrencyCode } from '../money/index.ts';
 
-export const ENTRY_TYPES = ['expense', 'income'] as const;
-export type EntryType = (typeof ENTRY_TYPES)[number];
+export type EntryType = 'expense' | 'income';
 
 export const BUCKETS = ['need', 'want', 'savings'] as const;
 export type Bucket = (typeof BUCKETS)[number];

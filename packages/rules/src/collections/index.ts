@@ -11,7 +11,8 @@ export function getItemById<Item extends { id: string | number }>(
   id: Item['id'],
 ): Item {
   const item = items.find((candidate) => candidate.id === id);
-  if (item === undefined) throw new RangeError(`no item has id ${JSON.stringify(id)}`);
+  if (item === undefined)
+    throw new RangeError(`none of the ${items.length} items has id ${JSON.stringify(id)}`);
   return item;
 }
 
@@ -36,6 +37,10 @@ export function createRange(length: number): number[] {
 
 export function removeDuplicates<Item>(items: readonly Item[]): Item[] {
   return [...new Set(items)];
+}
+
+export function hasDuplicates(items: readonly unknown[]): boolean {
+  return new Set(items).size < items.length;
 }
 
 /** Returns the value for `key`, first storing the result of `createValue` if there is none. */

@@ -13,7 +13,6 @@ export const GROUP_INPUT_ERROR_CODES = [
   'group_name_too_long',
   'group_name_invalid_characters',
 ] as const;
-export type GroupInputErrorCode = (typeof GROUP_INPUT_ERROR_CODES)[number];
 
 /** A malformed code fails with the same error code as an unknown or closed one. */
 export const joinCodeSchema = createCodeSchema(JOIN_CODE_LENGTH, 'join_code_inactive');

@@ -25,7 +25,7 @@ const stuckActivitySchema = z.object({
 export type StuckActivity = z.infer<typeof stuckActivitySchema>;
 
 /** Averages cover attempted activities only, and are null when there are none. */
-export const memberSummarySchema = z.object({
+const memberSummarySchema = z.object({
   /** In Quest order. */
   questPercents: z.array(z.int()),
   coursePercent: z.int(),

@@ -4,14 +4,12 @@ import { getSeparators, normalizeNumerals } from './numerals.ts';
 
 export const MAX_AMOUNT_CENTS = 100_000_000;
 
-export const AMOUNT_ERROR_CODES = [
-  'amount_required',
-  'amount_invalid',
-  'amount_not_positive',
-  'amount_too_precise',
-  'amount_too_large',
-] as const;
-export type AmountErrorCode = (typeof AMOUNT_ERROR_CODES)[number];
+export type AmountErrorCode =
+  | 'amount_required'
+  | 'amount_invalid'
+  | 'amount_not_positive'
+  | 'amount_too_precise'
+  | 'amount_too_large';
 
 export type ParsedAmount = { ok: true; cents: number } | { ok: false; reason: AmountErrorCode };
 

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import type { AttemptResult } from './attempt.ts';
 
 /** A misconception is cleared by correct answers on this many dates after it was last shown. */
-export const CLEARING_DATE_COUNT = 2;
+const CLEARING_DATE_COUNT = 2;
 
 const correctAnswerSchema = z.object({ finishedAt: z.string(), localDate: z.string() });
 type CorrectAnswer = z.infer<typeof correctAnswerSchema>;

@@ -12,7 +12,7 @@ import { isPassingScore } from './points.ts';
 const attemptSummarySchema = attemptResultSchema.pick({ id: true, finishedAt: true, score: true });
 type AttemptSummary = z.infer<typeof attemptSummarySchema>;
 
-export const activityProgressSchema = z.object({
+const activityProgressSchema = z.object({
   bestScore: z.int(),
   pointsAwarded: z.int(),
   attemptCount: z.int(),

@@ -15,7 +15,7 @@ const MAX_REVIEW_ANSWERS = 30;
 
 /**
  * A finished practice round or check-up. A check-up without answers was skipped. A review earns
- * nothing, so the server stores the device's marking and needs no question bank.
+ * nothing, so the server stores the device's scoring and needs no question bank.
  */
 export const reviewSchema = attemptSchema
   .pick({ id: true, finishedAt: true, localDate: true })

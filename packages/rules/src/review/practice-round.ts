@@ -10,7 +10,7 @@ import { createPracticeSchedule, getDayNumber } from './practice-schedule.ts';
 import { createQuestion, type Question, type QuestionBank } from './question.ts';
 
 /** About three minutes in the course's time model. */
-export const PRACTICE_QUESTION_COUNT = 5;
+const PRACTICE_QUESTION_COUNT = 5;
 
 const PRIORITY = { activeAndDue: 0, active: 1, due: 2, unseen: 3, notDue: 4 };
 
@@ -21,7 +21,7 @@ export interface PracticeRequest {
   seed: number;
 }
 
-export function drawQuestion(
+export function sampleQuestion(
   bank: QuestionBank,
   misconceptionId: string,
   random: Random,
@@ -33,11 +33,11 @@ export function drawQuestion(
 }
 
 function listEligibleMisconceptions(course: Course, progress: Progress): Misconception[] {
-  const metConceptIds = listActivities(course)
+  const attemptedConceptIds = listActivities(course)
     .filter((activity) => activity.id in progress.activities)
     .flatMap((activity) => activity.concepts);
   return course.misconceptions.filter(
-    ({ id, concept }) => metConceptIds.includes(concept) || id in progress.misconceptions,
+    ({ id, concept }) => attemptedConceptIds.includes(concept) || id in progress.misconceptions,
   );
 }
 
@@ -74,5 +74,5 @@ export function planPracticeRound(
       (left, right) => getPriority(left) - getPriority(right) || getDueDay(left) - getDueDay(right),
     )
     .slice(0, PRACTICE_QUESTION_COUNT)
-    .map(({ id }) => drawQuestion(bank, id, random));
+    .map(({ id }) => sampleQuestion(bank, id, random));
 }

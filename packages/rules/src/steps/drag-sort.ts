@@ -5,7 +5,6 @@ import { guessOption } from './guess-option.ts';
 import { baseStepSchema, createStepResult, mistakeSchema, type StepRules } from './step-rules.ts';
 
 const categorySchema = z.strictObject({ id: idSchema, text: textSchema.max(24) });
-export type SortCategory = z.infer<typeof categorySchema>;
 
 const itemSchema = z.strictObject({
   id: idSchema,

@@ -1,1 +1,1 @@
-export { useAccount, useSaveAvatar, useUpdateAccount, type Account } from './use-account';
+export { useAccount, useSaveAvatar, useUpdateAccount } from './use-account';

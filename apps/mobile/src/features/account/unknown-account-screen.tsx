@@ -17,8 +17,8 @@ export function UnknownAccountScreen(): ReactNode {
   const { sessionManager } = useServices();
   const { role } = useSession();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
-  const restore = useMutation({ mutationFn: () => sessionManager.restoreSession() });
-  const signOut = useMutation({ mutationFn: () => sessionManager.signOut() });
+  const restoreMutation = useMutation({ mutationFn: () => sessionManager.restoreSession() });
+  const signOutMutation = useMutation({ mutationFn: () => sessionManager.signOut() });
   return (
     <MessageScreen
       icon={UserRoundSearch}
@@ -27,8 +27,12 @@ export function UnknownAccountScreen(): ReactNode {
     >
       <Column gap="sm" style={{ alignSelf: 'stretch' }}>
         {role === 'learner' && <ExportButton />}
-        <Button variant="secondary" label={t`Check again`} onPress={() => restore.mutate()} />
-        <ErrorText error={restore.error} />
+        <Button
+          variant="secondary"
+          label={t`Check again`}
+          onPress={() => restoreMutation.mutate()}
+        />
+        <ErrorText error={restoreMutation.error} />
         <Button variant="plain" label={t`Sign out`} onPress={() => setIsDialogOpen(true)} />
       </Column>
       {isDialogOpen && (
@@ -36,10 +40,10 @@ export function UnknownAccountScreen(): ReactNode {
           title={t`Sign out for good?`}
           message={t`You won't be able to sign in to this account again. Export anything you want to keep first.`}
           confirmLabel={t`Sign out anyway`}
-          onConfirm={() => signOut.mutate()}
+          onConfirm={() => signOutMutation.mutate()}
           onClose={() => setIsDialogOpen(false)}
         >
-          <ErrorText error={signOut.error} />
+          <ErrorText error={signOutMutation.error} />
         </ConfirmDialog>
       )}
     </MessageScreen>

@@ -23,7 +23,7 @@ export function useRecordRun(): (activity: Activity, run: Run) => Promise<RunOut
     const timeUsedMs = sumBy(stepTimesUsedMs, (usedMs) => usedMs);
     const { score } = scoreRun(activity.steps, seed, moves);
 
-    const before = await loadProgress();
+    const previousProgress = await loadProgress();
     await recordAttempt({
       id: createId(),
       activityId: activity.id,
@@ -35,15 +35,15 @@ export function useRecordRun(): (activity: Activity, run: Run) => Promise<RunOut
       finishedAt: finishedAt.toISOString(),
       localDate: getLocalDate(finishedAt),
     });
-    const after = await loadProgress();
+    const nextProgress = await loadProgress();
 
-    const previousBadgeIds = before.earnedBadges.map((badge) => badge.badgeId);
+    const previousBadgeIds = previousProgress.earnedBadges.map((badge) => badge.badgeId);
     return {
       score,
       timeBonus: calculatePoints(activity, score, timeUsedMs).timeBonus,
-      addedPoints: after.totalPoints - before.totalPoints,
-      totalPoints: after.totalPoints,
-      newBadgeIds: after.earnedBadges
+      addedPoints: nextProgress.totalPoints - previousProgress.totalPoints,
+      totalPoints: nextProgress.totalPoints,
+      newBadgeIds: nextProgress.earnedBadges
         .map((badge) => badge.badgeId)
         .filter((badgeId) => !previousBadgeIds.includes(badgeId)),
     };

@@ -4,7 +4,7 @@ import { createStore, useStore, type StoreApi } from 'zustand';
 import type { AccountSession } from '@/session/account-session';
 import { useSession } from '@/session/use-session';
 
-export type BudgetTab = 'entries' | 'categories' | 'goals';
+type BudgetTab = 'entries' | 'categories' | 'goals';
 
 export interface Notice {
   message: string;

@@ -5,7 +5,7 @@ import {
   convertQuestionToStep,
   findOfferedCheckUp,
   getCheckUpForm,
-  markAnswers,
+  scoreAnswers,
 } from '@money-quests/rules/review';
 import type { ReactNode } from 'react';
 import { useAccount } from '@/features/account';
@@ -44,7 +44,7 @@ export function CheckUpScreen(): ReactNode {
       steps={steps}
       stepTimeLimitsMs={null}
       showsFeedback={false}
-      finishRun={(run) => recordReview(kind, markAnswers(COURSE, questions, steps, run.moves))}
+      finishRun={(run) => recordReview(kind, scoreAnswers(COURSE, questions, steps, run.moves))}
     />
   );
 }

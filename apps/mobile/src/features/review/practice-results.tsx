@@ -28,6 +28,11 @@ export function PracticeResults({ answers, activeIdsAtStart }: PracticeResultsPr
   const correctCount = answers.filter((answer) => answer.isCorrect).length;
   const questionCount = answers.length;
 
+  function quoteBelief({ misconceptionId }: ReviewAnswer): string {
+    const { belief } = getItemById(COURSE.misconceptions, misconceptionId);
+    return t`“${belief}”`;
+  }
+
   function renderTag({ misconceptionId, isCorrect }: ReviewAnswer): ReactNode {
     if (!isCorrect)
       return <Tag status="warning" icon={RotateCcw} label={t`This one will come back`} />;
@@ -63,9 +68,7 @@ export function PracticeResults({ answers, activeIdsAtStart }: PracticeResultsPr
           gap="xs"
           align="flex-start"
         >
-          <Text variant="smallStrong">
-            “{getItemById(COURSE.misconceptions, answer.misconceptionId).belief}”
-          </Text>
+          <Text variant="smallStrong">{quoteBelief(answer)}</Text>
           {renderTag(answer)}
         </Panel>
       ))}

@@ -6,7 +6,7 @@ import { deriveSeed } from '@money-quests/rules/random';
 import {
   convertQuestionToStep,
   getLearnerSeed,
-  markAnswers,
+  scoreAnswers,
   planPracticeRound,
 } from '@money-quests/rules/review';
 import { Redirect } from 'expo-router';
@@ -42,9 +42,9 @@ export function PracticeScreen(): ReactNode {
   });
 
   async function finishRun(run: Run): Promise<void> {
-    const markedAnswers = markAnswers(COURSE, round.questions, round.steps, run.moves);
-    await recordReview('practice', markedAnswers);
-    setAnswers(markedAnswers);
+    const scoredAnswers = scoreAnswers(COURSE, round.questions, round.steps, run.moves);
+    await recordReview('practice', scoredAnswers);
+    setAnswers(scoredAnswers);
   }
 
   if (round.steps.length === 0) return <Redirect href="/home" />;

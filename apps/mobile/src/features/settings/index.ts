@@ -1,1 +1,1 @@
-export { useSettings, type Settings } from './use-settings';
+export { useSettings } from './use-settings';

@@ -11,7 +11,7 @@ export function LeaderboardToggle(): ReactNode {
   const { sharedStore } = useServices();
   const account = useAccount();
   const updateAccount = useUpdateAccount();
-  const update = useMutation({
+  const updateMutation = useMutation({
     // Mutations that share a scope run in order, so the last press wins on the server too.
     scope: { id: 'leaderboard-visibility' },
     async mutationFn(isOnGlobalLeaderboard: boolean) {
@@ -24,10 +24,12 @@ export function LeaderboardToggle(): ReactNode {
       <ToggleRow
         label={t`Show me on the global leaderboard`}
         description={t`Your group's leaderboard always shows you.`}
-        isChecked={update.isPending ? update.variables : account.isOnGlobalLeaderboard}
-        onChange={update.mutate}
+        isChecked={
+          updateMutation.isPending ? updateMutation.variables : account.isOnGlobalLeaderboard
+        }
+        onChange={updateMutation.mutate}
       />
-      <ErrorText error={update.error} />
+      <ErrorText error={updateMutation.error} />
     </>
   );
 }

@@ -25,7 +25,7 @@ const TOGGLES = [
 export function SettingsSection(): ReactNode {
   const { t } = useLingui();
   const { settings, updateSettings } = useSettings();
-  const update = useMutation({ mutationFn: updateSettings });
+  const updateMutation = useMutation({ mutationFn: updateSettings });
   return (
     <Section title={t`Settings`}>
       {TOGGLES.map(({ name, label, description }) => (
@@ -34,10 +34,10 @@ export function SettingsSection(): ReactNode {
           label={t(label)}
           description={t(description)}
           isChecked={settings[name]}
-          onChange={(isChecked) => update.mutate({ [name]: isChecked })}
+          onChange={(isChecked) => updateMutation.mutate({ [name]: isChecked })}
         />
       ))}
-      <ErrorText error={update.error} />
+      <ErrorText error={updateMutation.error} />
       <LeaderboardToggle />
     </Section>
   );

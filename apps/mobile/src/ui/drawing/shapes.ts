@@ -1,6 +1,6 @@
 import { PAINT } from '../tokens';
 
-export const OUTLINE_WIDTH = 2;
+const OUTLINE_WIDTH = 2;
 
 /** The attributes of one SVG path. */
 export interface Shape {
@@ -52,7 +52,7 @@ export function drawOutlinedLine(d: string, color: string, width: number): Shape
   return [drawLine(d, PAINT.ink, width + 3.5), drawLine(d, color, width)];
 }
 
-interface Placement {
+interface Transform {
   x?: number;
   y?: number;
   scale?: number;
@@ -60,9 +60,9 @@ interface Placement {
 }
 
 /** Scales and rotates `children` about their origin, then moves the origin to (x, y). */
-export function placeDrawing(
+export function transformDrawing(
   children: Drawing,
-  { x = 0, y = 0, scale = 1, rotation = 0 }: Placement,
+  { x = 0, y = 0, scale = 1, rotation = 0 }: Transform,
 ): ShapeGroup {
   return { transform: `translate(${x} ${y}) rotate(${rotation}) scale(${scale})`, children };
 }

@@ -8,7 +8,7 @@ import { chooseBadHabitMove, chooseIdleMove, chooseSensibleMove } from './strate
 
 export * from './debts.ts';
 export type { DebtId, MonthEvent, RefinanceTerms } from './level.ts';
-export { listMonthEndCharges, QUICK_LOAN_FEE_CENTS, sumCharges } from './months.ts';
+export { listMonthEndCharges, sumCharges } from './months.ts';
 export type * from './state.ts';
 
 /** All of a month's payments count as one planning decision, however many presses they take. */

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { removeDuplicates } from '../../collections/index.ts';
+import { hasDuplicates } from '../../collections/index.ts';
 import {
   centsSchema,
   characterIdSchema,
@@ -51,10 +51,6 @@ const eventSchema = z.strictObject({
   refinance: refinanceTermsSchema.optional(),
 });
 export type MonthEvent = z.infer<typeof eventSchema>;
-
-function hasDuplicates(values: readonly unknown[]): boolean {
-  return removeDuplicates(values).length < values.length;
-}
 
 export const hydraLevelSchema = baseLevelSchema
   .extend({

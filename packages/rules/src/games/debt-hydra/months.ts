@@ -4,7 +4,7 @@ import { getInterestCents, getMinimumPaymentCents, listOutstandingDebts } from '
 import type { MonthEvent } from './level.ts';
 import type { Charge, Debt, HydraObservation, HydraState } from './state.ts';
 
-export const QUICK_LOAN_FEE_CENTS = 1500;
+const QUICK_LOAN_FEE_CENTS = 1500;
 
 const EMPTY_QUICK_LOAN: Debt = {
   id: 'quick-loan',

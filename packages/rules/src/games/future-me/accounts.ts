@@ -33,10 +33,7 @@ export function depositPay(balancesCents: Balances, payCents: number, rule: Savi
   };
 }
 
-export function calculateLeakCents(
-  { leakThresholdCents }: FutureMeLevel,
-  easyCents: number,
-): number {
+function calculateLeakCents({ leakThresholdCents }: FutureMeLevel, easyCents: number): number {
   if (leakThresholdCents === null) return 0;
   return Math.floor(Math.max(0, easyCents - leakThresholdCents) / 2);
 }

@@ -8,7 +8,7 @@ const PERIOD_COUNT = 3;
 export const MONTH_COUNT = MONTHS_PER_PERIOD * PERIOD_COUNT;
 const GOAL_COUNT = 3;
 
-export const GOAL_ICONS = [
+const GOAL_ICONS = [
   'ticket',
   'gift',
   'shoes',

@@ -137,7 +137,7 @@ function listTalkPhaseMoves(observation: KitchenTableObservation): KitchenTableM
   return moves;
 }
 
-export function listCommitmentResponses(state: VisibleState): CommitmentResponse[] {
+function listCommitmentResponses(state: VisibleState): CommitmentResponse[] {
   return canKeepCommitment(state) ? ['keep', 'renegotiate', 'break'] : ['renegotiate', 'break'];
 }
 

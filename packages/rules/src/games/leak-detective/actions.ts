@@ -128,7 +128,7 @@ export function applyDispute(state: LeakDetectiveState, chargeIndex: number): Le
 }
 
 export function applyNote(state: LeakDetectiveState): LeakDetectiveState {
-  if (!state.pendingPurchase) throw new RangeError('pendingPurchase is null');
+  if (!state.pendingPurchase) throw new RangeError('move "note" requires a pendingPurchase');
   return {
     ...state,
     pendingPurchase: null,

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { removeDuplicates } from '../../collections/index.ts';
+import { hasDuplicates } from '../../collections/index.ts';
 import { centsSchema, characterIdSchema, idSchema, textSchema } from '../../curriculum/index.ts';
 import { sumBy } from '../../math/index.ts';
 import { baseLevelSchema } from '../game-rules.ts';
@@ -8,7 +8,7 @@ export const DAY_COUNT = 7;
 const MAX_SUSPECTS_PER_CASE = 5;
 const MAX_CHARGES_PER_CASE = 6;
 
-export const APP_ICONS = [
+const APP_ICONS = [
   'book',
   'bus',
   'camera',
@@ -28,7 +28,6 @@ export type AppIcon = (typeof APP_ICONS)[number];
 
 /** `unused` and `used` are recurring charges. Only an `unused` one should be cancelled. */
 export const SUSPECT_KINDS = ['oneOff', 'unused', 'used'] as const;
-export type SuspectKind = (typeof SUSPECT_KINDS)[number];
 
 const messageSchema = textSchema.max(95);
 const countSchema = z.int().nonnegative();
@@ -135,10 +134,7 @@ export const leakDetectiveLevelSchema = baseLevelSchema
       message: 'cashPurchases must cover the cashPurchaseCount of all cases',
     },
   )
-  .refine(
-    ({ suspects }) => removeDuplicates(suspects.map(({ id }) => id)).length === suspects.length,
-    {
-      message: 'each suspect needs a unique id',
-    },
-  );
+  .refine(({ suspects }) => !hasDuplicates(suspects.map(({ id }) => id)), {
+    message: 'each suspect needs a unique id',
+  });
 export type LeakDetectiveLevel = z.infer<typeof leakDetectiveLevelSchema>;

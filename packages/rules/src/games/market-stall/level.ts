@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { centsSchema, characterIdSchema, idSchema, textSchema } from '../../curriculum/index.ts';
 import { baseLevelSchema } from '../game-rules.ts';
 
-export const WEATHER_IDS = ['rain', 'cloud', 'sun', 'festival'] as const;
+const WEATHER_IDS = ['rain', 'cloud', 'sun', 'festival'] as const;
 export type WeatherId = (typeof WEATHER_IDS)[number];
 
 /** The number of days in the cash forecast, including the current day. */

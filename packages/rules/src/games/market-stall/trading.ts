@@ -3,7 +3,7 @@ import type { WeatherId } from './level.ts';
 import { PRICES_CENTS, type Market, type PriceCents, type Sales, type TradePlan } from './state.ts';
 
 export const CRATE_SIZE = 5;
-export const MAX_STOCK_COUNT = 30;
+const MAX_STOCK_COUNT = 30;
 export const USUAL_CRATE_PRICE_CENTS = 1000;
 /** The largest difference between the actual and the expected buyer count. */
 export const MAX_BUYER_COUNT_OFFSET = 3;

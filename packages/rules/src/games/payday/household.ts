@@ -2,8 +2,8 @@ import { clamp } from '../../math/index.ts';
 import { MAX_MOOD } from './level.ts';
 import { JAR_IDS, type EventMove, type Household, type PaydayEvent } from './state.ts';
 
-export const TRANSFER_MOOD_COST = 1;
-export const SKIPPED_NEED_MOOD_COST = 1;
+const TRANSFER_MOOD_COST = 1;
+const SKIPPED_NEED_MOOD_COST = 1;
 
 export interface EventEffect {
   costCents: number;

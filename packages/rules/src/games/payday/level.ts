@@ -5,7 +5,7 @@ import { baseLevelSchema } from '../game-rules.ts';
 export const WEEK_COUNT = 4;
 export const MAX_MOOD = 10;
 
-export const EVENT_ICONS = [
+const EVENT_ICONS = [
   'bus',
   'food',
   'phone',

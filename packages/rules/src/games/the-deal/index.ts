@@ -9,7 +9,7 @@ import { chooseBadHabitMove, chooseIdleMove, chooseSensibleMove } from './strate
 
 export * from './costs.ts';
 export type { ItemId, Purchase, SellerId } from './level.ts';
-export { findRivalQuote, isOfferOpen, listRequests, REFUSAL_LIMIT } from './negotiation.ts';
+export { findRivalQuote, isOfferOpen, listRequests } from './negotiation.ts';
 export { getSavedCents, wasFallbackCheapest } from './outcome.ts';
 export type * from './state.ts';
 

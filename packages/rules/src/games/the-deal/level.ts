@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { removeDuplicates } from '../../collections/index.ts';
+import { hasDuplicates } from '../../collections/index.ts';
 import { centsSchema, characterIdSchema, textSchema } from '../../curriculum/index.ts';
 import { baseLevelSchema } from '../game-rules.ts';
 
@@ -53,12 +53,9 @@ const purchaseSchema = z
         }),
       )
       .min(1)
-      .refine(
-        (sellers) => removeDuplicates(sellers.map(({ id }) => id)).length === sellers.length,
-        {
-          message: 'each seller id must be unique within a purchase',
-        },
-      ),
+      .refine((sellers) => !hasDuplicates(sellers.map(({ id }) => id)), {
+        message: 'each seller id must be unique within a purchase',
+      }),
   })
   .refine(
     (purchase) => purchase.basePriceCents >= MIN_INCREMENTS_PER_PRICE * purchase.incrementCents,

@@ -9,7 +9,7 @@ import type {
 } from './state.ts';
 
 /** A seller closes after refusing this many requests. */
-export const REFUSAL_LIMIT = 2;
+const REFUSAL_LIMIT = 2;
 /** The discounts that the player can request, in increments. */
 export const DISCOUNT_INCREMENTS = { small: 1, medium: 3, large: 5 };
 const LARGE_MARGIN_INCREMENTS = 4;

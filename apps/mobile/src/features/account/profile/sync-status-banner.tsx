@@ -16,7 +16,7 @@ export function SyncStatusBanner(): ReactNode {
   const { database } = useServices();
   const { accountId, syncEngine } = useSession();
   const status = useSyncStatus();
-  const resend = useMutation({
+  const resendMutation = useMutation({
     async mutationFn() {
       await requeueRejectedItems(database, accountId);
       await syncEngine.synchronize();
@@ -48,8 +48,8 @@ export function SyncStatusBanner(): ReactNode {
       <Button
         variant="secondary"
         label={t`Send now`}
-        isLoading={resend.isPending}
-        onPress={() => resend.mutate()}
+        isLoading={resendMutation.isPending}
+        onPress={() => resendMutation.mutate()}
       />
     </Banner>
   );

@@ -16,14 +16,20 @@ export function RecoveryCodeScreen(): ReactNode {
   const { sessionManager } = useServices();
   const { unconfirmedRecoveryCode } = useSessionState();
   const [isSaved, setIsSaved] = useState(false);
-  const confirmation = useMutation({ mutationFn: () => sessionManager.confirmRecoveryCode() });
+  const confirmationMutation = useMutation({
+    mutationFn: () => sessionManager.confirmRecoveryCode(),
+  });
 
   if (unconfirmedRecoveryCode === undefined) return null;
   return (
     <Screen
       title={t`Your recovery code`}
       footer={
-        <Button label={t`Continue`} isDisabled={!isSaved} onPress={() => confirmation.mutate()} />
+        <Button
+          label={t`Continue`}
+          isDisabled={!isSaved}
+          onPress={() => confirmationMutation.mutate()}
+        />
       }
     >
       <Text>
@@ -37,7 +43,7 @@ export function RecoveryCodeScreen(): ReactNode {
           isChecked={isSaved}
           onChange={setIsSaved}
         />
-        <ErrorText error={confirmation.error} />
+        <ErrorText error={confirmationMutation.error} />
       </Panel>
     </Screen>
   );

@@ -4,7 +4,7 @@ import {
   drawLine,
   drawOutlinedLine,
   drawShape,
-  placeDrawing,
+  transformDrawing,
   type Drawing,
 } from '@/ui/drawing/shapes';
 import { ENAMELS, PAINT } from '@/ui/tokens';
@@ -18,9 +18,9 @@ function drawJar(color: string): Drawing {
 }
 
 export const THREE_JARS: Drawing = [
-  placeDrawing(drawJar(PAINT.leaf), { y: -16 }),
-  placeDrawing(drawJar(ENAMELS.blue.base), { x: -15, y: 13 }),
-  placeDrawing(drawJar(PAINT.coral), { x: 15, y: 13 }),
+  transformDrawing(drawJar(PAINT.leaf), { y: -16 }),
+  transformDrawing(drawJar(ENAMELS.blue.base), { x: -15, y: 13 }),
+  transformDrawing(drawJar(PAINT.coral), { x: 15, y: 13 }),
 ];
 
 export const MAGNIFIED_RECEIPT: Drawing = [
@@ -49,7 +49,7 @@ export const ALARM_CLOCK: Drawing = [
 ];
 
 export const SNEAKER: Drawing = [
-  placeDrawing(
+  transformDrawing(
     [
       drawLine('M-32-8H-26M-34 0H-27M-32 8H-28', PAINT.cream, 2.4),
       drawShape('M-21 10V-20Q-12-15-2-22C0-8 10-3 21-1Q29 1 29 10Z', PAINT.coral),
@@ -66,7 +66,7 @@ export const SNEAKER: Drawing = [
 
 export const CUT_PRICE_TAG: Drawing = [
   drawLine('M12-10Q6-18 14-30', PAINT.cream),
-  placeDrawing(
+  transformDrawing(
     [
       drawShape('M0-20L12-9V18H-12V-9Z', PAINT.gold),
       drawShape(getCirclePath(0, -11, 2), PAINT.cream, 1.3),

@@ -12,7 +12,7 @@ import {
   drawOutlinedLine,
   drawShade,
   drawShape,
-  placeDrawing,
+  transformDrawing,
   type Drawing,
 } from '@/ui/drawing/shapes';
 import { ENAMELS, PAINT } from '@/ui/tokens';
@@ -21,7 +21,7 @@ const { red } = ENAMELS;
 const OPEN_LETTERS_PATH = `${getEllipsePath(-17, 5, 4, 6)}M-8 11V-1h3a3.400 3.400 0 0 1 0 7h-3M9-1H3V11H9M3 5H8M14 11V-1L21 11V-1`;
 
 export const OPEN_SIGN: Drawing = [
-  placeDrawing(
+  transformDrawing(
     [
       drawLine('M-17-8L0-25L17-8', PAINT.cream),
       drawShape(getCirclePath(0, -25, 3.5), PAINT.gold, 1.6),

@@ -37,7 +37,7 @@ export function FormScreen<Values extends FieldValues, Output>({
   const { t } = useLingui();
   const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const { isDirty, errors } = useFormState({ control: form.control });
-  const hasOnlyDateError = Object.keys(errors).join() === 'date';
+  const hasOnlyDateError = 'date' in errors && Object.keys(errors).length === 1;
   const [blockedExit, setBlockedExit] = useState<{ repeat: () => void } | null>(null);
   const [isDiscarded, setIsDiscarded] = useState(false);
   usePreventRemove(isDirty && !isFinished && !isDiscarded, setBlockedExit);

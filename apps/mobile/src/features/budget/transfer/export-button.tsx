@@ -13,14 +13,14 @@ import { Column } from '@/ui/layout';
 import { ProgressBar } from '@/ui/progress-bar';
 import { loadBudget } from '../storage/whole-budget';
 import { useToday } from '../use-today';
-import { useProgress } from './use-progress';
+import { useTransferProgress } from './use-transfer-progress';
 
 export function ExportButton(): ReactNode {
   const { t } = useLingui();
   const { database } = useServices();
   const { accountId } = useSession();
   const today = useToday();
-  const { percent, startPhase } = useProgress();
+  const { percent, startPhase } = useTransferProgress();
 
   async function exportBudget(): Promise<void> {
     const budget = await loadBudget(database, accountId, startPhase(0, 50));

@@ -20,7 +20,7 @@ import { useImport } from './use-import';
 export function ImportScreen(): ReactNode {
   const { t } = useLingui();
   const { review, commit, percent } = useImport();
-  const pick = useMutation({
+  const pickMutation = useMutation({
     mutationFn: pickFile,
     onSuccess(file) {
       commit.reset();
@@ -63,7 +63,7 @@ export function ImportScreen(): ReactNode {
 
   const footer = (
     <>
-      <ErrorText error={pick.error ?? review.error ?? commit.error} />
+      <ErrorText error={pickMutation.error ?? review.error ?? commit.error} />
       {plan && (
         <Button
           label={t`Import`}
@@ -73,7 +73,7 @@ export function ImportScreen(): ReactNode {
       <Button
         variant={review.isSuccess ? 'secondary' : 'primary'}
         label={review.isSuccess ? t`Choose another file` : t`Choose a file`}
-        onPress={() => pick.mutate()}
+        onPress={() => pickMutation.mutate()}
       />
     </>
   );

@@ -40,7 +40,7 @@ function ProblemRow({ problem }: { problem: FileProblem }): ReactNode {
         </Text>
       )}
       {value ? (
-        <Text variant="small" tone="textMuted" numberOfLines={2}>{`“${value}”`}</Text>
+        <Text variant="small" tone="textMuted" numberOfLines={2}>{t`“${value}”`}</Text>
       ) : null}
       <Text>{t(PROBLEM_MESSAGES[code])}</Text>
     </Panel>

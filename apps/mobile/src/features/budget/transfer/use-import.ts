@@ -16,7 +16,7 @@ import { useSession } from '@/session/use-session';
 import { insertBudget, loadBudget } from '../storage/whole-budget';
 import { useBudgetMutation, type BudgetMutation } from '../use-budget-mutation';
 import { useToday } from '../use-today';
-import { useProgress } from './use-progress';
+import { useTransferProgress } from './use-transfer-progress';
 
 interface ReviewRequest extends FileAnswers {
   file: PickedFile;
@@ -39,7 +39,7 @@ export function useImport(): Import {
   const { database, createId } = useServices();
   const { accountId } = useSession();
   const today = useToday();
-  const { percent, startPhase } = useProgress();
+  const { percent, startPhase } = useTransferProgress();
 
   async function reviewFile({ file, ...answers }: ReviewRequest): Promise<Review> {
     if (file.sizeBytes > MAX_BUDGET_FILE_BYTES) {

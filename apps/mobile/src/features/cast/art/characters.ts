@@ -6,7 +6,7 @@ import { OUTFIT_ART } from '@/features/avatar/art/outfits';
 import { drawPortrait, type Appearance } from '@/features/avatar/art/portrait';
 import { drawFringe } from '@/features/avatar/art/straight-hair';
 import { drawBoxBraids, drawPuffs } from '@/features/avatar/art/textured-hair';
-import { placeDrawing, type Drawing } from '@/ui/drawing/shapes';
+import { transformDrawing, type Drawing } from '@/ui/drawing/shapes';
 import { ENAMELS, PAINT } from '@/ui/tokens';
 import * as accessories from './cast-accessories';
 import * as hairstyles from './cast-hairstyles';
@@ -92,5 +92,5 @@ const CHARACTERS: Record<CharacterId, Appearance & { isChild?: boolean }> = {
 export function drawCharacter(characterId: CharacterId, expression: Expression): Drawing {
   const character = CHARACTERS[characterId];
   const portrait = drawPortrait(character, expression);
-  return character.isChild ? [placeDrawing(portrait, CHILD_PLACEMENT)] : portrait;
+  return character.isChild ? [transformDrawing(portrait, CHILD_PLACEMENT)] : portrait;
 }

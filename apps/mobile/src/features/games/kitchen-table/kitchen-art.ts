@@ -13,7 +13,7 @@ import {
   drawOutlinedLine,
   drawShade,
   drawShape,
-  placeDrawing,
+  transformDrawing,
   type Drawing,
 } from '@/ui/drawing/shapes';
 import { ENAMELS, PAINT } from '@/ui/tokens';
@@ -50,10 +50,10 @@ export const ROOM: Drawing = [
     ENAMELS.blue.base,
     0.3,
   ),
-  placeDrawing(WINDOW, { x: -22, y: 44 }),
-  placeDrawing(SHELF, { x: 294, y: 70 }),
-  placeDrawing(LAMP, { x: 110 }),
-  placeDrawing(LAMP, { x: 220 }),
+  transformDrawing(WINDOW, { x: -22, y: 44 }),
+  transformDrawing(SHELF, { x: 294, y: 70 }),
+  transformDrawing(LAMP, { x: 110 }),
+  transformDrawing(LAMP, { x: 220 }),
 ];
 
 export const WOOD_GRAIN_VIEW_BOX = '0 0 330 180';
@@ -77,8 +77,8 @@ const BISCUIT_PLATE: Drawing = [
 
 export const PLACE_SETTING_VIEW_BOX = '0 0 200 56';
 export const PLACE_SETTING: Drawing = [
-  placeDrawing(BISCUIT_PLATE, { x: 60, y: 28 }),
-  placeDrawing(TEACUP, { x: 146, y: 28 }),
+  transformDrawing(BISCUIT_PLATE, { x: 60, y: 28 }),
+  transformDrawing(TEACUP, { x: 146, y: 28 }),
 ];
 
 export const CLOUD_VIEW_BOX = '0 0 100 44';
@@ -120,10 +120,10 @@ export function drawBillPile(sheetCount: number): Drawing {
   const sheetPath = 'M-22 -9H22L30 9H-30Z';
   if (sheetCount === 0) {
     const tick = drawOutlinedLine('M-11 -12L-3 -2L14 -24', PAINT.leaf, 5);
-    return [placeDrawing([drawShape(sheetPath, PAINT.white), ...tick], { x: 40, y: 40 })];
+    return [transformDrawing([drawShape(sheetPath, PAINT.white), ...tick], { x: 40, y: 40 })];
   }
   return createRange(sheetCount).map((index) =>
-    placeDrawing(
+    transformDrawing(
       [
         drawShape(sheetPath, index % 3 === 1 ? PAINT.pink : PAINT.white, 1.4),
         drawLine('M-17 -4H2M-19 0H0M-21 4H-4', PAINT.slate, 1.2),

@@ -1,7 +1,7 @@
 import { createRange } from '@money-quests/rules/collections';
 import type { ReactNode } from 'react';
 import { Illustration } from '@/ui/drawing/illustration';
-import { drawShape, placeDrawing } from '@/ui/drawing/shapes';
+import { drawShape, transformDrawing } from '@/ui/drawing/shapes';
 import { ENAMELS, PAINT } from '@/ui/tokens';
 
 const HEART_PATH = 'M6 10.5L1.8 6Q0 3.5 2 2Q4.5 0.5 6 3.2Q7.5 0.5 10 2Q12 3.5 10.2 6Z';
@@ -21,7 +21,7 @@ export function TrustHearts({
 }: TrustHeartsProps): ReactNode {
   const drawing = createRange(totalCount).map((index) => {
     const color = index < filledCount ? ENAMELS.red.base : PAINT.white;
-    return placeDrawing([drawShape(HEART_PATH, color, 1)], { x: index * HEART_UNITS });
+    return transformDrawing([drawShape(HEART_PATH, color, 1)], { x: index * HEART_UNITS });
   });
   return (
     <Illustration

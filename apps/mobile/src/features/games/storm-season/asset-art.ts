@@ -6,7 +6,7 @@ import {
   drawOutlinedLine,
   drawShade,
   drawShape,
-  placeDrawing,
+  transformDrawing,
   type Drawing,
 } from '@/ui/drawing/shapes';
 import { ENAMELS, PAINT } from '@/ui/tokens';
@@ -82,5 +82,8 @@ const DEBRIS: Drawing = [
 
 export function drawAsset({ id, isBroken }: Asset): Drawing {
   if (!isBroken) return ASSET_DRAWINGS[id];
-  return [placeDrawing(ASSET_DRAWINGS[id], { x: 17, y: -1, rotation: 18, scale: 0.9 }), ...DEBRIS];
+  return [
+    transformDrawing(ASSET_DRAWINGS[id], { x: 17, y: -1, rotation: 18, scale: 0.9 }),
+    ...DEBRIS,
+  ];
 }

@@ -17,7 +17,7 @@ import { DRAW_DURATION_MS } from './weather-layers';
 const ART_SIZE = 62;
 const IMPACT_DELAY_MS = 1.6 * DRAW_DURATION_MS;
 
-export interface AssetBadge {
+interface AssetBadge {
   icon: LucideIcon;
   text: string;
   color: string;

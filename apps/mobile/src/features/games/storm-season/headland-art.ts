@@ -11,7 +11,7 @@ import {
   drawLine,
   drawShade,
   drawShape,
-  placeDrawing,
+  transformDrawing,
   type Drawing,
 } from '@/ui/drawing/shapes';
 import { ENAMELS, PAINT } from '@/ui/tokens';
@@ -60,9 +60,9 @@ export const CLIFF: Drawing = [
   drawShape(getArchPath(96, 76, 34, 48), PAINT.woodShade),
   drawFill(getArchPath(102, 83, 22, 41), PAINT.ink),
   drawShape('M150 62H184V68H156Z', PAINT.woodShade, 1.5),
-  placeDrawing(GULL, { x: 154, y: 42 }),
+  transformDrawing(GULL, { x: 154, y: 42 }),
   drawShape('M22 124Q22 94 44 96Q66 94 70 124Z', PAINT.slate),
-  placeDrawing(CRAB, { x: 45, y: 91 }),
+  transformDrawing(CRAB, { x: 45, y: 91 }),
 ];
 
 export const LIGHTHOUSE_VIEW_BOX = '0 0 36 84';
@@ -95,9 +95,9 @@ const CLOUD_PATH = 'M0 24Q-2 12 12 12Q16 -2 32 2Q44 -4 52 10Q68 8 68 24Z';
 export function drawClouds(color: string): Drawing {
   const cloud = [drawShape(CLOUD_PATH, color, 1.5)];
   return [
-    placeDrawing(cloud, { x: 128, y: 10, scale: 0.7 }),
-    placeDrawing(cloud, { x: 222, y: 2, scale: 0.55 }),
-    placeDrawing(cloud, { x: -16, y: 56, scale: 0.6 }),
+    transformDrawing(cloud, { x: 128, y: 10, scale: 0.7 }),
+    transformDrawing(cloud, { x: 222, y: 2, scale: 0.55 }),
+    transformDrawing(cloud, { x: -16, y: 56, scale: 0.6 }),
   ];
 }
 

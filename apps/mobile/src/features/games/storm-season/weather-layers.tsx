@@ -85,7 +85,7 @@ const RAISED_SEA_HEIGHTS: Partial<Record<WeatherId, number>> = { tide: 74, flood
 const SWELL_KEYFRAMES: CSSAnimationKeyframes = { '50%': { transform: [{ translateX: 14 }] } };
 
 export function Sea({ weatherId, scale }: WeatherProps & { scale: number }): ReactNode {
-  const height = ((weatherId && RAISED_SEA_HEIGHTS[weatherId]) ?? CALM_SEA_HEIGHT) * scale;
+  const height = (RAISED_SEA_HEIGHTS[weatherId ?? 'sun'] ?? CALM_SEA_HEIGHT) * scale;
   const riseKeyframes = { from: { transform: [{ translateY: height - CALM_SEA_HEIGHT * scale }] } };
   const riseStyle = useKeyframeStyle(riseKeyframes, ARRIVAL_TIMING);
   const swellStyle = useKeyframeStyle(SWELL_KEYFRAMES, { durationMs: 3000, isLooping: true });

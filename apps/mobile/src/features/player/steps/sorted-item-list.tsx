@@ -14,7 +14,8 @@ import { Text } from '@/ui/text';
 function RevealedItem({ state, item }: { state: DragSortState; item: SortItem }): ReactNode {
   const { t } = useLingui();
   const isCorrect = isSortedCorrectly(state, item);
-  const categoryId = (isCorrect && state.categoryIdByItemId[item.id]) || getItemAt(item.answer, 0);
+  const chosenCategoryId = state.categoryIdByItemId[item.id];
+  const categoryId = item.answer.find((id) => id === chosenCategoryId) ?? getItemAt(item.answer, 0);
   const categoryName = getItemById(state.step.categories, categoryId).text;
   return (
     <Column gap="xs" align="flex-start">

@@ -4,7 +4,7 @@ import {
   drawLine,
   drawOutlinedLine,
   drawShape,
-  placeDrawing,
+  transformDrawing,
   type Drawing,
   type Shape,
 } from '@/ui/drawing/shapes';
@@ -54,7 +54,7 @@ export const MARKET_HALL: Drawing = [
   drawLine('M-62-74L-51-92M-48-74L-41-92M62-74L51-92M48-74L41-92', PAINT.leaf, 1.6),
   drawShape(getArchPath(-33, -132, 66, 66), green.shade),
   drawLine(getArchPath(-28.5, -127.5, 57, 57), PAINT.gold, 1.2),
-  placeDrawing(MANGO, { y: -95, scale: 0.85 }),
+  transformDrawing(MANGO, { y: -95, scale: 0.85 }),
   drawShape(
     repeatPath(3, (index) => getArchPath(index * 44 - 61, -56, 34, 56)),
     green.shade,

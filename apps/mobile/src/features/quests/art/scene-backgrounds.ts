@@ -9,7 +9,7 @@ import {
   drawFill,
   drawLine,
   drawShape,
-  placeDrawing,
+  transformDrawing,
   type Drawing,
   type Shape,
 } from '@/ui/drawing/shapes';
@@ -32,11 +32,11 @@ export function drawDaySky(enamel: Enamel): Drawing {
     drawFill(SKY_PATH, enamel.tint),
     ...drawHorizonGlow(PAINT.cream, 0.3),
     drawFill(getCirclePath(-118, -128, 17), PAINT.gold),
-    placeDrawing(CLOUD, { x: -146, y: -112, scale: 0.8 }),
-    placeDrawing(CLOUD, { x: 168, y: -126, scale: 0.8 }),
-    placeDrawing(CLOUD, { x: -350, y: -120 }),
-    placeDrawing(CLOUD, { x: 390, y: -116 }),
-    placeDrawing(GULLS, { x: -84, y: -136, scale: 0.8 }),
+    transformDrawing(CLOUD, { x: -146, y: -112, scale: 0.8 }),
+    transformDrawing(CLOUD, { x: 168, y: -126, scale: 0.8 }),
+    transformDrawing(CLOUD, { x: -350, y: -120 }),
+    transformDrawing(CLOUD, { x: 390, y: -116 }),
+    transformDrawing(GULLS, { x: -84, y: -136, scale: 0.8 }),
   ];
 }
 

@@ -1,5 +1,5 @@
 import { getItemAt } from '@money-quests/rules/collections';
-import { drawLine, placeDrawing, type Drawing, type Shape } from '@/ui/drawing/shapes';
+import { drawLine, transformDrawing, type Drawing, type Shape } from '@/ui/drawing/shapes';
 import { PAINT } from '@/ui/tokens';
 import type { QuestArt } from '../art/quest-art';
 
@@ -54,6 +54,6 @@ export function drawStreet(
   return [
     { ...drawLine(groundMarksPath, PAINT.white), opacity: 0.5 },
     ...drawRoad(streetPath, isReached),
-    placeDrawing(landmarks, { x: landmarkX, y: LANDMARK_BASELINE }),
+    transformDrawing(landmarks, { x: landmarkX, y: LANDMARK_BASELINE }),
   ];
 }

@@ -4,7 +4,7 @@ import {
   drawLine,
   drawShade,
   drawShape,
-  placeDrawing,
+  transformDrawing,
   type Drawing,
 } from '@/ui/drawing/shapes';
 import { ENAMELS, PAINT } from '@/ui/tokens';
@@ -47,18 +47,18 @@ export const HARBOUR_ART: Drawing = [
     { x: 170, y: 28 },
     { x: 430, y: 36 },
     { x: 530, y: 24 },
-  ].map((position) => placeDrawing(CLOUD, position)),
+  ].map((position) => transformDrawing(CLOUD, position)),
   drawFill('M0 130V84Q70 56 130 92T250 130ZM640 130V104Q560 84 500 110T410 130Z', PAINT.lilac),
   ...[PAINT.gold, PAINT.cream, PAINT.coral, PAINT.mint, PAINT.cream, PAINT.orange].map(
-    (color, index) => placeDrawing(drawHouse(color), { x: 4 + index * 29, y: 128 }),
+    (color, index) => transformDrawing(drawHouse(color), { x: 4 + index * 29, y: 128 }),
   ),
-  placeDrawing(LIGHTHOUSE, { x: 560, y: 128 }),
+  transformDrawing(LIGHTHOUSE, { x: 560, y: 128 }),
   drawShape(getRectPath(-4, 126, 648, 50), PAINT.sea),
   drawLine(
     repeatPath(11, (index) => `M${index * 60 + 8} ${136 + (index % 3) * 7}h18`),
     PAINT.sky,
   ),
-  placeDrawing(BOAT, { x: 84, y: 148 }),
+  transformDrawing(BOAT, { x: 84, y: 148 }),
 ];
 
 export const BODY_VIEW_BOX = '0 0 340 44';

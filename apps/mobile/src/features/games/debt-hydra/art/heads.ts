@@ -7,7 +7,7 @@ import {
   drawOutlinedLine,
   drawShade,
   drawShape,
-  placeDrawing,
+  transformDrawing,
   type Drawing,
 } from '@/ui/drawing/shapes';
 import { ENAMELS, PAINT } from '@/ui/tokens';
@@ -24,7 +24,7 @@ const HEAD_STYLES: Record<DebtId, { skin: string; fin: string; accessory: Drawin
     skin: PAINT.leaf,
     fin: PAINT.gold,
     accessory: [
-      placeDrawing(
+      transformDrawing(
         [
           drawShape(getRectPath(-9, -30, 18, 30), PAINT.slate),
           drawFill(getRectPath(-6, -26, 12, 21), PAINT.sky),
@@ -38,7 +38,7 @@ const HEAD_STYLES: Record<DebtId, { skin: string; fin: string; accessory: Drawin
     skin: PAINT.coral,
     fin: PAINT.mint,
     accessory: [
-      placeDrawing(
+      transformDrawing(
         [
           drawShape(getRectPath(-18, -23, 36, 23), ENAMELS.blue.base),
           drawFill(getRectPath(-13, -17, 8, 6), PAINT.gold),

@@ -12,7 +12,7 @@ import {
   drawLine,
   drawOutlinedLine,
   drawShape,
-  placeDrawing,
+  transformDrawing,
   type Drawing,
 } from '@/ui/drawing/shapes';
 import { ENAMELS, PAINT, type Enamel } from '@/ui/tokens';
@@ -49,8 +49,8 @@ export const STREET_ART: Drawing = [
     PAINT.cream,
     0.6,
   ),
-  ...[80, 190, 560].map((x) => placeDrawing(TREE, { x, y: 200 })),
-  ...[36, 440, 604].map((x) => placeDrawing(STREET_LAMP, { x, y: 200 })),
+  ...[80, 190, 560].map((x) => transformDrawing(TREE, { x, y: 200 })),
+  ...[36, 440, 604].map((x) => transformDrawing(STREET_LAMP, { x, y: 200 })),
 ];
 
 function drawAwning({ base }: Enamel): Drawing {

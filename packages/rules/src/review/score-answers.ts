@@ -4,11 +4,11 @@ import type { ReviewAnswer } from '../progress/index.ts';
 import { scoreStep, type Step } from '../steps/index.ts';
 import type { Question } from './question.ts';
 
-/** The seed only orders the options of a choice step, so marking does not depend on it. */
-const MARKING_SEED = 0;
+/** The seed only orders the options of a choice step, so the score does not depend on it. */
+const SCORING_SEED = 0;
 
 /** `steps` and `moves` are in the order of `questions`. */
-export function markAnswers(
+export function scoreAnswers(
   course: Course,
   questions: readonly Question[],
   steps: readonly Step[],
@@ -17,7 +17,7 @@ export function markAnswers(
   return questions.map((question, index) => {
     const { score, misconceptionIds } = scoreStep(
       getItemAt(steps, index),
-      MARKING_SEED,
+      SCORING_SEED,
       getItemAt(moves, index),
     );
     return {

@@ -1,13 +1,13 @@
 import type { ReportProgress } from '@money-quests/rules/budget';
 import { useState } from 'react';
 
-interface Progress {
+interface TransferProgress {
   percent: number;
   /** Shows `startPercent` and returns a reporter that advances from there to `endPercent`. */
   startPhase: (startPercent: number, endPercent: number) => ReportProgress;
 }
 
-export function useProgress(): Progress {
+export function useTransferProgress(): TransferProgress {
   const [percent, setPercent] = useState(0);
 
   function startPhase(startPercent: number, endPercent: number): ReportProgress {
