@@ -1,5 +1,6 @@
 import type { CharacterId } from '@money-quests/rules/curriculum';
 import type { ReactNode } from 'react';
+import { ReadAloud } from '@/features/player/read-aloud';
 import { SpeakerTile } from '@/features/player/speech-panel';
 import { Appear } from '@/ui/appear';
 import { Row } from '@/ui/layout';
@@ -13,8 +14,11 @@ export function CoachTip({ speaker, text }: { speaker: CharacterId; text: string
     <Appear key={text}>
       <Row>
         <SpeakerTile speaker={speaker} expression="happy" size={36} />
-        <Text variant="smallStrong">{text}</Text>
+        <Text testID="coach-tip" variant="smallStrong">
+          {text}
+        </Text>
       </Row>
+      <ReadAloud text={text} />
     </Appear>
   );
 }

@@ -8,6 +8,7 @@ import { FocusTarget } from '@/ui/focus-target';
 import { Column } from '@/ui/layout';
 import { useHaptics } from '@/ui/motion';
 import { Text } from '@/ui/text';
+import { ReadAloud } from './read-aloud';
 
 interface FeedbackPanelProps {
   step: Step;
@@ -31,13 +32,11 @@ export function FeedbackPanel({ step, seed, moves, isTimedOut }: FeedbackPanelPr
   }
 
   const verdict = getVerdict();
+  const title = isTimedOut ? t`Time's up. ${verdict}` : verdict;
   return (
     <Appear effect={isPassed ? 'rise' : 'shake'}>
       <FocusTarget>
-        <Banner
-          status={isPassed ? 'positive' : 'warning'}
-          title={isTimedOut ? t`Time's up. ${verdict}` : verdict}
-        >
+        <Banner status={isPassed ? 'positive' : 'warning'} title={title}>
           <Column gap="sm">
             {mistakes.map(({ subject, explanation }) => (
               <Column key={explanation} gap="none">
@@ -49,6 +48,7 @@ export function FeedbackPanel({ step, seed, moves, isTimedOut }: FeedbackPanelPr
           </Column>
         </Banner>
       </FocusTarget>
+      <ReadAloud text={title} />
     </Appear>
   );
 }

@@ -1,5 +1,5 @@
-import * as Speech from 'expo-speech';
 import { createContext, use, useEffect } from 'react';
+import { speakText } from '@/platform/speech';
 import { useIsForeground } from '@/ui/use-is-foreground';
 
 /** The learner's read-aloud setting. */
@@ -10,9 +10,7 @@ export function ReadAloud({ text }: { text: string }): null {
   const isForeground = useIsForeground();
   const isSpeaking = use(ReadAloudContext) && isForeground;
   useEffect(() => {
-    if (!isSpeaking) return;
-    Speech.speak(text, { language: 'en' });
-    return () => void Speech.stop();
+    if (isSpeaking && text) return speakText(text);
   }, [text, isSpeaking]);
   return null;
 }
