@@ -37,10 +37,11 @@ export function Player({ title, intro, startLabel, input }: PlayerProps): ReactN
   const isForeground = useIsForeground();
   useEffect(() => send({ type: 'setForeground', isForeground }), [isForeground, send]);
 
+  const dialogueTurnIndex = step.kind === 'dialogue' ? getStepMoves(run).length : 0;
   const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
   useEffect(() => {
     scrollRef.current?.scrollTo({ y: 0, animated: false });
-  }, [run.stepIndex, isRevealed]);
+  }, [run.stepIndex, isRevealed, dialogueTurnIndex]);
 
   const moveEventType = getStepRules(step).inputMode === 'draft' ? 'editDraft' : 'playTurn';
   const handleMove = useCallback(
@@ -51,6 +52,8 @@ export function Player({ title, intro, startLabel, input }: PlayerProps): ReactN
   if (snapshot.matches('intro') || snapshot.matches('starting')) {
     return (
       <Screen
+        // The steps need a new ScrollView: react-native-web attaches `scrollRef` only on mount.
+        key="intro"
         title={title}
         backHref="/home"
         footer={<Button label={startLabel} onPress={() => send({ type: 'start' })} />}
