@@ -25,6 +25,19 @@
       #root {
         display: flex;
       }
+      /* Gold inside ink: one of the two has 3:1 contrast against every surface in both themes. */
+      body :focus-visible {
+        outline: 3px solid #ffc53d;
+        outline-offset: -1px;
+        box-shadow:
+          0 0 0 4px #1b2233,
+          inset 0 0 0 2px #1b2233;
+      }
+      /* Headings and messages take focus only so that a screen reader reads them. */
+      body [tabindex='-1']:focus-visible {
+        outline: none;
+        box-shadow: none;
+      }
     </style>
   </head>
   <body>

@@ -1,5 +1,5 @@
 import type { KeyboardEvent } from 'react';
-import type { ViewProps } from 'react-native';
+import type { Insets, ViewProps } from 'react-native';
 
 const MESSAGE_LIFETIME_MS = 5000;
 
@@ -22,6 +22,14 @@ export function moveFocus(element: HTMLElement): void {
 }
 
 export const FOCUS_TARGET_PROPS: ViewProps = { tabIndex: -1 };
+
+/** The arrow keys scroll a view only while it or one of its children has focus. */
+export const SCROLL_REGION_PROPS: Pick<ViewProps, 'tabIndex'> = { tabIndex: 0 };
+
+/** Returns a ScrollView style that keeps a focused control clear of what covers its edges. */
+export function getFocusInsetStyle({ top = 0, bottom = 0 }: Insets): object {
+  return { scrollPaddingTop: top, scrollPaddingBottom: bottom };
+}
 
 /** react-native-web handles the space key only for the button role. */
 export function getSpaceKeyProps(onPress: () => void): object {

@@ -1,4 +1,5 @@
 import { use, type ReactNode } from 'react';
+import { useFontScale } from '@/ui/font-scale';
 import { DarkModeContext, useColors } from '@/ui/theme';
 import { BORDER_WIDTH, MIN_TARGET_SIZE, RADIUS, SPACING, TEXT_VARIANTS } from '@/ui/tokens';
 import type { DatePickerProps } from './date-picker-props';
@@ -11,6 +12,7 @@ export function DatePicker({
   onChange,
 }: DatePickerProps): ReactNode {
   const colors = useColors();
+  const fontScale = useFontScale();
   return (
     <input
       type="date"
@@ -29,7 +31,7 @@ export function DatePicker({
         color: colors.text,
         colorScheme: use(DarkModeContext) ? 'dark' : 'light',
         fontFamily: TEXT_VARIANTS.body.fontFamily,
-        fontSize: TEXT_VARIANTS.body.fontSize,
+        fontSize: TEXT_VARIANTS.body.fontSize * fontScale,
       }}
     />
   );

@@ -95,6 +95,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderBottomWidth: RAISED_EDGE_WIDTH,
   },
   labelled: {
+    maxWidth: '100%',
     gap: SPACING.sm,
     minHeight: 50,
     paddingHorizontal: SPACING.md,

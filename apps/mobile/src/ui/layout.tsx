@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View, type ViewProps, type ViewStyle } from 'react-native';
+import { useIsLargeText } from './font-scale';
 import { useIsWideLayout } from './theme';
 import { SPACING } from './tokens';
 
@@ -42,6 +43,12 @@ export function Row({
       style={[{ flexDirection: 'row', flexWrap: wrap ? 'wrap' : 'nowrap' }, style]}
     />
   );
+}
+
+/** A Row that becomes a Column when large text leaves no room for its items side by side. */
+export function AdaptiveRow({ align, justify, gap = 'sm', ...props }: StackProps): ReactNode {
+  if (useIsLargeText()) return <Column {...props} gap={gap} />;
+  return <Row {...props} gap={gap} align={align} justify={justify} />;
 }
 
 interface SplitLayoutProps {

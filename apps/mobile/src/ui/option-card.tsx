@@ -1,18 +1,27 @@
 import type { ReactNode } from 'react';
+import { useTextWidth } from './font-scale';
 import { useStatusColors, type Status } from './status';
 import { ForegroundContext } from './text';
 import { createThemedStyles } from './theme';
-import { BORDER_WIDTH, RADIUS, RAISED_EDGE_WIDTH, SPACING } from './tokens';
+import { BORDER_WIDTH, MIN_TARGET_SIZE, RADIUS, RAISED_EDGE_WIDTH, SPACING } from './tokens';
 import { Touchable, type TouchableProps } from './touchable';
 
 interface OptionCardProps extends TouchableProps {
   /** Tints the card. Pair it with an icon or text, so that colour is not the only signal. */
   status?: Status;
+  /** The minimum width at the default text size. Larger text makes a wrapping Row wrap sooner. */
+  minWidth?: number;
 }
 
 /** A raised, pressable surface for an answer, a move or a list item. */
-export function OptionCard({ status, style, ...props }: OptionCardProps): ReactNode {
+export function OptionCard({
+  status,
+  minWidth = MIN_TARGET_SIZE,
+  style,
+  ...props
+}: OptionCardProps): ReactNode {
   const styles = useStyles();
+  const scaledMinWidth = useTextWidth(minWidth);
   const { color, backgroundColor } = useStatusColors(status ?? 'neutral');
   return (
     <ForegroundContext value={null}>
@@ -20,6 +29,7 @@ export function OptionCard({ status, style, ...props }: OptionCardProps): ReactN
         {...props}
         style={[
           styles.card,
+          { minWidth: scaledMinWidth },
           props.disabled && styles.disabled,
           status && { backgroundColor, borderColor: color },
           style,

@@ -1,8 +1,9 @@
 import { clamp } from '@money-quests/rules/math';
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useTransitionStyle } from './motion';
+import { ForegroundContext } from './text';
 import { createThemedStyles } from './theme';
 import { BORDER_WIDTH, PAINT, RADIUS } from './tokens';
 
@@ -23,6 +24,7 @@ export function ProgressBar({
 }: ProgressBarProps): ReactNode {
   const styles = useStyles();
   const transitionStyle = useTransitionStyle('width');
+  const isOnEnamel = use(ForegroundContext) !== null;
   const percent = maximum > 0 ? clamp((100 * value) / maximum, 0, 100) : 0;
   return (
     <View
@@ -32,10 +34,14 @@ export function ProgressBar({
       aria-valuemin={0}
       aria-valuemax={maximum}
       aria-valuenow={value}
-      style={[styles.track, { height }]}
+      style={[styles.track, { height }, isOnEnamel && styles.enamelTrack]}
     >
       <Animated.View
-        style={[{ height: '100%', width: `${percent}%`, backgroundColor: color }, transitionStyle]}
+        style={[
+          { height: '100%', width: `${percent}%`, backgroundColor: color },
+          percent > 0 && percent < 100 && styles.fillEdge,
+          transitionStyle,
+        ]}
       />
     </View>
   );
@@ -47,6 +53,9 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADIUS.small,
     borderWidth: BORDER_WIDTH,
     borderColor: colors.border,
-    backgroundColor: PAINT.ink,
+    backgroundColor: colors.surfaceSunken,
   },
+  enamelTrack: { backgroundColor: PAINT.ink },
+  // The fill colours have less than 3:1 contrast against the light track.
+  fillEdge: { borderRightWidth: BORDER_WIDTH, borderColor: PAINT.ink },
 }));

@@ -4,6 +4,7 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { usePageHeadingRef } from '@/platform/page';
 import { Awning } from './awning';
 import { IconButton } from './button';
 import { Row } from './layout';
@@ -35,6 +36,7 @@ export function ScreenHeader({
   const { t } = useLingui();
   const insets = useSafeAreaInsets();
   const enamel = useEnamel();
+  const headingRef = usePageHeadingRef(title);
   return (
     <EnamelForeground>
       <View style={{ paddingTop: insets.top, backgroundColor: enamel.base }}>
@@ -47,7 +49,12 @@ export function ScreenHeader({
               style={{ marginLeft: -SPACING.md }}
             />
           )}
-          <Text variant="heading" headingLevel={1} style={{ flex: 1 }}>
+          <Text
+            ref={headingRef}
+            variant="heading"
+            headingLevel={1}
+            style={{ flex: 1, paddingVertical: SPACING.xs }}
+          >
             {title}
           </Text>
           {headerActions}

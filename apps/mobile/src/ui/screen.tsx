@@ -1,6 +1,7 @@
 import type { ComponentRef, ReactNode, Ref } from 'react';
 import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SCROLL_REGION_PROPS } from '@/platform/accessibility';
 import { AWNING_HEIGHT } from './awning';
 import { Column } from './layout';
 import { ScreenHeader, type ScreenHeaderProps } from './screen-header';
@@ -19,6 +20,8 @@ export interface ScreenProps extends ScreenHeaderProps {
   isScrollable?: boolean;
   /** A tab bar already covers the bottom safe area. */
   isTab?: boolean;
+  /** The screen under the Modal remains the page's main landmark. */
+  isModal?: boolean;
   refresh?: { isRefreshing: boolean; onRefresh: () => void };
   scrollRef?: Ref<ComponentRef<typeof ScrollView>>;
 }
@@ -29,6 +32,7 @@ export function Screen({
   width = 'narrow',
   isScrollable = true,
   isTab = false,
+  isModal = false,
   refresh,
   scrollRef,
   ...headerProps
@@ -46,10 +50,15 @@ export function Screen({
   ];
   const contentBottomInset = footer ? 0 : bottomInset;
   return (
-    <KeyboardAvoidingView role="main" behavior="padding" style={styles.screen}>
+    <KeyboardAvoidingView
+      role={isModal ? undefined : 'main'}
+      behavior="padding"
+      style={styles.screen}
+    >
       <ScreenHeader {...headerProps} contentStyle={columnStyle} />
       {isScrollable ? (
         <ScrollView
+          {...SCROLL_REGION_PROPS}
           ref={scrollRef}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[

@@ -28,6 +28,7 @@ export function Tag({ label, icon, status = 'neutral' }: TagProps): ReactNode {
 const styles = StyleSheet.create({
   tag: {
     flexShrink: 1,
+    maxWidth: '100%',
     paddingHorizontal: SPACING.sm,
     paddingVertical: 3,
     borderRadius: RADIUS.small,

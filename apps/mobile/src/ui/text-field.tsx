@@ -1,6 +1,8 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useId, type ComponentRef, type ReactNode, type Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
+import { scaleTextStyle } from '@/platform/font-scale';
+import { useFontScale } from './font-scale';
 import { Icon } from './icon';
 import { Column, Row } from './layout';
 import { Text } from './text';
@@ -37,6 +39,7 @@ export function TextField({
 }: TextFieldProps): ReactNode {
   const styles = useStyles();
   const colors = useColors();
+  const fontScale = useFontScale();
   const descriptionId = useId();
   return (
     <Column gap="xs">
@@ -53,7 +56,7 @@ export function TextField({
           // Blurring before the next field takes focus would close and reopen the keyboard.
           submitBehavior={props.enterKeyHint === 'next' ? 'submit' : 'blurAndSubmit'}
           {...props}
-          style={[styles.input, Boolean(error) && styles.invalid, style]}
+          style={scaleTextStyle([styles.input, Boolean(error) && styles.invalid, style], fontScale)}
         />
         {accessory}
       </Row>

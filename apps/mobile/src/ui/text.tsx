@@ -1,5 +1,7 @@
-import { createContext, use, type ReactNode } from 'react';
+import { createContext, use, type ComponentRef, type ReactNode, type Ref } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { scaleTextStyle } from '@/platform/font-scale';
+import { useFontScale } from './font-scale';
 import { useColors } from './theme';
 import { PAINT, TEXT_VARIANTS, type TextVariant } from './tokens';
 
@@ -24,7 +26,15 @@ export function useForegroundColor(tone: TextTone = 'text'): string {
 
 const SHADOW_OFFSETS: Partial<Record<TextVariant, number>> = { display: 3, title: 2, heading: 1.5 };
 
+/** Large lettering takes this share of an increase in text size, as in the systems' type scales. */
+const FONT_GROWTH_RATES: Partial<Record<TextVariant, number>> = {
+  display: 0.2,
+  title: 0.4,
+  heading: 0.6,
+};
+
 export interface TextProps extends NativeTextProps {
+  ref?: Ref<ComponentRef<typeof NativeText>>;
   variant?: TextVariant;
   tone?: TextTone;
   color?: string;
@@ -38,28 +48,36 @@ export function Text({
   color,
   align,
   headingLevel,
+  allowFontScaling = true,
+  maxFontSizeMultiplier = Infinity,
   style,
   ...props
 }: TextProps): ReactNode {
   const foregroundColor = useForegroundColor(tone);
   const textShadowColor = use(ForegroundContext)?.shadowColor;
   const offset = SHADOW_OFFSETS[variant];
+  const systemScale = useFontScale();
+  const variantScale = 1 + Math.max(0, systemScale - 1) * (FONT_GROWTH_RATES[variant] ?? 1);
+  const maxScale = Math.min(variantScale, maxFontSizeMultiplier);
+  const textStyle: TextProps['style'] = [
+    TEXT_VARIANTS[variant],
+    { color: color ?? foregroundColor, textAlign: align, flexShrink: 1, maxWidth: '100%' },
+    textShadowColor !== undefined &&
+      offset !== undefined && {
+        textShadowColor,
+        textShadowOffset: { width: offset, height: offset },
+        // Android draws no shadow at radius 0.
+        textShadowRadius: 0.1,
+      },
+    style,
+  ];
   return (
     <NativeText
       {...(headingLevel && { role: 'heading', 'aria-level': headingLevel })}
       {...props}
-      style={[
-        TEXT_VARIANTS[variant],
-        { color: color ?? foregroundColor, textAlign: align, flexShrink: 1 },
-        textShadowColor !== undefined &&
-          offset !== undefined && {
-            textShadowColor,
-            textShadowOffset: { width: offset, height: offset },
-            // Android draws no shadow at radius 0.
-            textShadowRadius: 0.1,
-          },
-        style,
-      ]}
+      allowFontScaling={allowFontScaling}
+      maxFontSizeMultiplier={maxScale}
+      style={scaleTextStyle(textStyle, allowFontScaling ? Math.min(systemScale, maxScale) : 1)}
     />
   );
 }

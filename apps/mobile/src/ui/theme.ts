@@ -6,7 +6,9 @@ import {
   type TextStyle,
   type ViewStyle,
 } from 'react-native';
+import { useFontScale } from './font-scale';
 import {
+  CONTENT_WIDTHS,
   DARK_COLORS,
   ENAMELS,
   LIGHT_COLORS,
@@ -36,8 +38,10 @@ export function useColors(): Colors {
   return use(DarkModeContext) ? DARK_COLORS : LIGHT_COLORS;
 }
 
+/** Larger text needs a proportionally wider window for two columns. */
 export function useIsWideLayout(): boolean {
-  return useWindowDimensions().width >= WIDE_LAYOUT_MIN_WIDTH;
+  const contentWidth = Math.min(useWindowDimensions().width, CONTENT_WIDTHS.wide);
+  return contentWidth / useFontScale() >= WIDE_LAYOUT_MIN_WIDTH;
 }
 
 /** Builds the style sheet once per theme and returns a hook that selects the current one. */

@@ -2,9 +2,10 @@ import { useLingui } from '@lingui/react/macro';
 import type { Avatar } from '@money-quests/rules/avatars';
 import Shuffle from 'lucide-react-native/icons/shuffle';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Appear } from '@/ui/appear';
 import { Button } from '@/ui/button';
+import { useFontScale } from '@/ui/font-scale';
 import { Column } from '@/ui/layout';
 import { Sign } from '@/ui/sign';
 import { Text } from '@/ui/text';
@@ -26,7 +27,7 @@ interface AvatarPreviewProps {
 export function AvatarPreview({ avatar, part, onShuffle }: AvatarPreviewProps): ReactNode {
   const { t } = useLingui();
   const isWide = useIsWideLayout();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const optionNames = AVATAR_PARTS.map((part) => t(getOptionLabel(avatar[part]))).join(', ');
   const description = t`Preview: ${optionNames}`;
   useAnnouncement(description);

@@ -2,6 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import { COURSE } from '@money-quests/course';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useFontScale } from '@/ui/font-scale';
 import { ProgressBar } from '@/ui/progress-bar';
 import { Screen } from '@/ui/screen';
 import { Sign } from '@/ui/sign';
@@ -13,7 +14,8 @@ import { useEarnedBadges } from './use-earned-badges';
 const MIN_COLUMN_WIDTH = 160;
 
 function useColumnCount(): number {
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const fontScale = useFontScale();
   const contentWidth = Math.min(width, CONTENT_WIDTHS.medium);
   return Math.max(1, Math.floor(contentWidth / (MIN_COLUMN_WIDTH * fontScale)));
 }
@@ -34,8 +36,8 @@ export function BadgesScreen(): ReactNode {
         <Text variant="title" align="center">{t`${earnedCount} of ${badgeCount} earned`}</Text>
         <ProgressBar label={t`Badges earned`} value={earnedCount} maximum={badgeCount} />
       </Sign>
-      {/* The list holds no control, so it takes focus itself to be scrollable by keyboard. */}
-      <View role="list" aria-label={t`Badges`} tabIndex={0} style={styles.grid}>
+
+      <View role="list" aria-label={t`Badges`} style={styles.grid}>
         {[...earnedBadges, ...lockedBadges].map((badge) => (
           <View
             key={badge.id}

@@ -44,6 +44,7 @@ export function GameRewind({ step, seed, moves, moveIndex, onClose }: GameRewind
         <Screen
           title={title}
           width="medium"
+          isModal
           headerActions={<IconButton icon={X} label={t`Close`} onPress={onClose} />}
           footer={isStepComplete(step, seed, rewindMoves) && renderComparison()}
         >

@@ -88,7 +88,7 @@ export function RunChart({
           { label: t`You`, stroke: playedStroke },
           { label: t`Careful player, same luck`, stroke: referenceStroke },
         ].map(({ label, stroke }) => (
-          <Row key={label} gap="xs">
+          <Row key={label} gap="xs" style={{ flexShrink: 1 }}>
             <Svg width={24} height={6}>
               <Line x1={0} x2={24} y1={3} y2={3} {...stroke} />
             </Svg>

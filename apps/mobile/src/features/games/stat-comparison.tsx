@@ -1,6 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useIsLargeText } from '@/ui/font-scale';
 import { Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { createThemedStyles } from '@/ui/theme';
@@ -22,24 +23,26 @@ export function StatComparison({
 }: StatComparisonProps): ReactNode {
   const { t } = useLingui();
   const styles = useStyles();
+  // Large text puts each label on a line of its own, above its two values.
+  const labelStyle = [styles.label, useIsLargeText() && styles.fullWidthLabel];
   return (
     <View role="table">
-      <Row role="row" align="flex-end">
+      <Row role="row" wrap align="flex-end">
         {[t`At the end`, leftTitle, rightTitle].map((title, index) => (
           <Text
             key={title}
             role="columnheader"
             variant="caption"
             tone="textMuted"
-            style={index === 0 ? styles.label : styles.value}
+            style={index === 0 ? labelStyle : styles.value}
           >
             {title}
           </Text>
         ))}
       </Row>
       {leftStats.map(({ label, value }, index) => (
-        <Row key={label} role="row" style={styles.row}>
-          <Text role="rowheader" variant="small" style={styles.label}>
+        <Row key={label} role="row" wrap style={styles.row}>
+          <Text role="rowheader" variant="small" style={labelStyle}>
             {label}
           </Text>
           <Text role="cell" variant="smallStrong" style={styles.value}>
@@ -62,5 +65,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.divider,
   },
   label: { flex: 4 },
+  fullWidthLabel: { minWidth: '100%' },
   value: { flex: 3, textAlign: 'right' },
 }));

@@ -2,6 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import type { LeaderboardEntry } from '@money-quests/api';
 import { memo, type ReactNode } from 'react';
 import { AvatarImage } from '@/features/avatar/avatar-image';
+import { useIsLargeText } from '@/ui/font-scale';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { createThemedStyles } from '@/ui/theme';
@@ -19,6 +20,8 @@ export const LeaderboardRow = memo(function LeaderboardRow({
 }: LeaderboardRowProps): ReactNode {
   const { t, i18n } = useLingui();
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
+
   const label = t(getEntryLabel(entry));
   return (
     <Row
@@ -30,7 +33,7 @@ export const LeaderboardRow = memo(function LeaderboardRow({
       <Text variant="heading" align="center" style={styles.number}>
         {entry.rank.toLocaleString(i18n.locale)}
       </Text>
-      <AvatarImage avatar={entry.avatar} size={40} />
+      {!isLargeText && <AvatarImage avatar={entry.avatar} size={40} />}
       <Column gap="none" fill>
         <Text variant="smallStrong">{entry.nickname}</Text>
         {isOwn && (

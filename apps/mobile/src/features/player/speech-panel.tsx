@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getCharacterName } from '@/features/cast/character-names';
 import { CharacterPortrait } from '@/features/cast/character-portrait';
-import { Column, Row } from '@/ui/layout';
+import { AdaptiveRow, Column } from '@/ui/layout';
 import { Panel } from '@/ui/panel';
 import { Text } from '@/ui/text';
 import { useEnamel } from '@/ui/theme';
@@ -34,9 +34,9 @@ interface SpeechPanelProps {
 export function SpeechPanel({ speaker, expression, text }: SpeechPanelProps): ReactNode {
   return (
     <Panel>
-      <Row gap="md" align="flex-start">
+      <AdaptiveRow gap="md" align="flex-start">
         {speaker && expression && <SpeakerTile speaker={speaker} expression={expression} />}
-        <Column gap="none" fill>
+        <Column gap="none" style={{ flexShrink: 1 }}>
           {speaker && (
             <Text variant="caption" tone="textMuted">
               {getCharacterName(speaker)}
@@ -44,13 +44,14 @@ export function SpeechPanel({ speaker, expression, text }: SpeechPanelProps): Re
           )}
           <Text>{text}</Text>
         </Column>
-      </Row>
+      </AdaptiveRow>
     </Panel>
   );
 }
 
 const styles = StyleSheet.create({
   tile: {
+    alignSelf: 'flex-start',
     overflow: 'hidden',
     borderRadius: RADIUS.small,
     borderWidth: BORDER_WIDTH,

@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { CharacterPortrait } from '@/features/cast/character-portrait';
 import { Button } from '@/ui/button';
+import { useTextWidth } from '@/ui/font-scale';
 import { Column, Row } from '@/ui/layout';
 import { Panel } from '@/ui/panel';
 import { Text } from '@/ui/text';
@@ -15,13 +16,14 @@ import { useActivitySummary } from './activity-labels';
 
 export function NextActivityCard({ activity }: { activity: Activity }): ReactNode {
   const { t } = useLingui();
+  const minWidth = useTextWidth(130);
   const isWide = useIsWideLayout();
   const summary = useActivitySummary(activity);
   const { questId } = activity;
   return (
     <Panel gap="none" justify="flex-end" style={styles.card}>
-      <Row align="flex-end">
-        <Column gap="none" fill style={styles.details}>
+      <Row align="flex-end" justify="flex-end" wrap>
+        <Column gap="none" fill style={[styles.details, { minWidth }]}>
           <Text variant="caption" tone="textMuted">{t`Up next in Quest ${questId}`}</Text>
           <Text variant={isWide ? 'title' : 'heading'} headingLevel={2}>
             {activity.title}

@@ -10,6 +10,7 @@ import type { ReactNode } from 'react';
 import { SpeakerTile } from '@/features/player/speech-panel';
 import { useLearnerProgress } from '@/sync';
 import { Button } from '@/ui/button';
+import { useIsLargeText } from '@/ui/font-scale';
 import { Icon } from '@/ui/icon';
 import { Column, Row } from '@/ui/layout';
 import { OptionCard } from '@/ui/option-card';
@@ -25,11 +26,19 @@ interface ReviewCardProps {
 }
 
 function ReviewCard({ speaker, title, description, href, action }: ReviewCardProps): ReactNode {
+  const isLargeText = useIsLargeText();
+
   return (
-    <Row gap="none" align="stretch" style={{ flexGrow: 1, flexShrink: 1, flexBasis: 400 }}>
-      <OptionCard onPress={() => router.navigate(href)} style={{ flex: 1 }}>
+    <Row
+      gap="none"
+      align="stretch"
+      justify="flex-end"
+      wrap
+      style={{ flexGrow: 1, flexShrink: 1, flexBasis: 400 }}
+    >
+      <OptionCard minWidth={180} onPress={() => router.navigate(href)} style={{ flex: 1 }}>
         <Row gap="md">
-          <SpeakerTile speaker={speaker} expression="happy" size={44} />
+          {!isLargeText && <SpeakerTile speaker={speaker} expression="happy" size={44} />}
           <Column gap="none" fill>
             <Text variant="heading">{title}</Text>
             <Text variant="small" tone="textMuted">

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CharacterPortrait } from '@/features/cast/character-portrait';
 import { TownScene } from '@/features/quests/town-scene';
+import { usePageHeadingRef } from '@/platform/page';
 import { Appear } from '@/ui/appear';
 import { Awning } from '@/ui/awning';
 import { Row } from '@/ui/layout';
@@ -20,6 +21,7 @@ export function WelcomeHero(): ReactNode {
   const { t } = useLingui();
   const insets = useSafeAreaInsets();
   const isWide = useIsWideLayout();
+  const headingRef = usePageHeadingRef(t`Money Quests`);
   return (
     <View style={[styles.hero, isWide ? styles.wideHero : styles.narrowHero]}>
       <TownScene />
@@ -29,6 +31,7 @@ export function WelcomeHero(): ReactNode {
         <View style={[styles.chains, isWide && styles.wideChains]} />
         <Sign enamel="red" style={styles.sign}>
           <Text
+            ref={headingRef}
             variant="display"
             headingLevel={1}
             align="center"

@@ -1,6 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import { useMemo, type ReactNode } from 'react';
 import { Chart, type ChartOption } from '@/platform/chart';
+import { useTextWidth } from '@/ui/font-scale';
 import { Column, Row } from '@/ui/layout';
 import { Section } from '@/ui/section';
 import { Text } from '@/ui/text';
@@ -21,6 +22,7 @@ function getRankColor(index: number): string {
 
 export function CategoryBreakdown({ report }: { report: MonthReport }): ReactNode {
   const { t } = useLingui();
+  const nameWidth = useTextWidth(100);
   const getCategoryLabel = useCategoryLabel();
   const { categoryTotals, currency } = report;
   const option = useMemo(
@@ -59,13 +61,15 @@ export function CategoryBreakdown({ report }: { report: MonthReport }): ReactNod
             role="group"
             aria-label={`${name}: ${amount}, ${percent}%`}
             gap="md"
+            justify="flex-end"
+            wrap
           >
             <CategoryTile
               category={category}
               color={PAINT.ink}
               backgroundColor={getRankColor(index)}
             />
-            <Text variant="bodyStrong" style={{ flex: 1 }}>
+            <Text variant="bodyStrong" style={{ flex: 1, minWidth: nameWidth }}>
               {name}
             </Text>
             <Column gap="none" align="flex-end">

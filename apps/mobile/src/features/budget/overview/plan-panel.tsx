@@ -4,7 +4,7 @@ import type { CurrencyCode } from '@money-quests/rules/money';
 import { router } from 'expo-router';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import type { ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { useFontScale } from '@/ui/font-scale';
 import { Icon } from '@/ui/icon';
 import { Column, Row } from '@/ui/layout';
 import { LinkRow } from '@/ui/link-row';
@@ -33,7 +33,7 @@ function BucketFigures({
   currency: CurrencyCode;
 }): ReactNode {
   const { t } = useLingui();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const { actualPercent, targetPercent } = plan;
   const { icon, pluralLabel } = BUCKET_APPEARANCES[plan.bucket];
   const bucketName = t(pluralLabel);

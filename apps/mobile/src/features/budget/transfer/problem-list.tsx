@@ -9,7 +9,9 @@ import {
 import type { ReactNode } from 'react';
 import { FlatList } from 'react-native';
 import { BUDGET_INPUT_MESSAGES } from '@/forms/budget-input-messages';
+import { SCROLL_REGION_PROPS } from '@/platform/accessibility';
 import { Banner } from '@/ui/banner';
+import { FocusTarget } from '@/ui/focus-target';
 import { Panel } from '@/ui/panel';
 import { Text } from '@/ui/text';
 import { SPACING } from '@/ui/tokens';
@@ -52,16 +54,18 @@ export function ProblemList({ problems }: { problems: FileProblem[] }): ReactNod
   const problemCount = problems.length;
   return (
     <FlatList
-      tabIndex={0}
+      {...SCROLL_REGION_PROPS}
       data={problems}
       renderItem={({ item }) => <ProblemRow problem={item} />}
       contentContainerStyle={{ gap: SPACING.sm, paddingBottom: SPACING.lg }}
       ListHeaderComponent={
-        <Banner
-          status="negative"
-          title={t`Nothing was imported`}
-          message={t`Fix ${plural(problemCount, { one: 'this problem', other: 'these # problems' })}, then choose the file again.`}
-        />
+        <FocusTarget>
+          <Banner
+            status="negative"
+            title={t`Nothing was imported`}
+            message={t`Fix ${plural(problemCount, { one: 'this problem', other: 'these # problems' })}, then choose the file again.`}
+          />
+        </FocusTarget>
       }
     />
   );

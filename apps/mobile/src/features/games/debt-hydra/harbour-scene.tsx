@@ -3,6 +3,7 @@ import { sumCharges, type Debt, type HydraObservation } from '@money-quests/rule
 import { formatDollars } from '@money-quests/rules/money';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useFontScale } from '@/ui/font-scale';
 import { Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { useIsWideLayout } from '@/ui/theme';
@@ -27,7 +28,8 @@ export function HarbourScene({ observation, previous, onPressDebt }: HarbourScen
   const figureHeight = useIsWideLayout() ? FIGURE_HEIGHTS.wide : FIGURE_HEIGHTS.narrow;
   const [rowSize, setRowSize] = useState({ width: 0, height: 0 });
   const { debts, charges, phase } = observation;
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const fontScale = useFontScale();
   const areLabelsStacked =
     debts.length * MIN_LABEL_WIDTH * fontScale > Math.min(width, DEBT_ROW_MAX_WIDTH);
   const cost = formatDollars(sumCharges(charges).totalCents);

@@ -24,7 +24,7 @@ interface ActionCardProps {
 function ActionCard({ title, caption, isPrimary = false, onPress }: ActionCardProps): ReactNode {
   const color = isPrimary ? PAINT.ink : undefined;
   return (
-    <OptionCard onPress={onPress} style={[styles.card, isPrimary && styles.primary]}>
+    <OptionCard minWidth={80} onPress={onPress} style={[styles.card, isPrimary && styles.primary]}>
       <Text variant="bodyStrong" align="center" color={color}>
         {title}
       </Text>
@@ -57,7 +57,7 @@ export function MonthActions({
   const fees = formatDollars(feeCents);
   const cash = formatDollars(cashCents);
   return (
-    <Row gap="xs" align="stretch">
+    <Row gap="xs" align="stretch" wrap>
       {level.deferralCount > 0 && (
         <ActionCard
           title={isDeferring ? t`Hang up` : t`Call`}

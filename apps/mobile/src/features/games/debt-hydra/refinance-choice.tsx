@@ -31,7 +31,7 @@ function LoanCard({ title, debt, feeCents, onPress }: LoanCardProps): ReactNode 
   const apr = formatApr(debt);
   const fee = formatDollars(feeCents);
   return (
-    <OptionCard onPress={onPress} style={styles.card}>
+    <OptionCard minWidth={120} onPress={onPress} style={styles.card}>
       <Text variant="smallStrong">{title}</Text>
       <Text variant="small">{t`Minimum ${minimum}`}</Text>
       <Text variant="small">{feeCents > 0 ? t`${apr}, ${fee} fee` : t`${apr}, no fee`}</Text>
@@ -51,7 +51,7 @@ export function RefinanceChoice({ observation, terms, onMove }: RefinanceChoiceP
   const debt = getRefinanceTarget(observation);
   const name = getDebtName(debt.id);
   return (
-    <Row align="stretch">
+    <Row align="stretch" wrap>
       <LoanCard
         title={t`Keep: ${name}`}
         debt={debt}

@@ -5,6 +5,7 @@ import {
   type FutureMeLevel,
 } from '@money-quests/rules/games/future-me';
 import type { ReactNode } from 'react';
+import { useTextWidth } from '@/ui/font-scale';
 import { Column, Row } from '@/ui/layout';
 import { RollingNumber } from '@/ui/rolling-number';
 import { Text } from '@/ui/text';
@@ -22,6 +23,7 @@ export function BalanceBar({
 }): ReactNode {
   const { t } = useLingui();
   const isWide = useIsWideLayout();
+  const minWidth = useTextWidth(90);
   const variant = isWide ? 'heading' : 'smallStrong';
   const easyRate = level.easyAprBasisPoints / 100;
   const lockedRate = (level.lockedAprBasisPoints ?? 0) / 100;
@@ -32,7 +34,7 @@ export function BalanceBar({
     locked: t`${lockedRate}% a year`,
   };
   return (
-    <Row gap="none" align="stretch">
+    <Row gap="none" align="stretch" wrap>
       {listAccountIds(level).map((accountId) => (
         <Column
           key={accountId}
@@ -40,6 +42,7 @@ export function BalanceBar({
           gap="none"
           fill
           style={{
+            minWidth,
             backgroundColor: ACCOUNT_ENAMELS[accountId].base,
             paddingVertical: isWide ? SPACING.sm : 1,
           }}

@@ -44,6 +44,7 @@ function EventOption({
   const enamel = move.type === 'skip' ? ENAMELS.slate : ACCOUNT_ENAMELS[move.accountId];
   return (
     <OptionCard
+      minWidth={68}
       aria-label={[describeMove(observation, move), ...consequences.map(({ text }) => text)].join(
         ', ',
       )}
@@ -107,7 +108,7 @@ export function EventControls(props: EventControlsProps): ReactNode {
 const styles = StyleSheet.create({
   option: {
     flexGrow: 1,
-    minWidth: 68,
+
     overflow: 'hidden',
     justifyContent: 'flex-start',
     gap: 0,

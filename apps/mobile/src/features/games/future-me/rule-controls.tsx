@@ -11,6 +11,7 @@ import Play from 'lucide-react-native/icons/play';
 import type { ReactNode } from 'react';
 import { Button } from '@/ui/button';
 import { FocusTarget } from '@/ui/focus-target';
+import { useIsLargeText } from '@/ui/font-scale';
 import { Column, Row } from '@/ui/layout';
 import { Stepper } from '@/ui/stepper';
 import { Text } from '@/ui/text';
@@ -56,6 +57,7 @@ export function RuleControls({
 }: RuleControlsProps): ReactNode {
   const { t } = useLingui();
   const { level, monthIndex, planChange } = observation;
+  const isLargeText = useIsLargeText();
   const firstMonth = monthIndex + 1;
   const lastMonth = monthIndex + MONTHS_PER_PERIOD;
   return (
@@ -66,8 +68,8 @@ export function RuleControls({
           text={planChange?.text ?? getRuleTip(observation)}
         />
       </FocusTarget>
-      <Row gap="none">
-        <Column accessible gap="none" fill>
+      <Row gap="none" wrap>
+        <Column accessible gap="none" fill style={isLargeText && { minWidth: '100%' }}>
           <Text variant="caption" tone="textMuted" align="center">{t`Now Me gets`}</Text>
           <Text variant="bodyStrong" align="center">
             {formatSmileCount(projectPeriodSmiles(observation, rule))}

@@ -5,6 +5,7 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { type CSSAnimationKeyframes } from 'react-native-reanimated';
+import { useIsLargeText } from '@/ui/font-scale';
 import { Icon } from '@/ui/icon';
 import { Row } from '@/ui/layout';
 import { useKeyframeStyle } from '@/ui/motion';
@@ -31,6 +32,7 @@ interface IdeaNoteProps {
 export function IdeaNote({ idea, isSelected, isDisabled, onPress }: IdeaNoteProps): ReactNode {
   const { t } = useLingui();
   const isWide = useIsWideLayout();
+  const isLargeText = useIsLargeText();
   const textVariant = useSceneTextVariant();
   const dropStyle = useKeyframeStyle(DROP_KEYFRAMES, { durationMs: DURATION_MS.slow });
   const { title, trustCost, commitment } = idea;
@@ -44,7 +46,7 @@ export function IdeaNote({ idea, isSelected, isDisabled, onPress }: IdeaNoteProp
       aria-expanded={isSelected}
       disabled={isDisabled}
       onPress={onPress}
-      style={styles.slot}
+      style={isLargeText ? styles.fullWidthSlot : styles.slot}
     >
       <Animated.View style={[styles.content, dropStyle]}>
         <TableLabel isSelected={isSelected} style={[styles.note, { backgroundColor }]}>
@@ -69,6 +71,7 @@ export function IdeaNote({ idea, isSelected, isDisabled, onPress }: IdeaNoteProp
 
 const styles = StyleSheet.create({
   slot: { flex: 1, maxWidth: '40%' },
+  fullWidthSlot: { width: '100%' },
   // The note must not intercept presses on the seats while it drops past them.
   content: { flexGrow: 1, pointerEvents: 'none' },
   note: {

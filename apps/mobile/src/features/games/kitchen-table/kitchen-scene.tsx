@@ -72,7 +72,13 @@ export function KitchenScene({ selection, onSelect, ...turn }: KitchenSceneProps
           isJarSelected={selection?.type === 'jar'}
           onPressJar={() => onSelect({ type: 'jar' })}
         />
-        <Row gap="xs" align="stretch" justify="center" style={{ minHeight: NOTE_HEIGHT * scale }}>
+        <Row
+          gap="xs"
+          align="stretch"
+          justify="center"
+          wrap
+          style={{ minHeight: NOTE_HEIGHT * scale }}
+        >
           {ideas.length === 0 && (
             <Illustration
               drawing={PLACE_SETTING}

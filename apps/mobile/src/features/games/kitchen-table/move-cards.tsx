@@ -42,6 +42,7 @@ export function MoveCards({ observation, moves, onMove }: MoveCardsProps): React
         const effects = listMoveEffects(observation, move).join('. ');
         return (
           <OptionCard
+            minWidth={120}
             key={label}
             aria-label={`${label}. ${effects}`}
             onPress={() => onMove(move)}

@@ -74,7 +74,7 @@ export function TableObjects({
   const gap = formatDollars(gapCents);
   const spare = formatDollars(getSpareCents(observation));
   const shortfall = formatDollars(getGoalShortfallCents(observation));
-  const jarText = savingsCents < level.goalCents ? t`Goal −${shortfall}` : t`${spare} spare`;
+  const jarText = savingsCents < level.goalCents ? t`${shortfall} short` : t`${spare} spare`;
   const cupsText = t`${plural(remainingTurnCount, { one: '# cup left', other: '# cups left' })}`;
   useAnnouncement(t`Gap ${gap}. ${cupsText}. Your jar: ${jarText}.`);
 

@@ -23,6 +23,8 @@ import { getFeelingName } from './kitchen-table-text';
 import { TableLabel } from './table-label';
 import { TrustHearts } from './trust-hearts';
 
+/** Larger text would cover the face below the cloud, which the player must read. */
+const MAX_TEXT_SCALE = 1.4;
 const FIRST_CLOUD = drawCloud(PAINT.white);
 const DEEP_CLOUD = drawCloud(PAINT.lilac);
 const BURST_KEYFRAMES: CSSAnimationKeyframes = {
@@ -61,7 +63,7 @@ export function WorryCloud({ observation, relativeId }: WorryCloudProps): ReactN
         style={styles.outline}
       />
       {isLabelled ? (
-        <Text variant={textVariant} color={PAINT.ink}>
+        <Text variant={textVariant} color={PAINT.ink} maxFontSizeMultiplier={MAX_TEXT_SCALE}>
           {getFeelingName(cue.feeling)}
         </Text>
       ) : (
@@ -71,7 +73,9 @@ export function WorryCloud({ observation, relativeId }: WorryCloudProps): ReactN
       {cue.requestCents > 0 && (
         <TableLabel style={styles.request}>
           <Coin size={12} />
-          <Text variant={textVariant}>{formatDollars(cue.requestCents)}?</Text>
+          <Text variant={textVariant} maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+            {formatDollars(cue.requestCents)}?
+          </Text>
         </TableLabel>
       )}
     </Appear>

@@ -5,6 +5,7 @@ import { formatDollars } from '@money-quests/rules/money';
 import type { ReactNode } from 'react';
 import { Appear } from '@/ui/appear';
 import { Button } from '@/ui/button';
+import { useTextWidth } from '@/ui/font-scale';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { createThemedStyles } from '@/ui/theme';
@@ -21,6 +22,7 @@ interface CashReminderProps {
 export function CashReminder({ purchase, battery, onNote }: CashReminderProps): ReactNode {
   const { t } = useLingui();
   const styles = useStyles();
+  const minWidth = useTextWidth(120);
   const { title } = purchase;
   const amount = formatDollars(purchase.amountCents);
   const remainingMoveCount = battery - purchase.expiryBattery;
@@ -30,9 +32,13 @@ export function CashReminder({ purchase, battery, onNote }: CashReminderProps): 
   useAnnouncement(`${summary}. ${warning}`);
   return (
     <Appear key={battery} effect={isLastMove ? 'shake' : 'slide'}>
-      <Row gap="xs">
+      <Row gap="xs" justify="flex-end" wrap>
         <LearnerPortrait expression={isLastMove ? 'worried' : 'thinking'} size={40} />
-        <Column gap="none" fill style={[styles.thought, isLastMove && styles.fadingThought]}>
+        <Column
+          gap="none"
+          fill
+          style={[styles.thought, { minWidth }, isLastMove && styles.fadingThought]}
+        >
           <Text variant="smallStrong">{summary}</Text>
           <Text variant="caption" tone="warning">
             {warning}

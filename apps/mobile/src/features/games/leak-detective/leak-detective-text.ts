@@ -30,11 +30,10 @@ export function getSuspectMessage(suspect: Suspect): string {
 /** The accessible name of a line of the statement. */
 export function describeCharge(charge: Charge, matchedSuspect: Suspect | undefined): string {
   const chargeNumber = charge.index + 1;
-  const day = getDayName(charge.dayIndex);
-  const amount = formatDollars(charge.amountCents);
+  const transaction = formatTransaction(charge);
   const status =
     matchedSuspect?.name ?? (charge.status === 'refunded' ? t`refunded` : t`unexplained`);
-  const description = t`Charge ${chargeNumber}: ${day} ${amount}, ${status}`;
+  const description = t`Charge ${chargeNumber}: ${transaction}, ${status}`;
   const loss = formatDollars(getLeakCents(charge));
   return charge.isLeaking ? t`${description}, drips ${loss} a move` : description;
 }

@@ -61,6 +61,7 @@ export function OrderPanel({ order, cashCents, onSelect }: OrderPanelProps): Rea
           const isAffordable = affordableShares.includes(sharePercent);
           return (
             <OptionCard
+              minWidth={88}
               key={sharePercent}
               disabled={!isAffordable}
               style={styles.option}
@@ -83,7 +84,7 @@ export function OrderPanel({ order, cashCents, onSelect }: OrderPanelProps): Rea
 const styles = StyleSheet.create({
   option: {
     flexGrow: 1,
-    minWidth: 88,
+
     alignItems: 'center',
     gap: 0,
     paddingHorizontal: SPACING.xs,

@@ -81,6 +81,7 @@ function PricePicker({ observation, plan, onChange }: TradeControlsProps): React
         const buyers = formatBuyerRange(getExpectedBuyerCount(observation.market, priceCents));
         return (
           <OptionCard
+            minWidth={88}
             key={priceCents}
             role="radio"
             aria-checked={isSelected}
@@ -136,7 +137,6 @@ const styles = StyleSheet.create({
   crateCount: { minWidth: 88 },
   priceOption: {
     flexGrow: 1,
-    minWidth: 88,
     alignItems: 'center',
     gap: 0,
     paddingHorizontal: 2,

@@ -31,7 +31,12 @@ export function EventMoves({ observation, onMove }: EventMovesProps): ReactNode 
       {listEventMoves(observation, event).map((move) => {
         const description = describeEventMove(event, move);
         return (
-          <OptionCard key={description} onPress={() => onMove(move)} style={styles.card}>
+          <OptionCard
+            minWidth={120}
+            key={description}
+            onPress={() => onMove(move)}
+            style={styles.card}
+          >
             <Text variant="smallStrong" align="center">
               {description}
             </Text>

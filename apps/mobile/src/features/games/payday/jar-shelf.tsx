@@ -62,7 +62,7 @@ export function JarShelf({
           />
         ))}
       </Row>
-      <Row style={styles.shelf}>
+      <Row gap="none" style={styles.shelf}>
         {JAR_IDS.map((jarId) => (
           <Column key={jarId} accessible gap="none" align="center" fill>
             <RollingNumber

@@ -16,11 +16,16 @@ interface ShiftPickerProps {
 
 export function ShiftPicker({ observation, onMove }: ShiftPickerProps): ReactNode {
   return (
-    <Row align="stretch">
+    <Row align="stretch" wrap>
       {observation.level.shiftOptions.map(({ shiftCount, payCents, moodChange }) => {
         const move: PaydayMove = { type: 'work', shiftCount };
         return (
-          <OptionCard key={shiftCount} onPress={() => onMove(move)} style={styles.card}>
+          <OptionCard
+            minWidth={88}
+            key={shiftCount}
+            onPress={() => onMove(move)}
+            style={styles.card}
+          >
             <Text variant="caption" align="center">
               {describeMove(observation, move)}
             </Text>

@@ -9,6 +9,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Zap from 'lucide-react-native/icons/zap';
 import type { ReactNode } from 'react';
+import { useTextWidth } from '@/ui/font-scale';
 import { Icon } from '@/ui/icon';
 import { Row } from '@/ui/layout';
 import { Panel } from '@/ui/panel';
@@ -25,10 +26,11 @@ interface AgendaRowProps {
 }
 
 function AgendaRow({ icon, title, tag, cost }: AgendaRowProps): ReactNode {
+  const titleWidth = useTextWidth(80);
   return (
     <Row accessible wrap>
       <Icon icon={icon} size={18} tone="link" />
-      <Text variant="small" style={{ flexGrow: 1, flexBasis: 80 }}>
+      <Text variant="small" style={{ flexGrow: 1, flexBasis: titleWidth }}>
         {title}
       </Text>
       {tag}

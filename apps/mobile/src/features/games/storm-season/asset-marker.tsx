@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Appear } from '@/ui/appear';
 import { Illustration } from '@/ui/drawing/illustration';
+import { useIsLargeText } from '@/ui/font-scale';
 import { Icon } from '@/ui/icon';
 import { Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
@@ -47,6 +48,7 @@ export function AssetMarker({
   const textVariant = useSceneTextVariant();
   const size = ART_SIZE * useArtScale();
   const tagHeight = useAssetTagHeight();
+  const markerStyle = [styles.marker, useIsLargeText() && styles.stackedMarker];
   const content = (
     <>
       <Appear
@@ -102,12 +104,12 @@ export function AssetMarker({
   );
   if (!control)
     return (
-      <View accessible={detail !== undefined} style={styles.marker}>
+      <View accessible={detail !== undefined} style={markerStyle}>
         {content}
       </View>
     );
   return (
-    <Touchable {...control} style={styles.marker}>
+    <Touchable {...control} style={markerStyle}>
       {content}
     </Touchable>
   );
@@ -115,6 +117,7 @@ export function AssetMarker({
 
 const styles = StyleSheet.create({
   marker: { width: '48%', alignItems: 'center' },
+  stackedMarker: { width: '98%' },
   tag: {
     overflow: 'hidden',
     borderRadius: RADIUS.small,

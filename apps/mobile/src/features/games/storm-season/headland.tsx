@@ -2,6 +2,7 @@ import type { Asset, WeatherId, Zone } from '@money-quests/rules/games/storm-sea
 import { Fragment, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Illustration } from '@/ui/drawing/illustration';
+import { useIsLargeText } from '@/ui/font-scale';
 import { useIsWideLayout } from '@/ui/theme';
 import { PAINT, SCENE_FRAME_STYLE, SPACING } from '@/ui/tokens';
 import { useArtScale } from '../scene-scale';
@@ -30,6 +31,7 @@ export function Headland({
   renderAsset,
 }: HeadlandProps): ReactNode {
   const isWide = useIsWideLayout();
+  const isLargeText = useIsLargeText();
   const scale = useArtScale();
   const tagHeight = useAssetTagHeight();
   const cliffHeight = GROUND_HEIGHTS.cliff * scale;
@@ -47,32 +49,35 @@ export function Headland({
   }
 
   return (
-    <View style={[styles.scene, { minHeight: isWide ? 440 : 198 }]}>
-      <Sky weatherId={weatherId} />
-      <Illustration
-        drawing={QUAY}
-        viewBox={GROUND_VIEW_BOX}
-        preserveAspectRatio="xMinYMin slice"
-        style={[styles.quay, { height: GROUND_HEIGHTS.quay * scale }]}
-      />
-      <Illustration
-        drawing={LIGHTHOUSE}
-        viewBox={LIGHTHOUSE_VIEW_BOX}
-        style={[styles.lighthouse, { bottom: cliffHeight - 2, width: isWide ? 68 : 35 }]}
-      />
-      <Illustration
-        drawing={CLIFF}
-        viewBox={GROUND_VIEW_BOX}
-        preserveAspectRatio="none"
-        style={[styles.cliff, { height: cliffHeight }]}
-      />
-      <Sea weatherId={weatherId} scale={scale} />
-      <View style={styles.quayColumn}>
-        <View style={styles.status}>{status}</View>
-        {renderZone('quay')}
+    <>
+      {isLargeText && status}
+      <View style={[styles.scene, { minHeight: isWide ? 440 : 198 }]}>
+        <Sky weatherId={weatherId} />
+        <Illustration
+          drawing={QUAY}
+          viewBox={GROUND_VIEW_BOX}
+          preserveAspectRatio="xMinYMin slice"
+          style={[styles.quay, { height: GROUND_HEIGHTS.quay * scale }]}
+        />
+        <Illustration
+          drawing={LIGHTHOUSE}
+          viewBox={LIGHTHOUSE_VIEW_BOX}
+          style={[styles.lighthouse, { bottom: cliffHeight - 2, width: isWide ? 68 : 35 }]}
+        />
+        <Illustration
+          drawing={CLIFF}
+          viewBox={GROUND_VIEW_BOX}
+          preserveAspectRatio="none"
+          style={[styles.cliff, { height: cliffHeight }]}
+        />
+        <Sea weatherId={weatherId} scale={scale} />
+        <View style={styles.quayColumn}>
+          <View style={styles.status}>{!isLargeText && status}</View>
+          {renderZone('quay')}
+        </View>
+        <View style={styles.cliffColumn}>{renderZone('cliff')}</View>
       </View>
-      <View style={styles.cliffColumn}>{renderZone('cliff')}</View>
-    </View>
+    </>
   );
 }
 
@@ -88,5 +93,10 @@ const styles = StyleSheet.create({
   quayColumn: { width: '45%', justifyContent: 'space-between' },
   cliffColumn: { width: '45%', justifyContent: 'flex-end' },
   status: { paddingTop: SPACING.xs, paddingHorizontal: SPACING.xs },
-  assets: { flexDirection: 'row', alignItems: 'flex-end', justifyContent: 'space-evenly' },
+  assets: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-end',
+    justifyContent: 'space-evenly',
+  },
 });

@@ -10,6 +10,7 @@ import { Coin } from '@/ui/coin';
 import { Illustration } from '@/ui/drawing/illustration';
 import { repeatPath } from '@/ui/drawing/paths';
 import { drawShape, type Drawing } from '@/ui/drawing/shapes';
+import { useTextWidth } from '@/ui/font-scale';
 import { Icon } from '@/ui/icon';
 import { Column, Row } from '@/ui/layout';
 import { Panel } from '@/ui/panel';
@@ -44,6 +45,7 @@ export function JobStall({
 }: JobStallProps): ReactNode {
   const { t } = useLingui();
   const isWide = useIsWideLayout();
+  const minWidth = useTextWidth(80);
   const textVariant = isWide ? 'bodyStrong' : 'caption';
   const openExpression = shiftCount > 0 ? 'excited' : 'neutral';
   const payRows = [
@@ -52,7 +54,7 @@ export function JobStall({
     { icon: WEATHER_ICONS.flood, name: t`Worse`, cents: job.payCents.storm },
   ];
   return (
-    <Panel gap="none" fill style={styles.stall}>
+    <Panel gap="none" fill style={[styles.stall, { minWidth }]}>
       <View style={[styles.window, { backgroundColor: enamel.tint }]}>
         <Illustration
           drawing={drawAwning(enamel.base)}

@@ -29,7 +29,7 @@ interface ErrandCardProps {
 
 function ErrandCard({ speaker, title, detail, onPress }: ErrandCardProps): ReactNode {
   return (
-    <OptionCard onPress={onPress} style={styles.card}>
+    <OptionCard minWidth={120} onPress={onPress} style={styles.card}>
       <Row gap="xs">
         <SpeakerTile speaker={speaker} expression={speaker === 'vic' ? 'sly' : 'happy'} size={32} />
         <Column gap="none" fill>

@@ -25,11 +25,12 @@ export function ToolPicker({ selectedTool, onChange }: ToolPickerProps): ReactNo
   const names = { reinforce: t`Sandbags`, insure: t`Cover` };
   const details = { reinforce: t`Halve a risk for ever`, insure: t`Insure for one week` };
   return (
-    <Row role="radiogroup" aria-label={t`Tool`} align="stretch">
+    <Row role="radiogroup" aria-label={t`Tool`} align="stretch" wrap>
       {TOOLS.map((tool) => {
         const isSelected = tool === selectedTool;
         return (
           <OptionCard
+            minWidth={120}
             key={tool}
             role="radio"
             aria-checked={isSelected}

@@ -83,7 +83,7 @@ export function WorkPhase({ observation, onMove }: PhaseProps): ReactNode {
       scene={
         <>
           <SeasonStatus observation={observation} />
-          <Row gap="none" align="stretch" style={{ gap: 2 }}>
+          <Row gap="none" align="stretch" wrap style={{ gap: 2 }}>
             {level.jobs.map(renderJob)}
           </Row>
         </>

@@ -11,6 +11,7 @@ import { useState, type ReactNode } from 'react';
 import { getCharacterName } from '@/features/cast/character-names';
 import { SpeakerTile } from '@/features/player/speech-panel';
 import { FocusTarget } from '@/ui/focus-target';
+import { useIsLargeText } from '@/ui/font-scale';
 import { Column, Row, SplitLayout } from '@/ui/layout';
 import { RollingNumber } from '@/ui/rolling-number';
 import { SegmentedControl } from '@/ui/segmented-control';
@@ -31,6 +32,7 @@ export function FinancedCheckout({
 }: ControlsProps & { limitCents: number }): ReactNode {
   const { t } = useLingui();
   const imageSize = useIsWideLayout() ? 132 : 52;
+  const isLargeText = useIsLargeText();
   const offer = getCheckoutOffer(observation);
   const { advertisedMonths } = offer;
   const [financing, setFinancing] = useState<Financing>({
@@ -68,7 +70,7 @@ export function FinancedCheckout({
                 >{t`${seller} has ticked ${advertisedMonths} months for you.`}</Text>
                 <Text variant="small">{t`Your limit is ${limit} a month.`}</Text>
               </Column>
-              <ItemImage itemId={observation.purchase.itemId} size={imageSize} />
+              {!isLargeText && <ItemImage itemId={observation.purchase.itemId} size={imageSize} />}
             </Row>
           </FocusTarget>
           <Paper>

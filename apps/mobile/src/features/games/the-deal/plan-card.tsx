@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { Illustration } from '@/ui/drawing/illustration';
 import { getRectPath, repeatPath } from '@/ui/drawing/paths';
 import { drawFill, drawLine, type Drawing } from '@/ui/drawing/shapes';
+import { useTextWidth } from '@/ui/font-scale';
 import { Column } from '@/ui/layout';
 import { OptionCard } from '@/ui/option-card';
 import { Text } from '@/ui/text';
@@ -47,6 +48,7 @@ export function PlanCard({ plan, limitCents, isSelected, onPress }: PlanCardProp
   const { t } = useLingui();
   const colors = useColors();
   const { months } = plan;
+  const minWidth = useTextWidth(90);
   const payment = formatDollars(plan.paymentCents);
   return (
     <OptionCard
@@ -56,7 +58,7 @@ export function PlanCard({ plan, limitCents, isSelected, onPress }: PlanCardProp
       onPress={onPress}
       style={[styles.card, isSelected && styles.selected]}
     >
-      <Column gap="none" fill>
+      <Column gap="none" fill style={{ minWidth }}>
         <Text variant="smallStrong">{t`${months} months`}</Text>
         <Text variant="small">{t`${payment} a month`}</Text>
       </Column>

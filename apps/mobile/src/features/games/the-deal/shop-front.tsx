@@ -1,9 +1,10 @@
 import { useLingui } from '@lingui/react/macro';
 import { isOfferOpen, type DealObservation, type Offer } from '@money-quests/rules/games/the-deal';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { getCharacterName } from '@/features/cast/character-names';
 import { Illustration } from '@/ui/drawing/illustration';
+import { useFontScale } from '@/ui/font-scale';
 import { Text } from '@/ui/text';
 import { useIsWideLayout } from '@/ui/theme';
 import { BORDER_WIDTH, PAINT, RADIUS, SPACING } from '@/ui/tokens';
@@ -27,7 +28,7 @@ export function ShopFront({ observation, offer, isSelected, onPress }: ShopFront
   const { t } = useLingui();
   const isWide = useIsWideLayout();
   const { maxWidth, awningHeight, windowHeight } = isWide ? WIDE_SIZES : NARROW_SIZES;
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const { enamel, awning } = SHOP_ART[offer.id];
   const name = getCharacterName(offer.id);
   const tag = getPriceTagContent(observation, offer.id);

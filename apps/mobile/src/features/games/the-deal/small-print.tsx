@@ -10,8 +10,8 @@ import {
 import { formatDollars } from '@money-quests/rules/money';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import type { ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { Button } from '@/ui/button';
+import { useFontScale } from '@/ui/font-scale';
 import { Column, Row } from '@/ui/layout';
 import { OptionCard } from '@/ui/option-card';
 import { Text } from '@/ui/text';
@@ -38,7 +38,7 @@ export function PriceLines({ offer }: { offer: Offer }): ReactNode {
 
 export function SmallPrint({ observation, offer, onMove }: OfferControlsProps): ReactNode {
   const { t } = useLingui();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const sellerId = offer.id;
   const hasTurns = observation.remainingTurnCount > 0;
   if (!offer.isInspected) {

@@ -4,9 +4,10 @@ import type { DealObservation, SellerId } from '@money-quests/rules/games/the-de
 import Sun from 'lucide-react-native/icons/sun';
 import Sunset from 'lucide-react-native/icons/sunset';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { Illustration } from '@/ui/drawing/illustration';
+import { useFontScale } from '@/ui/font-scale';
 import { Row } from '@/ui/layout';
 import { useTransitionStyle } from '@/ui/motion';
 import { Tag } from '@/ui/tag';
@@ -36,7 +37,7 @@ export function StreetScene({
 }: StreetSceneProps): ReactNode {
   const { t } = useLingui();
   const isWide = useIsWideLayout();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const skyTransition = useTransitionStyle('backgroundColor');
   const learnerTransition = useTransitionStyle('left', DURATION_MS.medium);
   const { level, purchase, purchaseIndex, offers, remainingTurnCount } = observation;

@@ -2,8 +2,9 @@ import { useLingui } from '@lingui/react/macro';
 import { CONCEPT_IDS, type ConceptId } from '@money-quests/rules/curriculum';
 import type { GroupMember } from '@money-quests/rules/groups';
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { CONCEPT_NAMES } from '@/features/quests/concept-names';
+import { useFontScale } from '@/ui/font-scale';
 import { Row } from '@/ui/layout';
 import { Section } from '@/ui/section';
 import { Text } from '@/ui/text';
@@ -19,7 +20,7 @@ const ROW_HEIGHT = 40;
 export function MasterySection({ conceptMastery }: Pick<GroupMember, 'conceptMastery'>): ReactNode {
   const { t } = useLingui();
   const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const isStacked = useTableLayout() === 'stacked';
   const rowHeight = isStacked ? ROW_HEIGHT : ROW_HEIGHT * fontScale;
 

@@ -1,8 +1,8 @@
 import { useLingui } from '@lingui/react/macro';
 import { COURSE } from '@money-quests/course';
 import type { ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { BadgeImage } from '@/features/badges/badge-image';
+import { useFontScale } from '@/ui/font-scale';
 import { Column, Row } from '@/ui/layout';
 import { Section } from '@/ui/section';
 import { Text } from '@/ui/text';
@@ -11,7 +11,7 @@ const TILE_WIDTH = 92;
 
 export function MemberBadges({ badgeIds }: { badgeIds: string[] }): ReactNode {
   const { t } = useLingui();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const badges = COURSE.badges.filter((badge) => badgeIds.includes(badge.id));
   return (
     <Section title={t`Badges`}>

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { useFontScale } from '@/ui/font-scale';
 import { Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 
@@ -12,7 +12,7 @@ interface ScoreCellsProps {
 
 /** Equal-width cells at the end of a row. */
 export function ScoreCells({ texts, isHeader = false }: ScoreCellsProps): ReactNode {
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   return (
     <Row aria-hidden={isHeader} gap="none" align="flex-end" style={{ marginLeft: 'auto' }}>
       {texts.map((text, index) => (

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useFontScale } from '@/ui/font-scale';
 import { Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { ENAMELS } from '@/ui/tokens';
@@ -8,7 +9,7 @@ import type { TableModel } from './table-model';
 const ROTATED_LABEL_LENGTH = 80;
 
 function RotatedLabel({ label }: { label: string }): ReactNode {
-  const length = ROTATED_LABEL_LENGTH * useWindowDimensions().fontScale;
+  const length = ROTATED_LABEL_LENGTH * useFontScale();
   return (
     <View style={[styles.rotatedCell, { height: length }]}>
       <View style={[styles.rotatedBox, { width: length }]}>

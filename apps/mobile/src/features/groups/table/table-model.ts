@@ -1,4 +1,5 @@
 import { useWindowDimensions } from 'react-native';
+import { useFontScale } from '@/ui/font-scale';
 import {
   getLastActiveColumn,
   getNicknameColumn,
@@ -27,7 +28,8 @@ export interface TableModel {
 }
 
 export function useTableLayout(): TableLayout {
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const fontScale = useFontScale();
   const scaledWidth = width / fontScale;
   if (scaledWidth >= MIN_WIDTHS.wide) return 'wide';
   return scaledWidth >= MIN_WIDTHS.compact ? 'compact' : 'stacked';

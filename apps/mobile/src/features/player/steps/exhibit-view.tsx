@@ -2,6 +2,7 @@ import type { Exhibit } from '@money-quests/rules/steps';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useIsLargeText } from '@/ui/font-scale';
 import { Icon } from '@/ui/icon';
 import { Column, Row } from '@/ui/layout';
 import { Sign } from '@/ui/sign';
@@ -9,11 +10,17 @@ import { ForegroundContext, INK_FOREGROUND, Text } from '@/ui/text';
 import { BORDER_WIDTH, PAINT, RADIUS, SPACING } from '@/ui/tokens';
 
 export function ExhibitView({ exhibit }: { exhibit: Exhibit }): ReactNode {
+  const isLargeText = useIsLargeText();
   const lines = exhibit.lines.map(({ text, value }, index) => (
-    <Row key={index} justify="space-between" style={exhibit.style === 'message' && styles.bubble}>
+    <Row
+      key={index}
+      wrap={isLargeText}
+      justify="space-between"
+      style={exhibit.style === 'message' && styles.bubble}
+    >
       <Text variant="small">{text}</Text>
       {value ? (
-        <Text variant="smallStrong" align="right" style={styles.value}>
+        <Text variant="smallStrong" align="right" style={!isLargeText && styles.value}>
           {value}
         </Text>
       ) : null}

@@ -3,10 +3,13 @@ import { createRange } from '@money-quests/rules/collections';
 import type { ComponentRef, ReactNode, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Appear } from '@/ui/appear';
+import { useTextWidth } from '@/ui/font-scale';
 import { Text } from '@/ui/text';
 import { useEnamel } from '@/ui/theme';
 import { BORDER_WIDTH, PAINT, RADIUS, RAISED_EDGE_WIDTH, SPACING } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
+
+const MIN_BIN_WIDTH = 88;
 
 interface SortBinProps {
   name: string;
@@ -19,11 +22,12 @@ interface SortBinProps {
 export function SortBin({ name, itemCount, columnCount, onPress, ref }: SortBinProps): ReactNode {
   const { t } = useLingui();
   const enamel = useEnamel();
+  const minWidth = useTextWidth(MIN_BIN_WIDTH);
   return (
     <View
       ref={ref}
       collapsable={false}
-      style={{ flexGrow: 1, flexBasis: columnCount === 3 ? '30%' : '45%' }}
+      style={{ flexGrow: 1, flexBasis: columnCount === 3 ? '30%' : '45%', minWidth }}
     >
       <Touchable aria-label={t`Put in ${name}`} onPress={onPress} style={styles.bin}>
         <View style={styles.cards}>

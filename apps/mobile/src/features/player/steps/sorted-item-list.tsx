@@ -5,7 +5,7 @@ import Check from 'lucide-react-native/icons/check';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { Column, Row } from '@/ui/layout';
+import { AdaptiveRow, Column } from '@/ui/layout';
 import { OptionCard } from '@/ui/option-card';
 import { Panel } from '@/ui/panel';
 import { Tag } from '@/ui/tag';
@@ -54,15 +54,15 @@ export function SortedItemList({ state, isRevealed, onUnsort }: SortedItemListPr
       return (
         <OptionCard
           key={itemId}
-          aria-label={t`Take back ${itemText} from ${categoryName}`}
+          aria-label={t`Take back ${itemText}: ${categoryName}`}
           onPress={() => onUnsort(itemId)}
         >
-          <Row>
-            <Text variant="small" style={{ flex: 1 }}>
-              {itemText}
-            </Text>
-            <Tag icon={Undo2} label={categoryName} />
-          </Row>
+          <AdaptiveRow justify="space-between">
+            <Text variant="small">{itemText}</Text>
+            <Column align="flex-start">
+              <Tag icon={Undo2} label={categoryName} />
+            </Column>
+          </AdaptiveRow>
         </OptionCard>
       );
     });

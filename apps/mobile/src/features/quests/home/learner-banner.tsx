@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAccount } from '@/features/account';
 import { AvatarImage } from '@/features/avatar/avatar-image';
 import { useLearnerProgress } from '@/sync';
+import { useTextWidth } from '@/ui/font-scale';
 import { formatPoints } from '@/ui/format';
 import { Column, Row } from '@/ui/layout';
 import { RollingNumber } from '@/ui/rolling-number';
@@ -15,15 +16,16 @@ const AVATAR_SIZE = 80;
 const AVATAR_OVERLAP = 28;
 
 export function LearnerBanner(): ReactNode {
+  const minWidth = useTextWidth(150);
   const { avatar, nickname } = useAccount();
   const { totalPoints } = useLearnerProgress();
   return (
     <SceneSign scene={<TownScene />} sceneAspectRatio={2.4}>
-      <Row gap="md" align="flex-end">
+      <Row gap="md" align="flex-end" wrap>
         <View style={styles.avatar}>
           <AvatarImage avatar={avatar} size={AVATAR_SIZE} />
         </View>
-        <Column gap="none" fill>
+        <Column gap="none" fill style={{ minWidth }}>
           <Text variant="bodyStrong">{nickname}</Text>
           <RollingNumber
             testID="total-points"

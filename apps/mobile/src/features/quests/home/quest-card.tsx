@@ -3,9 +3,10 @@ import type { Quest } from '@money-quests/rules/content';
 import { getQuestPercent } from '@money-quests/rules/progress';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useLearnerProgress } from '@/sync';
 import { Awning } from '@/ui/awning';
+import { useTextWidth } from '@/ui/font-scale';
 import { Icon } from '@/ui/icon';
 import { Column, Row } from '@/ui/layout';
 import { OptionCard } from '@/ui/option-card';
@@ -21,12 +22,11 @@ import { ShopShutter } from './shop-shutter';
 
 /** At a font scale of 1. Larger text moves each card to its own row. */
 const MIN_CARD_WIDTH = 136;
-const MAX_WIDTH_SCALE = 2;
 
 export function QuestCard({ quest }: { quest: Quest }): ReactNode {
   const { t } = useLingui();
   const { progress } = useLearnerProgress();
-  const { fontScale } = useWindowDimensions();
+  const minWidth = useTextWidth(MIN_CARD_WIDTH);
   const isWide = useIsWideLayout();
   const status = useQuestStatus(quest);
   const percent = getQuestPercent(progress, quest);
@@ -34,7 +34,7 @@ export function QuestCard({ quest }: { quest: Quest }): ReactNode {
   const enamelName = getQuestEnamelName(questId);
   const sizeStyle = {
     flexBasis: isWide ? '20%' : '40%',
-    minWidth: MIN_CARD_WIDTH * Math.min(fontScale, MAX_WIDTH_SCALE),
+    minWidth,
   } as const;
   return (
     <EnamelContext value={enamelName}>

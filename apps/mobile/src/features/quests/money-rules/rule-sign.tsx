@@ -3,6 +3,7 @@ import type { Activity } from '@money-quests/rules/content';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CharacterPortrait } from '@/features/cast/character-portrait';
+import { useTextWidth } from '@/ui/font-scale';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { useEnamel } from '@/ui/theme';
@@ -28,6 +29,7 @@ function getSignVariant(enamel: Enamel, activityOrder: number): SignVariant {
 
 export function RuleSign({ activity }: { activity: Activity }): ReactNode {
   const enamel = useEnamel();
+  const minWidth = useTextWidth(150);
   const { background, text, pinstripe, rotate } = getSignVariant(enamel, activity.order);
   return (
     <View
@@ -37,8 +39,14 @@ export function RuleSign({ activity }: { activity: Activity }): ReactNode {
         { backgroundColor: background, borderColor: enamel.shade, transform: [{ rotate }] },
       ]}
     >
-      <Row gap="none" align="flex-end" style={[styles.pinstripe, { borderColor: pinstripe }]}>
-        <Column gap="xs" fill style={styles.content}>
+      <Row
+        gap="none"
+        align="flex-end"
+        justify="flex-end"
+        wrap
+        style={[styles.pinstripe, { borderColor: pinstripe }]}
+      >
+        <Column gap="xs" fill style={[styles.content, { minWidth }]}>
           <Text variant="heading" color={text}>
             {activity.ruleOfThumb}
           </Text>
