@@ -89,7 +89,7 @@ test('a new learner finishes the course by keyboard with the server stopped, and
   context,
   restartableServer: server,
 }) => {
-  await setFixedSeed(context, 2027);
+  await setFixedSeed(context);
   await signUpByKeyboard(page);
   await waitForPrecache(page);
   await server.stop();

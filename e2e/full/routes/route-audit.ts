@@ -1,0 +1,32 @@
+import type { TestServer } from '@money-quests/server/test';
+import type { Page } from '@playwright/test';
+import { createLearner, getVisibleText, pressButton, signInLearner } from '../../support/index.ts';
+import { auditState } from '../audit/index.ts';
+
+/** Keyed by file name under src/app. Each function visits and audits the states of its route. */
+export type RouteAudits = Record<string, (page: Page, server: TestServer) => Promise<void>>;
+
+/** The longest nickname that the rules allow. */
+export const LONG_NICKNAME = 'Marmalade_Otter7';
+
+/** Waits until `text` is visible, then audits the state and names it after `text`. */
+export async function auditStateWithText(page: Page, text: string | RegExp): Promise<void> {
+  await getVisibleText(page, text).first().waitFor();
+  await auditState(page, String(text).replace(/\W+/g, ' ').trim());
+}
+
+/** Opens a dialog with the button named `buttonName`, audits it, and closes it with Escape. */
+export async function auditDialog(page: Page, buttonName: string | RegExp): Promise<void> {
+  await pressButton(page, buttonName);
+  const dialog = page.getByRole('dialog');
+  await auditState(page, `dialog ${await dialog.getAttribute('aria-label')}`);
+  await page.keyboard.press('Escape');
+  await dialog.waitFor({ state: 'detached' });
+}
+
+/** Ends on Home, as a learner who has completed every activity before `nextActivityId`. */
+export async function signInNewLearner(page: Page, server: TestServer, nextActivityId?: string) {
+  const learner = await createLearner(server, { nickname: LONG_NICKNAME, nextActivityId });
+  await signInLearner(page, learner);
+  return learner;
+}
