@@ -1,8 +1,10 @@
 import { hash } from 'node:crypto';
+import type { Course } from '@money-quests/rules/content';
 import { createBackgroundTasks, type BackgroundTasks } from './background-tasks.ts';
 import { connectDatabase, type DatabaseClients } from './db/database.ts';
 import { createDashboardCache, type DashboardCache } from './groups/dashboard.ts';
 import { deriveKeys, type Keys } from './keys.ts';
+import { createLeaderboardCache, type LeaderboardCache } from './leaderboard/global-leaderboard.ts';
 import type { Services } from './services.ts';
 import { createTokenService, type TokenService } from './sessions/token-service.ts';
 import type { Settings } from './settings.ts';
@@ -15,7 +17,12 @@ export interface Context extends Services, DatabaseClients {
   keys: Keys;
   tokenService: TokenService;
   dashboardCache: DashboardCache;
+  leaderboardCache: LeaderboardCache;
   backgroundTasks: BackgroundTasks;
+}
+
+export function hashCourse(course: Course): string {
+  return hash('sha256', JSON.stringify(course), 'base64url');
 }
 
 export function createContext(settings: Settings, services: Services): Context {
@@ -24,10 +31,11 @@ export function createContext(settings: Settings, services: Services): Context {
     ...services,
     ...connectDatabase(settings, services.logger),
     settings,
-    courseHash: hash('sha256', JSON.stringify(services.course), 'base64url'),
+    courseHash: hashCourse(services.course),
     keys,
     tokenService: createTokenService(keys, services.clock),
     dashboardCache: createDashboardCache(),
+    leaderboardCache: createLeaderboardCache(),
     backgroundTasks: createBackgroundTasks(services.logger),
   };
 }

@@ -3,6 +3,7 @@ import type { Course } from '@money-quests/rules/content';
 import type { InjectOptions } from 'fastify';
 import { insertUser } from '../src/accounts/users.ts';
 import { createContext } from '../src/context.ts';
+import { connectDatabase, type DatabaseClients } from '../src/db/database.ts';
 import { migrateDatabase } from '../src/db/migrate.ts';
 import { insertGroup } from '../src/groups/groups.ts';
 import { buildApp } from '../src/http/app.ts';
@@ -10,27 +11,34 @@ import { createLogger } from '../src/logger.ts';
 import { rebuildStaleSummaries } from '../src/progress/summaries.ts';
 import { randomCodeGenerator, type Clock } from '../src/services.ts';
 import { startSession } from '../src/sessions/sessions.ts';
-import { parseEnvironment, settingsSchema } from '../src/settings.ts';
+import { parseEnvironment, settingsSchema, type Settings } from '../src/settings.ts';
 import { generateNickname } from './accounts.ts';
 import { createTestDatabase } from './database.ts';
 import { TEST_ENVIRONMENT } from './services.ts';
 
-async function createInstance(databaseUrl: string, course: Course, clock: Clock) {
+const logger = createLogger('error');
+
+function createSettings(databaseUrl: string): Settings {
   const url = new URL(databaseUrl);
   url.searchParams.set('options', '--synchronous_commit=off');
-  const settings = parseEnvironment(settingsSchema, {
+  return parseEnvironment(settingsSchema, {
     ...TEST_ENVIRONMENT,
     DATABASE_URL: url.href,
-    // `clock` may go back, which would keep one rate limit window open.
+    DATABASE_POOL_SIZE: '2',
+    // The clock may go back, which would keep one rate limit window open.
     REQUESTS_PER_MINUTE: '1000000000',
   });
-  const context = createContext(settings, {
-    clock,
-    course,
-    codeGenerator: randomCodeGenerator,
-    logger: createLogger('error'),
-    mailer: { sendMail: () => Promise.reject(new Error('unexpected mail')) },
-  });
+}
+
+async function createInstance(
+  settings: Settings,
+  clients: DatabaseClients,
+  course: Course,
+  clock: Clock,
+) {
+  const mailer = { sendMail: () => Promise.reject(new Error('unexpected mail')) };
+  const services = { clock, course, codeGenerator: randomCodeGenerator, logger, mailer };
+  const context = { ...createContext(settings, services), ...clients };
   const app = await buildApp(context);
   // A sign-in without the PIN check, whose hash costs more than hundreds of other requests.
   app.post<{ Params: { userId: string } }>('/test/sessions/:userId', (request, reply) =>
@@ -45,11 +53,13 @@ async function createInstance(databaseUrl: string, course: Course, clock: Clock)
  */
 export async function startRestartableServer(courses: Course[], clock: Clock) {
   const database = await createTestDatabase();
+  const settings = createSettings(database.url);
+  const clients = connectDatabase(settings, logger);
   const instances = await Promise.all(
-    [...courses, ...courses].map((course) => createInstance(database.url, course, clock)),
+    [...courses, ...courses].map((course) => createInstance(settings, clients, course, clock)),
   );
   let activeInstance = instances[0]!;
-  const { db } = activeInstance.context;
+  const { db } = clients;
   await migrateDatabase(db);
   const credentialHash = 'unused';
   const leader = { role: 'leader', email: 'leader@example.org', credentialHash } as const;
@@ -93,10 +103,8 @@ export async function startRestartableServer(courses: Course[], clock: Clock) {
       await db.deleteFrom('users').where('groupId', '=', group.id).execute();
     },
     async close() {
-      for (const { app, context } of instances) {
-        await app.close();
-        await context.pool.end();
-      }
+      for (const { app } of instances) await app.close();
+      await db.destroy();
       await database.drop();
     },
   };

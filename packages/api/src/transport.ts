@@ -35,7 +35,7 @@ export interface RequestParts {
   body?: unknown;
 }
 
-function buildPath(endpoint: Endpoint, { params = {}, query = {} }: RequestParts): string {
+export function buildPath(endpoint: Endpoint, { params = {}, query = {} }: RequestParts): string {
   const path = endpoint.path.replace(/:(\w+)/g, (_, name: string) =>
     encodeURIComponent(params[name] ?? ''),
   );

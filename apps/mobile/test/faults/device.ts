@@ -86,6 +86,9 @@ export async function launchApp(state: DeviceState, environment: DeviceEnvironme
     killAfter(ioCount: number) {
       remainingIoCount = Math.min(remainingIoCount, ioCount);
     },
+    cancelKill() {
+      if (remainingIoCount > 0) remainingIoCount = Infinity;
+    },
     isKilled: () => remainingIoCount === 0,
   };
 }

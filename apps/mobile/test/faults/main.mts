@@ -1,13 +1,18 @@
-/* npm run test:faults -- [COUNT] [FIRST_SEED]: runs the schedules on one worker thread per core. */
+/* npm run test:faults -- [COUNT] [FIRST_SEED]. Ctrl-C stops early and prints the counts so far. */
 import { once } from 'node:events';
 import { availableParallelism } from 'node:os';
 import { Worker } from 'node:worker_threads';
 import { createRange } from '@money-quests/rules/collections';
 import { sumBy } from '@money-quests/rules/math';
 import type { FaultReport } from './run-schedules.ts';
+import type { SeedRange } from './worker.mts';
 
-async function runWorker(seeds: number[]): Promise<FaultReport> {
-  const worker = new Worker(new URL('worker.mts', import.meta.url), { workerData: seeds });
+/** Leaves half of the cores to PostgreSQL. */
+const WORKER_COUNT = Math.ceil(availableParallelism() / 2);
+const PROGRESS_INTERVAL_MS = 30_000;
+
+async function runWorker(seedRange: SeedRange): Promise<FaultReport> {
+  const worker = new Worker(new URL('worker.mts', import.meta.url), { workerData: seedRange });
   const [report] = await once(worker, 'message');
   return report;
 }
@@ -18,9 +23,12 @@ if (![scheduleCount, firstSeed].every((value) => Number.isInteger(value) && valu
   process.exit(2);
 }
 
-const seeds = createRange(scheduleCount).map((index) => firstSeed + index);
-const shards = Map.groupBy(seeds, (seed) => seed % availableParallelism());
-const reports = await Promise.all([...shards.values()].map(runWorker));
+const nextSeed = new Int32Array(new SharedArrayBuffer(4)).fill(firstSeed);
+const endSeed = firstSeed + scheduleCount;
+process.on('SIGINT', () => Atomics.store(nextSeed, 0, endSeed));
+setInterval(() => console.error(`At seed ${nextSeed[0]}`), PROGRESS_INTERVAL_MS).unref();
+const workerIndexes = createRange(Math.min(WORKER_COUNT, scheduleCount));
+const reports = await Promise.all(workerIndexes.map(() => runWorker({ nextSeed, endSeed })));
 
 const eventNames = new Set(reports.flatMap(({ counts }) => Object.keys(counts)));
 for (const name of [...eventNames].sort()) {

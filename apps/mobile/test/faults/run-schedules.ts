@@ -12,7 +12,7 @@ export interface FaultReport {
 }
 
 /** Runs one schedule per seed, in a database of its own. */
-export async function runSchedules(seeds: number[]): Promise<FaultReport> {
+export async function runSchedules(seeds: Iterable<number>): Promise<FaultReport> {
   const time = { nowMs: 0 };
   const clock = { getCurrentTime: () => new Date(time.nowMs) };
   const server = await startRestartableServer([ORIGINAL_COURSE, UPDATED_COURSE], clock);

@@ -43,6 +43,7 @@ async function runRandomStep(simulation: Simulation) {
 
 /** Once the faults stop, the retry timers alone must empty the queue of each online device. */
 async function drainQueues(simulation: Simulation) {
+  for (const { app } of simulation.devices) app.cancelKill();
   await restartServer(simulation, UPDATED_COURSE);
   await simulation.deliverAllMessages();
   for (const { app } of simulation.devices) app.clock.fireTimers();

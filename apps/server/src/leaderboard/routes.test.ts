@@ -1,4 +1,6 @@
+import { randomUUID } from 'node:crypto';
 import type { LeaderboardScope } from '@money-quests/api';
+import { createRandomAvatar } from '@money-quests/rules/avatars';
 import { createRange } from '@money-quests/rules/collections';
 import { afterAll, beforeEach, expect, test } from 'vitest';
 import {
@@ -90,4 +92,40 @@ test('a learner who opts out is absent from the global scope only', async () => 
   await learner.client.updateProfile({ body: { isOnGlobalLeaderboard: false } });
   expect(await getLeaderboard(learner, 'global')).toEqual({ entries: [], ownEntry: null });
   expect(await listNicknames(learner, 'group')).toEqual([learner.nickname]);
+});
+
+async function createCachedLeaderboard() {
+  const viewer = await createLearner(server);
+  const rival = await createLearner(server);
+  await getLeaderboard(viewer, 'global');
+  return { viewer, rival };
+}
+
+test('cached global entries come with the own entry of each caller', async () => {
+  const { viewer, rival } = await createCachedLeaderboard();
+  expect(await getLeaderboard(rival, 'global')).toMatchObject({
+    entries: [{ nickname: viewer.nickname }, { nickname: rival.nickname }],
+    ownEntry: { rank: 2, nickname: rival.nickname },
+  });
+});
+
+test('cached global entries are replaced after a change of points', async () => {
+  const { viewer, rival } = await createCachedLeaderboard();
+  await pushScore(rival, 80);
+  expect(await listNicknames(viewer, 'global')).toEqual([rival.nickname, viewer.nickname]);
+});
+
+test('cached global entries are replaced after a change of avatar', async () => {
+  const { viewer, rival } = await createCachedLeaderboard();
+  const avatar = createRandomAvatar(1);
+  await rival.client.pushAvatar({
+    body: { id: randomUUID(), avatar, changedAt: new Date().toISOString() },
+  });
+  expect((await getLeaderboard(viewer, 'global')).entries[1]).toMatchObject({ avatar });
+});
+
+test('cached global entries are replaced after an opt-out', async () => {
+  const { viewer, rival } = await createCachedLeaderboard();
+  await rival.client.updateProfile({ body: { isOnGlobalLeaderboard: false } });
+  expect(await listNicknames(viewer, 'global')).toEqual([viewer.nickname]);
 });

@@ -59,7 +59,9 @@ function calculateScoreAverages(
   progress: Progress,
   activities: readonly Activity[],
 ): ScoreAverages | null {
-  const attempted = activities.flatMap((activity) => progress.activities[activity.id] ?? []);
+  const attempted = activities
+    .map((activity) => progress.activities[activity.id])
+    .filter((entry) => entry !== undefined);
   const bestScore = calculateAverage(attempted.map((entry) => entry.bestScore));
   const firstTryScore = calculateAverage(attempted.map((entry) => entry.firstAttempt.score));
   return bestScore === null || firstTryScore === null ? null : { bestScore, firstTryScore };

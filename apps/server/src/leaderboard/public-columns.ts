@@ -1,0 +1,2 @@
+/** The only columns of a user that a leaderboard shows. */
+export const PUBLIC_COLUMNS_SQL = 'nickname, avatar, total_points as "totalPoints"';
