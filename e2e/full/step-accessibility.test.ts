@@ -59,7 +59,7 @@ async function auditStep(page: Page, steps: Step[], stepIndex: number, randomMov
 }
 
 for (const kind of STEP_KINDS) {
-  test(`a ${kind} step is accessible`, async ({ page, server }) => {
+  test(`the ${kind} step kind is accessible`, async ({ page, server }) => {
     const { activity, stepIndex } = findFirstStep(kind);
     await openActivity(page, server, activity);
     await auditStep(page, activity.steps, stepIndex, 100);

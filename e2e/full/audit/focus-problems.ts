@@ -8,7 +8,9 @@ export function listFocusProblems(root: HTMLElement): string[] {
     scrollTop: element.scrollTop,
   }));
 
-  for (const control of root.querySelectorAll<HTMLElement>('input, [role][tabindex="0"]')) {
+  const controls = [...root.querySelectorAll<HTMLElement>('input, [role][tabindex="0"]')];
+  // A footer can cover a control on the way down, and a sticky header on the way up.
+  for (const control of [...controls, ...controls.toReversed()]) {
     if (!control.checkVisibility() || control.closest('[inert]')) continue;
     control.blur();
     control.focus({ focusVisible: true });

@@ -2,6 +2,8 @@
 export function listLayoutProblems(root: HTMLElement): string[] {
   const TOLERANCE_PX = 2;
   const MIN_SCROLL_AREA_HEIGHT_PX = 120;
+  // These have no spaces and can be longer than a line, so they may wrap anywhere.
+  const NICKNAME_OR_ADDRESS_PATTERN = /_|@|:\d/;
   const problems = new Set<string>();
 
   function listAncestors(element: Element | null): Element[] {
@@ -77,8 +79,9 @@ export function listLayoutProblems(root: HTMLElement): string[] {
     const rect = rects[0]!;
     const subject = `"${element.textContent.slice(0, 40)}"`;
     const surfaceBounds = findSurface(element).getBoundingClientRect();
-    // A nickname has up to 16 letters without a space, so it may not fit on any line.
-    if (rects.length > 1 && !text.includes('_')) problems.add(`"${text}" wraps mid-word`);
+
+    if (rects.length > 1 && !NICKNAME_OR_ADDRESS_PATTERN.test(text))
+      problems.add(`"${text}" wraps mid-word`);
     if (isClipped(element, rect)) problems.add(`${subject} is clipped`);
     else if (overflowsHorizontally(rect, surfaceBounds))
       problems.add(`${subject} overflows its background`);

@@ -3,11 +3,11 @@ import { useLingui } from '@lingui/react/macro';
 import { getSignedCents, isBudgetEmpty, type ImportPlan } from '@money-quests/rules/budget';
 import type { ReactNode } from 'react';
 import { Banner } from '@/ui/banner';
+import { FocusTarget } from '@/ui/focus-target';
 import { formatDate } from '@/ui/format';
 import { Column, Row } from '@/ui/layout';
 import { Section } from '@/ui/section';
 import { Text } from '@/ui/text';
-import { useAnnouncement } from '@/ui/use-announcement';
 import { formatSignedMoney } from '../format';
 import { useCategoryLabel } from '../labels';
 
@@ -29,11 +29,12 @@ export function ImportPreview({
   const title = isBudgetEmpty(plan)
     ? t`Nothing new to add`
     : t`Ready to add ${plural(entryCount, { one: '# entry', other: '# entries' })} and ${plural(goalCount, { one: '# goal', other: '# goals' })}`;
-  useAnnouncement(title);
 
   return (
     <>
-      <Banner status="positive" title={title} message={fileName} />
+      <FocusTarget>
+        <Banner status="positive" title={title} message={fileName} />
+      </FocusTarget>
       {duplicateCount > 0 && (
         <Text>
           {t`${plural(duplicateCount, { one: '# row is', other: '# rows are' })} already in your budget and won't be added again.`}

@@ -2,6 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import type { GroupDashboard } from '@money-quests/api';
 import { useMemo, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
+import { getFocusInsetStyle } from '@/platform/accessibility';
 import type { CachedQuery } from '@/sync';
 import { Column } from '@/ui/layout';
 import { SCREEN_TOP_PADDING } from '@/ui/screen';
@@ -19,6 +20,8 @@ import { CheckUpPanel } from './check-up-panel';
 
 /** In screen heights. A sort renders every mounted row again, so the window is small. */
 const RENDER_WINDOW_SIZE = 2;
+
+const MAX_TABLE_HEADER_HEIGHT = 160;
 
 interface MemberReportsProps extends PropsWithChildren {
   dashboard: GroupDashboard;
@@ -53,6 +56,7 @@ export function MemberReports({
         renderItem={({ item }) => <MemberRow groupId={group.id} member={item} table={table} />}
         renderSectionHeader={() => <TableHeader table={table} members={members} sort={sort} />}
         stickySectionHeadersEnabled
+        style={getFocusInsetStyle({ top: MAX_TABLE_HEADER_HEIGHT })}
         windowSize={RENDER_WINDOW_SIZE}
         refreshing={refresh.isRefreshing}
         onRefresh={refresh.onRefresh}

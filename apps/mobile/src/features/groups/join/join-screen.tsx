@@ -6,10 +6,10 @@ import { useAccount } from '@/features/account';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
+import { FocusTarget } from '@/ui/focus-target';
 import { Panel } from '@/ui/panel';
 import { Screen } from '@/ui/screen';
 import { goBack } from '@/ui/screen-header';
-import { useAnnouncement } from '@/ui/use-announcement';
 import { JoinCodeForm, type PreviewedGroup } from './join-code-form';
 import { JoinConfirmation } from './join-confirmation';
 import { MembershipRow } from './membership-row';
@@ -18,11 +18,14 @@ import { setPendingJoinCode } from './pending-join-code';
 function JoinedState({ groupName }: { groupName: string }): ReactNode {
   const { t } = useLingui();
   const message = t`You have joined ${groupName}. Find the others on the Leaderboard.`;
-  useAnnouncement(message);
+
   return (
-    <EmptyState icon={PartyPopper} title={t`You're in!`} message={message}>
-      <Button label={t`Done`} onPress={() => goBack('/home')} style={{ alignSelf: 'stretch' }} />
-    </EmptyState>
+    <>
+      <FocusTarget>
+        <EmptyState icon={PartyPopper} title={t`You're in!`} message={message} />
+      </FocusTarget>
+      <Button label={t`Done`} onPress={() => goBack('/home')} />
+    </>
   );
 }
 

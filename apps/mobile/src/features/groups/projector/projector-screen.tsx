@@ -19,7 +19,7 @@ import { getGroupHref, getInvitationHref } from '../routes';
 import { QrCode } from './qr-code';
 
 /** The width of the slab font's widest letters, as a multiple of the font size. */
-const MAX_LETTER_WIDTH = 1.12;
+const MAX_LETTER_WIDTH = 1.25;
 /** The padding of Screen and Sign, on both sides. */
 const HORIZONTAL_PADDING = 5 * SPACING.lg;
 

@@ -1,6 +1,8 @@
 import { getScoreLevel } from '@money-quests/rules/groups';
 import { memo, type ReactNode } from 'react';
 import { Text, View, type StyleProp, type TextStyle } from 'react-native';
+import { scaleTextStyle } from '@/platform/font-scale';
+import { useFontScale } from '@/ui/font-scale';
 import { createThemedStyles } from '@/ui/theme';
 import { SPACING, TEXT_VARIANTS } from '@/ui/tokens';
 import { formatColumnValue, type NumberColumn } from '../columns';
@@ -26,6 +28,7 @@ const NumberCell = memo(function NumberCell({
   const styles = useStyles();
   const levelStyles = useScoreLevelStyles();
   const text = formatColumnValue(column, value);
+  const fontScale = useFontScale();
   const isStacked = layout === 'stacked';
 
   function getColorStyle(): StyleProp<TextStyle> {
@@ -38,12 +41,10 @@ const NumberCell = memo(function NumberCell({
   return (
     <Text
       aria-label={formatCellLabel(column.label, text)}
-      style={[
-        styles.cell,
-        styles[layout],
-        getColorStyle(),
-        !isStacked && { flex: column.flex ?? 1 },
-      ]}
+      style={scaleTextStyle(
+        [styles.cell, styles[layout], getColorStyle(), !isStacked && { flex: column.flex ?? 1 }],
+        fontScale,
+      )}
     >
       {isStacked ? `${column.label}: ${text}` : text}
     </Text>
