@@ -42,8 +42,8 @@ const ENTITY_HANDLERS: { [Entity in SyncEntity]: EntityHandler<SyncPayloads[Enti
   },
   avatar: {
     async push({ accountId, database, sharedStore }, change) {
-      const { avatar } = await sharedStore.pushAvatar({ body: change });
-      await updateProfile(database, accountId, { avatar });
+      const { avatar, changedAt } = await sharedStore.pushAvatar({ body: change });
+      await updateProfile(database, accountId, { avatar, avatarChangedAt: changedAt });
     },
   },
 };

@@ -31,6 +31,19 @@ test('a change on a device with a slow clock replaces the avatar that it shows',
   expect((await learner.store.getProfile()).avatar).toEqual(SECOND_AVATAR);
 });
 
+test('a change after the clock is set back replaces the acknowledged change', async () => {
+  const learner = await createLearner(createRestBackend(server));
+  const device = await startDevice(learner, '2026-01-01');
+  await saveAvatar(device, FIRST_AVATAR);
+  await device.syncEngine.waitUntilIdle();
+  device.clock.getCurrentTime = () => new Date('2010-01-01');
+
+  await saveAvatar(device, SECOND_AVATAR);
+  await device.syncEngine.waitUntilIdle();
+
+  expect((await learner.store.getProfile()).avatar).toEqual(SECOND_AVATAR);
+});
+
 test('a change replaces the queued change, so a retry cannot reorder them', async () => {
   const device = await startDevice(await createLearner(createRestBackend(server)), '2999-01-01');
   device.transport.fetch = respondWithError('internal_error');
