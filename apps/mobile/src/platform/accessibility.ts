@@ -5,6 +5,9 @@ export function announceMessage(message: string): void {
   AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true });
 }
 
+/** On iOS and Android, Text ignores `aria-live`, and the `alert` role announces nothing. */
+export const HAS_LIVE_REGIONS: boolean = false;
+
 export function moveFocus(view: ComponentRef<typeof View>): void {
   AccessibilityInfo.sendAccessibilityEvent(view, 'focus');
 }

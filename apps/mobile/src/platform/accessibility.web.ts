@@ -17,6 +17,8 @@ export function announceMessage(message: string): void {
   setTimeout(() => paragraph.remove(), MESSAGE_LIFETIME_MS);
 }
 
+export const HAS_LIVE_REGIONS = true;
+
 export function moveFocus(element: HTMLElement): void {
   element.focus({ preventScroll: true });
 }

@@ -1,11 +1,11 @@
 import { getLocales } from 'expo-localization';
-import { AppState } from 'react-native';
+import { subscribeToAppState } from './app-state';
 
 // getLocales is a synchronous native call, and lists format an amount or a date for every row.
 let [deviceLocale] = getLocales();
 
 // Android does not restart the app after the locale changes in Settings.
-AppState.addEventListener('change', () => {
+subscribeToAppState(() => {
   [deviceLocale] = getLocales();
 });
 

@@ -9,6 +9,7 @@ import { Column, Row } from './layout';
 import { Panel } from './panel';
 import { useStatusColors, type Status } from './status';
 import { Text } from './text';
+import { useLiveRegionFallback } from './use-announcement';
 
 const STATUS_ICONS: Record<Status, LucideIcon> = {
   neutral: Info,
@@ -32,9 +33,11 @@ export function Banner({
   children,
 }: BannerProps): ReactNode {
   const { color, backgroundColor } = useStatusColors(status);
+  const isAlert = status === 'negative';
+  useLiveRegionFallback(isAlert ? [title, message].filter(Boolean).join('. ') : '');
   return (
     <Panel
-      role={status === 'negative' ? 'alert' : 'status'}
+      role={isAlert ? 'alert' : 'status'}
       style={[{ backgroundColor }, status !== 'neutral' && { borderColor: color }]}
     >
       <Row align="flex-start">

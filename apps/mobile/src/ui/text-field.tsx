@@ -8,6 +8,7 @@ import { Column, Row } from './layout';
 import { Text } from './text';
 import { createThemedStyles, useColors } from './theme';
 import { BORDER_WIDTH, RADIUS, SPACING, TEXT_VARIANTS } from './tokens';
+import { useLiveRegionFallback } from './use-announcement';
 
 export interface TextFieldProps extends TextInputProps {
   label: string;
@@ -19,6 +20,7 @@ export interface TextFieldProps extends TextInputProps {
 }
 
 export function FieldError({ message }: { message: string }): ReactNode {
+  useLiveRegionFallback(message);
   return (
     <Row gap="xs" align="flex-start">
       <Icon icon={CircleAlert} size={18} tone="negative" />

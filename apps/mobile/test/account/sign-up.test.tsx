@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import {
   createLearner,
   createMemoryServer,
@@ -32,6 +33,16 @@ test.each([
   await renderFreshInstall();
   await submitSignUp(nickname, pin);
   expect(await screen.findByRole('alert')).toHaveTextContent(expectedMessage);
+});
+
+test('announces an inline error to the screen reader', async () => {
+  await renderFreshInstall();
+  await submitSignUp('ab');
+  await screen.findByRole('alert');
+  expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenLastCalledWith(
+    'Use at least 3 characters.',
+    { queue: true },
+  );
 });
 
 test('rejects a nickname that differs from an existing one only in case', async () => {

@@ -21,7 +21,7 @@ export interface PracticeRequest {
   seed: number;
 }
 
-export function sampleQuestion(
+export function pickQuestion(
   bank: QuestionBank,
   misconceptionId: string,
   random: Random,
@@ -74,5 +74,5 @@ export function planPracticeRound(
       (left, right) => getPriority(left) - getPriority(right) || getDueDay(left) - getDueDay(right),
     )
     .slice(0, PRACTICE_QUESTION_COUNT)
-    .map(({ id }) => sampleQuestion(bank, id, random));
+    .map(({ id }) => pickQuestion(bank, id, random));
 }

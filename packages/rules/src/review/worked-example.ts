@@ -2,7 +2,7 @@ import { findMaxBy } from '../collections/index.ts';
 import type { Activity, Course, Misconception } from '../content/index.ts';
 import { isStuck, summarizeProgress, type AttemptResult } from '../progress/index.ts';
 import { createRandom } from '../random/index.ts';
-import { sampleQuestion } from './practice-round.ts';
+import { pickQuestion } from './practice-round.ts';
 import type { Question, QuestionBank } from './question.ts';
 
 export interface WorkedExample {
@@ -34,5 +34,5 @@ export function findWorkedExample(
     random.shuffleItems(candidates),
     ({ id }) => shownIds.filter((shownId) => shownId === id).length,
   );
-  return { misconception, question: sampleQuestion(bank, misconception.id, random) };
+  return { misconception, question: pickQuestion(bank, misconception.id, random) };
 }

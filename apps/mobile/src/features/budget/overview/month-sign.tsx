@@ -11,6 +11,7 @@ import { RollingNumber } from '@/ui/rolling-number';
 import { Sign } from '@/ui/sign';
 import { Text } from '@/ui/text';
 import { SPACING } from '@/ui/tokens';
+import { useLiveRegionFallback } from '@/ui/use-announcement';
 import { formatMoney } from '../format';
 import type { MonthReport } from '../queries';
 import { useUpdateViewState } from '../view-state';
@@ -30,6 +31,8 @@ export function MonthSign({ report, month, currentMonth }: MonthSignProps): Reac
   const updateViewState = useUpdateViewState();
   const { currency, balanceCents } = report;
   const balance = formatMoney(balanceCents, currency);
+  const monthName = formatDate(report.month, 'month');
+  useLiveRegionFallback(monthName);
   const figures = [
     { label: t`Income`, amount: formatMoney(report.incomeCents, currency) },
     { label: t`Spent`, amount: formatMoney(report.spentCents, currency) },
@@ -44,7 +47,7 @@ export function MonthSign({ report, month, currentMonth }: MonthSignProps): Reac
           onPress={() => updateViewState({ month: shiftMonth(month, -1) })}
         />
         <Text variant="heading" headingLevel={2} align="center" aria-live="polite">
-          {formatDate(report.month, 'month')}
+          {monthName}
         </Text>
         <IconButton
           icon={ChevronRight}
