@@ -1,28 +1,41 @@
 import {
+  findNewlySettledGoal,
   RULE_INCREMENT_PERCENT,
   type FutureMeMove,
   type FutureMeObservation,
 } from '@money-quests/rules/games/future-me';
 import { createButton, listStepperPresses, matchPrefix, type Control } from '../control.ts';
 
-const ACCOUNT_NAMES = { pocket: 'Pocket', easy: 'Easy', locked: 'Locked' };
+const SKIP_NAME = /^(Say no thanks|Leave it for now)/;
+const TRANSACTION_NAMES = {
+  pocket: /^(Spend it now|Pay from Pocket)/,
+  easy: /^(Save it|Pay from Savings|Use Easy savings)/,
+  locked: /^(Lock it away|Unlock: )/,
+};
 
-export function listFutureMePresses({ rule }: FutureMeObservation, move: FutureMeMove): Control[] {
-  if (move.type === 'skip') return [createButton(matchPrefix('Skip it'))];
-  if (move.type === 'transact') {
-    return [
-      createButton(new RegExp(`^(Put \\S+ in|Pay \\S+ from) ${ACCOUNT_NAMES[move.accountId]}`)),
-    ];
-  }
+function listMovePresses({ level, rule }: FutureMeObservation, move: FutureMeMove): Control[] {
+  if (move.type === 'skip') return [createButton(SKIP_NAME)];
+  if (move.type === 'transact') return [createButton(TRANSACTION_NAMES[move.accountId])];
+  const easyLabel = level.lockedAprBasisPoints === null ? 'Savings' : 'Easy savings';
   // Decreases come first, because the two shares have a common maximum.
   const changes = [
-    { label: ACCOUNT_NAMES.easy, percent: move.rule.easyPercent - rule.easyPercent },
-    { label: ACCOUNT_NAMES.locked, percent: move.rule.lockedPercent - rule.lockedPercent },
+    { label: easyLabel, percent: move.rule.easyPercent - rule.easyPercent },
+    { label: 'Locked', percent: move.rule.lockedPercent - rule.lockedPercent },
   ].sort((left, right) => left.percent - right.percent);
   return [
     ...changes.flatMap(({ label, percent }) =>
       listStepperPresses(label, percent / RULE_INCREMENT_PERCENT),
     ),
-    createButton(matchPrefix('Run months')),
+    createButton(matchPrefix('Run ')),
   ];
+}
+
+export function listFutureMePresses(
+  observation: FutureMeObservation,
+  move: FutureMeMove,
+): Control[] {
+  const presses = listMovePresses(observation, move);
+  return findNewlySettledGoal(observation)
+    ? [createButton('On to the next goal'), ...presses]
+    : presses;
 }

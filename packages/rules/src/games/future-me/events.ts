@@ -2,7 +2,7 @@ import { countPocketSmiles, listAccountIds } from './accounts.ts';
 import type { FutureMeEvent } from './level.ts';
 import type { Balances, EventMove, FutureMeObservation } from './state.ts';
 
-const WITHDRAWAL_FEE_CENTS = 1000;
+export const WITHDRAWAL_FEE_CENTS = 1000;
 
 export interface EventEffect {
   balancesCents: Balances;

@@ -1,20 +1,50 @@
 import { describe, expect, test } from 'vitest';
 import { settleMonth } from './accounts.ts';
 import { getEventEffect } from './events.ts';
+import { findNewlySettledGoal } from './goals.ts';
 import { futureMeRules as rules } from './index.ts';
 import { futureMeLevelSchema, type FutureMeEvent, type FutureMeLevel } from './level.ts';
 import { projectGoals } from './projection.ts';
+import { assessRule } from './rule-assessment.ts';
 import type { FutureMeState } from './state.ts';
 
 const PERIOD_PAY_CENTS = [10_000, 10_000, 10_000, 10_000];
+const GOAL_TEXTS = { metText: 'Met.', missedText: 'Missed.' };
 const LEVEL = futureMeLevelSchema.parse({
   number: 2,
   scoreRange: 40,
   payCentsByPeriod: [PERIOD_PAY_CENTS, PERIOD_PAY_CENTS, PERIOD_PAY_CENTS],
   goalOptions: [
-    [{ title: 'Gig', icon: 'ticket', costCents: 8000, dueMonthIndex: 3, smileCount: 20 }],
-    [{ title: 'Camp', icon: 'tent', costCents: 8000, dueMonthIndex: 7, smileCount: 20 }],
-    [{ title: 'Bike', icon: 'bike', costCents: 32_000, dueMonthIndex: 11, smileCount: 40 }],
+    [
+      {
+        ...GOAL_TEXTS,
+        title: 'Gig',
+        icon: 'ticket',
+        costCents: 8000,
+        dueMonthIndex: 3,
+        smileCount: 20,
+      },
+    ],
+    [
+      {
+        ...GOAL_TEXTS,
+        title: 'Camp',
+        icon: 'tent',
+        costCents: 8000,
+        dueMonthIndex: 7,
+        smileCount: 20,
+      },
+    ],
+    [
+      {
+        ...GOAL_TEXTS,
+        title: 'Bike',
+        icon: 'bike',
+        costCents: 32_000,
+        dueMonthIndex: 11,
+        smileCount: 40,
+      },
+    ],
   ],
   easyAprBasisPoints: 300,
   lockedAprBasisPoints: 600,
@@ -96,6 +126,45 @@ describe('periods', () => {
   test('the projection equals the result of a year without events', () => {
     const projections = projectGoals(createState(), { easyPercent: 30, lockedPercent: 20 });
     expect(projections.at(-1)!.surplusCents).toBe(playYear(30, 20).balancesCents.easy);
+  });
+});
+
+describe('findNewlySettledGoal', () => {
+  test('returns the goal that fell due during the last move', () => {
+    const state = playPeriod(playPeriod(createState(), 20, 20), 20, 20);
+    expect(findNewlySettledGoal(state)).toMatchObject({ title: 'Camp', status: 'met' });
+  });
+
+  test('reports the shortfall of a missed goal', () => {
+    const state = playPeriod(createState({ easyAprBasisPoints: 0 }), 10, 0);
+    expect(findNewlySettledGoal(state)).toMatchObject({ status: 'missed', shortfallCents: 4000 });
+  });
+
+  test('ignores a goal that fell due during an earlier move', () => {
+    const state = playPeriod(createState({ events: [REPAIR], eventMonthIndexes: [5] }), 20, 20);
+    expect(findNewlySettledGoal(playPeriod(state, 20, 20))).toBeUndefined();
+  });
+});
+
+describe('assessRule', () => {
+  test.each([
+    [10, 'underfunded'],
+    [20, 'sufficient'],
+    [30, 'excessive'],
+  ])('rates a lockedPercent of %i as %s', (lockedPercent, expectedStatus) => {
+    expect(assessRule(createState(), { easyPercent: 20, lockedPercent }).status).toBe(
+      expectedStatus,
+    );
+  });
+
+  test('rates a surplus below bufferCents as unbuffered', () => {
+    const state = createState({ bufferCents: 5000 });
+    expect(assessRule(state, { easyPercent: 20, lockedPercent: 20 }).status).toBe('unbuffered');
+  });
+
+  test('rates a goal that no rule funds as unreachable', () => {
+    const state = { ...createState(), payCentsByMonth: Array(12).fill(0) };
+    expect(assessRule(state, { easyPercent: 80, lockedPercent: 0 }).status).toBe('unreachable');
   });
 });
 

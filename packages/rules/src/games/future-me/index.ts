@@ -1,5 +1,6 @@
 import type { TurnDescription } from '../../steps/step-rules.ts';
 import type { GameRules } from '../game-rules.ts';
+import { findNewlySettledGoal, getGoalResultText } from './goals.ts';
 import { futureMeLevelSchema, type FutureMeLevel } from './level.ts';
 import { getOutcome, listAchievementIds, listMisconceptionIds } from './outcome.ts';
 import { applyMove, createInitialState, listLegalMoves } from './reducer.ts';
@@ -8,6 +9,7 @@ import { chooseBadHabitMove, chooseIdleMove, chooseSensibleMove } from './strate
 
 export * from './accounts.ts';
 export * from './events.ts';
+export * from './goals.ts';
 export {
   MONTH_COUNT,
   MONTHS_PER_PERIOD,
@@ -22,6 +24,7 @@ export {
   listMetGoals,
 } from './outcome.ts';
 export * from './projection.ts';
+export * from './rule-assessment.ts';
 export * from './saving-rules.ts';
 export * from './state.ts';
 export { SMILE_VALUE_CENTS } from './strategies.ts';
@@ -32,12 +35,16 @@ export const SNAPSHOT_DURATION_MS = 800;
 function describeTurn(observation: FutureMeObservation): TurnDescription {
   const { phase, pendingEvent, planChange, goals, newSnapshotCount } = observation;
   const simulationSec = (newSnapshotCount * SNAPSHOT_DURATION_MS) / 1000;
-  if (phase === 'finished') return { texts: [], decisions: [], simulationSec };
+  const settledGoal = findNewlySettledGoal(observation);
+  const texts = settledGoal ? [getGoalResultText(settledGoal)] : [];
+  // The result of the last goal replaces the playback.
+  if (phase === 'finished') return { texts, decisions: [] };
   if (pendingEvent) {
-    return { texts: [pendingEvent.title, pendingEvent.text], decisions: ['simple'], simulationSec };
+    texts.push(pendingEvent.title, pendingEvent.text);
+    return { texts, decisions: ['simple'], simulationSec };
   }
-  const goalTitles = goals.map((goal) => goal.title);
-  const texts = planChange ? [...goalTitles, planChange.text] : goalTitles;
+  texts.push(...goals.map((goal) => goal.title));
+  if (planChange) texts.push(planChange.text);
   return { texts, decisions: ['planning'], simulationSec };
 }
 

@@ -27,6 +27,9 @@ const goalSchema = z.strictObject({
   /** The goal is bought at the end of this month if the easy balance covers it. */
   dueMonthIndex: z.int().nonnegative().lt(MONTH_COUNT),
   smileCount: z.int().positive(),
+  /** What Future Me says when the goal falls due. */
+  metText: textSchema.max(110),
+  missedText: textSchema.max(110),
 });
 export type GoalDefinition = z.infer<typeof goalSchema>;
 
@@ -59,7 +62,13 @@ export const futureMeLevelSchema = baseLevelSchema
       .array(z.array(centsSchema.multipleOf(1000)).length(MONTHS_PER_PERIOD))
       .length(PERIOD_COUNT),
     /** One goal is dealt from each list. The lists are in ascending order of `dueMonthIndex`. */
-    goalOptions: z.array(z.array(goalSchema).min(1)).length(GOAL_COUNT),
+    goalOptions: z
+      .array(z.array(goalSchema).min(1))
+      .length(GOAL_COUNT)
+      .refine(
+        (lists) => lists.at(-1)?.every((goal) => goal.dueMonthIndex === MONTH_COUNT - 1),
+        `each goal in the last list must have dueMonthIndex ${MONTH_COUNT - 1}`,
+      ),
     easyAprBasisPoints: z.int().nonnegative(),
     /** Null in a level without the locked account. */
     lockedAprBasisPoints: z.int().nonnegative().nullable(),

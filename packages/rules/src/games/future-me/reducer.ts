@@ -22,7 +22,11 @@ export function createInitialState(level: FutureMeLevel, seed: number): FutureMe
     payCentsByMonth: random
       .shuffleItems(level.payCentsByPeriod)
       .flatMap((periodPayCents) => random.shuffleItems(periodPayCents)),
-    goals: level.goalOptions.map((options) => ({ ...random.pickItem(options), status: 'pending' })),
+    goals: level.goalOptions.map((options) => ({
+      ...random.pickItem(options),
+      status: 'pending',
+      shortfallCents: 0,
+    })),
     rule: EMPTY_RULE,
     balancesCents: { pocket: 0, easy: 0, locked: 0 },
     pendingEvent: null,
@@ -79,12 +83,15 @@ function startMonth(state: FutureMeState): FutureMeState {
 function endMonth(state: FutureMeState): FutureMeState {
   const dueGoal = state.goals.find((goal) => goal.dueMonthIndex === state.monthIndex);
   const settlement = settleMonth(state.level, state.monthIndex, state.balancesCents, dueGoal);
-  const status = settlement.surplusCents >= 0 ? 'met' : 'missed';
+  const shortfallCents = Math.max(0, -settlement.surplusCents);
+  const status = shortfallCents === 0 ? 'met' : 'missed';
   const settledState = appendSnapshot(
     {
       ...state,
       balancesCents: settlement.balancesCents,
-      goals: state.goals.map((goal) => (goal === dueGoal ? { ...goal, status } : goal)),
+      goals: state.goals.map((goal) =>
+        goal === dueGoal ? { ...goal, status, shortfallCents } : goal,
+      ),
       presentSmileCount: state.presentSmileCount + countPocketSmiles(state.balancesCents.pocket),
       interestCents: state.interestCents + settlement.interestCents,
       leakedCents: state.leakedCents + settlement.leakedCents,

@@ -16,6 +16,8 @@ export type FutureMeMove = { type: 'setRule'; rule: SavingRule } | EventMove;
 
 export interface Goal extends GoalDefinition {
   status: 'pending' | 'met' | 'missed';
+  /** The cost minus the balance available on the due date. It is 0 unless the goal was missed. */
+  shortfallCents: number;
 }
 
 /** The state after one automatic step. The board plays these back in order. */

@@ -11,7 +11,7 @@ export const SMILE_VALUE_CENTS = 1500;
 const FUNDED_GOAL_VALUE_CENTS = 100_000;
 
 /** Returns the smallest rule that funds every goal with the buffer, or else the most goals. */
-function chooseSensibleRule(observation: FutureMeObservation): SavingRule {
+export function chooseSensibleRule(observation: FutureMeObservation): SavingRule {
   const { level } = observation;
   const rules = listSavingRules(level);
   const bufferedRule = rules.find((rule) =>

@@ -28,10 +28,13 @@ export function BalanceBar({
   const easyRate = level.easyAprBasisPoints / 100;
   const lockedRate = (level.lockedAprBasisPoints ?? 0) / 100;
   const isLeaking = balancesCents.easy > (level.leakThresholdCents ?? Infinity);
+  const hasLockedAccount = level.lockedAprBasisPoints !== null;
+  // Interest rates are shown only when there are two to compare.
+  const easyNote = hasLockedAccount ? t`(${easyRate}%/year)` : t`for goals`;
   const notes = {
-    pocket: t`Spent monthly`,
-    easy: isLeaking ? t`Leaking!` : t`${easyRate}% a year`,
-    locked: t`${lockedRate}% a year`,
+    pocket: t`for fun`,
+    easy: isLeaking ? t`Leaking!` : easyNote,
+    locked: t`(${lockedRate}%/year)`,
   };
   return (
     <Row gap="none" align="stretch" wrap>
@@ -47,20 +50,20 @@ export function BalanceBar({
             paddingVertical: isWide ? SPACING.sm : 1,
           }}
         >
-          <Row gap="xs" justify="center" wrap>
-            <Text variant={variant} color={PAINT.cream}>
-              {getAccountName(accountId)}
-            </Text>
+          <Text variant={variant} align="center" color={PAINT.cream}>
+            {getAccountName(level, accountId)}
+          </Text>
+          <Row gap="none" justify="center" wrap style={{ columnGap: SPACING.xs }}>
             <RollingNumber
               variant={variant}
               color={PAINT.cream}
               value={balancesCents[accountId]}
               format={formatWholeDollars}
             />
+            <Text variant="caption" color={PAINT.cream}>
+              {notes[accountId]}
+            </Text>
           </Row>
-          <Text variant="caption" align="center" color={PAINT.cream}>
-            {notes[accountId]}
-          </Text>
         </Column>
       ))}
     </Row>

@@ -1,4 +1,3 @@
-import { t } from '@lingui/core/macro';
 import type { Expression } from '@money-quests/rules/curriculum';
 import {
   listEventMoves,
@@ -14,11 +13,10 @@ import { OptionCard } from '@/ui/option-card';
 import { Tag } from '@/ui/tag';
 import { Text } from '@/ui/text';
 import { useIsWideLayout } from '@/ui/theme';
-import { ENAMELS, PAINT, SPACING } from '@/ui/tokens';
+import { ENAMELS, PAINT } from '@/ui/tokens';
 import { OfferCard } from '../offer-card';
 import { listConsequences } from './event-consequences';
-import { describeMove, getAccountName } from './future-me-text';
-import { getEventPrompt } from './future-me-tips';
+import { getEventMoveLabel } from './future-me-text';
 import { ACCOUNT_ENAMELS } from './machine-art';
 
 const EXPRESSIONS: Record<FutureMeEvent['kind'], Expression> = {
@@ -40,14 +38,13 @@ function EventOption({
   onMove,
 }: EventControlsProps & { move: EventMove }): ReactNode {
   const consequences = listConsequences(observation, event, move);
+  const label = getEventMoveLabel(observation.level, event, move);
   const isWide = useIsWideLayout();
   const enamel = move.type === 'skip' ? ENAMELS.slate : ACCOUNT_ENAMELS[move.accountId];
   return (
     <OptionCard
-      minWidth={68}
-      aria-label={[describeMove(observation, move), ...consequences.map(({ text }) => text)].join(
-        ', ',
-      )}
+      minWidth={120}
+      aria-label={[label, ...consequences.map(({ text }) => text)].join(', ')}
       style={[styles.option, isWide && styles.wideOption]}
       onPress={() => onMove(move)}
     >
@@ -57,7 +54,7 @@ function EventOption({
         color={PAINT.cream}
         style={[styles.optionTitle, { backgroundColor: enamel.base }]}
       >
-        {move.type === 'skip' ? t`Skip it` : getAccountName(move.accountId)}
+        {label}
       </Text>
       {consequences.map(({ text, isHarmful }) => (
         <Text
@@ -91,7 +88,6 @@ export function EventControls(props: EventControlsProps): ReactNode {
         }
         text={event.text}
       />
-      <Text variant="smallStrong">{getEventPrompt(observation, event)}</Text>
       <Row gap="xs" align="stretch" wrap>
         {listEventMoves(observation, event).map((move) => (
           <EventOption
@@ -108,14 +104,14 @@ export function EventControls(props: EventControlsProps): ReactNode {
 const styles = StyleSheet.create({
   option: {
     flexGrow: 1,
-
+    flexBasis: '45%',
     overflow: 'hidden',
     justifyContent: 'flex-start',
     gap: 0,
     paddingHorizontal: 0,
     paddingTop: 0,
-    paddingBottom: SPACING.xs,
+    paddingBottom: 1,
   },
-  wideOption: { minWidth: '45%', minHeight: 108 },
-  optionTitle: { marginBottom: 2, paddingVertical: 2 },
+  wideOption: { flexBasis: '100%', minHeight: 64 },
+  optionTitle: { marginBottom: 1, paddingVertical: 1 },
 });

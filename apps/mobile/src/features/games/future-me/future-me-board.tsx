@@ -1,18 +1,35 @@
-import type { FutureMeMove, FutureMeObservation } from '@money-quests/rules/games/future-me';
+import { useLingui } from '@lingui/react/macro';
+import { getItemAt } from '@money-quests/rules/collections';
+import {
+  depositPay,
+  findNewlySettledGoal,
+  type FutureMeMove,
+  type FutureMeObservation,
+} from '@money-quests/rules/games/future-me';
 import { useState, type ReactNode } from 'react';
+import { Button } from '@/ui/button';
+import { FocusTarget } from '@/ui/focus-target';
 import { Column } from '@/ui/layout';
+import { CONTENT_WIDTHS } from '@/ui/tokens';
 import { useAnnouncement } from '@/ui/use-announcement';
 import type { BoardProps } from '../game-view';
 import { SceneFrame, SceneLayout } from '../scene-layout';
 import { BalanceBar } from './balance-bar';
 import { EventControls } from './event-controls';
-import { describeChanges } from './future-me-tips';
+import { describeChanges, isTutorialTurn } from './future-me-tips';
 import { GoalCards } from './goal-cards';
+import { GoalResult } from './goal-result';
 import { MachineScene } from './machine-scene';
 import { RuleControls } from './rule-controls';
 import { usePlayback } from './use-playback';
 import { YearSummary } from './year-summary';
 import { YearTimeline } from './year-timeline';
+
+const RESULT_STYLE = {
+  width: '100%',
+  maxWidth: CONTENT_WIDTHS.narrow,
+  alignSelf: 'center',
+} as const;
 
 export function FutureMeBoard({
   observation,
@@ -20,48 +37,76 @@ export function FutureMeBoard({
   moveCount,
   onMove,
 }: BoardProps<FutureMeObservation, FutureMeMove>): ReactNode {
-  const { level, phase, pendingEvent } = observation;
+  const { t } = useLingui();
+  const { level, phase, pendingEvent, payCentsByMonth } = observation;
   const [draftRule, setDraftRule] = useState(observation.rule);
+  const [dismissedMoveCount, setDismissedMoveCount] = useState<number | null>(null);
   const rule = phase === 'rule' ? draftRule : observation.rule;
-  const snapshot = usePlayback(observation);
-  const { monthIndex, balancesCents } = snapshot ?? observation;
+  const settledGoal =
+    dismissedMoveCount === moveCount ? undefined : findNewlySettledGoal(observation);
+  const snapshot = usePlayback(observation, { isPaused: settledGoal !== undefined });
   useAnnouncement(lastTurn ? describeChanges(lastTurn.observation, observation) : '');
 
+  if (settledGoal) {
+    return (
+      <Column gap="sm" style={RESULT_STYLE}>
+        {phase !== 'finished' && <GoalCards observation={observation} rule={rule} />}
+        <FocusTarget>
+          <GoalResult goal={settledGoal} />
+        </FocusTarget>
+        {phase === 'finished' ? (
+          <YearSummary ending={observation} />
+        ) : (
+          <Button label={t`On to the next goal`} onPress={() => setDismissedMoveCount(moveCount)} />
+        )}
+      </Column>
+    );
+  }
+
+  const isTutorial = isTutorialTurn(observation);
+  const { monthIndex, balancesCents } = snapshot ?? observation;
+  // The tutorial previews the first payday, so that each stepper press visibly moves money.
+  const displayedBalancesCents = isTutorial
+    ? depositPay(balancesCents, getItemAt(payCentsByMonth, monthIndex), rule)
+    : balancesCents;
   return (
     <SceneLayout
       scene={
         <>
           <Column gap="xs">
-            <YearTimeline observation={observation} currentMonthIndex={monthIndex} />
+            {!isTutorial && (
+              <YearTimeline observation={observation} currentMonthIndex={monthIndex} />
+            )}
             <GoalCards observation={observation} rule={rule} />
           </Column>
           <SceneFrame>
-            <MachineScene observation={observation} rule={rule} snapshot={snapshot} />
-            <BalanceBar level={level} balancesCents={balancesCents} />
+            <MachineScene
+              observation={observation}
+              rule={rule}
+              snapshot={snapshot}
+              balancesCents={displayedBalancesCents}
+            />
+            <BalanceBar level={level} balancesCents={displayedBalancesCents} />
           </SceneFrame>
         </>
       }
       controls={
-        <>
-          {phase === 'rule' && (
-            <RuleControls
-              key={moveCount}
-              observation={observation}
-              rule={rule}
-              onChange={setDraftRule}
-              onSubmit={() => onMove({ type: 'setRule', rule })}
-            />
-          )}
-          {pendingEvent && (
-            <EventControls
-              key={pendingEvent.id}
-              observation={observation}
-              event={pendingEvent}
-              onMove={onMove}
-            />
-          )}
-          {phase === 'finished' && <YearSummary ending={observation} />}
-        </>
+        pendingEvent ? (
+          <EventControls
+            key={pendingEvent.id}
+            observation={observation}
+            event={pendingEvent}
+            onMove={onMove}
+          />
+        ) : (
+          <RuleControls
+            key={moveCount}
+            observation={observation}
+            rule={rule}
+            onChange={setDraftRule}
+            onSubmit={() => onMove({ type: 'setRule', rule })}
+          />
+        )
       }
     />
   );

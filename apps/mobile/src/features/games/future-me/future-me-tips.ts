@@ -1,36 +1,26 @@
 import { t } from '@lingui/core/macro';
-import {
-  MONTHS_PER_PERIOD,
-  SMILE_VALUE_CENTS,
-  type FutureMeEvent,
-  type FutureMeObservation,
-} from '@money-quests/rules/games/future-me';
+import { MONTHS_PER_PERIOD, type FutureMeObservation } from '@money-quests/rules/games/future-me';
 import { formatDollars } from '@money-quests/rules/money';
-import { formatSmileCount, formatWholeDollars } from './future-me-text';
+import { formatSmileCount, formatWholeDollars, getAccountName } from './future-me-text';
+
+/** The first turn of the first level hides every figure that its decision does not need. */
+export function isTutorialTurn({ level, monthIndex, phase }: FutureMeObservation): boolean {
+  return level.number === 1 && monthIndex === 0 && phase === 'rule';
+}
 
 export function getRuleTip({ level, monthIndex }: FutureMeObservation): string {
   if (monthIndex > MONTHS_PER_PERIOD)
     return t`Last check-in. Save what the goal needs, and let Now Me enjoy the rest.`;
-  if (monthIndex > 0) return t`Check-in! Too much spare? Ease off. Falling short? Open up.`;
+  if (monthIndex > 0) return t`Check-in! You can change how much you save, or keep it the same.`;
   if (level.bufferCents > 0) {
     const buffer = formatDollars(level.bufferCents);
     return t`Things will break this year. Aim for ${buffer} spare on each goal.`;
   }
   if (level.leakThresholdCents !== null) {
     const threshold = formatDollars(level.leakThresholdCents);
-    return t`Easy leaks above ${threshold}. Use it for the near goals, and Locked for the last.`;
+    return t`Easy savings leak above ${threshold}. Locked opens only for the last goal.`;
   }
-  return t`Open the valve until no goal is short. What stays in Pocket turns into smiles.`;
-}
-
-export function getEventPrompt({ level }: FutureMeObservation, event: FutureMeEvent): string {
-  const amount = formatDollars(event.amountCents);
-  if (event.kind === 'windfall') return t`Which tank gets the ${amount}?`;
-  if (event.kind === 'repair') return t`Which tank pays the ${amount}?`;
-  const smileValue = formatDollars(SMILE_VALUE_CENTS);
-  return level.number === 1
-    ? t`Pick a tank to pay from, or skip it. A smile is worth about ${smileValue} of savings.`
-    : t`Worth ${amount}? Pick a tank to pay from.`;
+  return t`Fun and goals both win smiles.`;
 }
 
 /** Describes, for screen readers, the changes that the playback animates. */
@@ -45,14 +35,15 @@ export function describeChanges(
     );
   if (current.leakedCents > previous.leakedCents) {
     const leak = formatDollars(current.leakedCents - previous.leakedCents);
-    sentences.push(t`${leak} leaked from Easy.`);
+    sentences.push(t`${leak} leaked from Easy savings.`);
   }
   const monthNumber = current.monthIndex + 1;
   const smiles = formatSmileCount(current.presentSmileCount);
   const pocket = formatWholeDollars(current.balancesCents.pocket);
   const easy = formatWholeDollars(current.balancesCents.easy);
+  const easyName = getAccountName(current.level, 'easy');
   sentences.push(
-    t`Month ${monthNumber}. Now Me has ${smiles}. Pocket holds ${pocket} and Easy holds ${easy}.`,
+    t`Month ${monthNumber}. Now Me has ${smiles}. Pocket: ${pocket}. ${easyName}: ${easy}.`,
   );
   return sentences.join(' ');
 }

@@ -5,20 +5,19 @@ import {
   type Goal,
   type SavingRule,
 } from '@money-quests/rules/games/future-me';
-import { roundUpToMultiple } from '@money-quests/rules/math';
 import { formatDollars } from '@money-quests/rules/money';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Appear } from '@/ui/appear';
-import { Icon } from '@/ui/icon';
 import { Column, Row } from '@/ui/layout';
 import { useStatusColors, type Status } from '@/ui/status';
 import { Text } from '@/ui/text';
 import { useIsWideLayout } from '@/ui/theme';
 import { BORDER_WIDTH, RADIUS, SPACING } from '@/ui/tokens';
 import { useAnnouncement } from '@/ui/use-announcement';
-import { formatSmileCount, formatWholeDollars } from './future-me-text';
-import { GOAL_ICONS } from './goal-icons';
+import { formatShortfall, formatWholeDollars } from './future-me-text';
+import { isTutorialTurn } from './future-me-tips';
+import { GoalImage } from './goal-image';
 
 interface GoalSummary {
   goal: Goal;
@@ -26,15 +25,23 @@ interface GoalSummary {
   statusText: string;
 }
 
-function summarizeGoal(goal: Goal, surplusCents: number, bufferCents: number): GoalSummary {
+function summarizeGoal(
+  observation: FutureMeObservation,
+  goal: Goal,
+  surplusCents: number,
+): GoalSummary {
   if (goal.status === 'met') return { goal, status: 'positive', statusText: t`Got it!` };
   if (goal.status === 'missed') return { goal, status: 'neutral', statusText: t`Missed` };
+  if (isTutorialTurn(observation)) {
+    return surplusCents < 0
+      ? { goal, status: 'negative', statusText: t`Not yet` }
+      : { goal, status: 'positive', statusText: t`On track!` };
+  }
   if (surplusCents < 0) {
-    const shortfall = formatDollars(roundUpToMultiple(-surplusCents, 100));
-    return { goal, status: 'negative', statusText: t`${shortfall} short` };
+    return { goal, status: 'negative', statusText: formatShortfall(-surplusCents) };
   }
   const surplus = formatWholeDollars(surplusCents);
-  if (surplusCents < bufferCents)
+  if (surplusCents < observation.level.bufferCents)
     return { goal, status: 'warning', statusText: t`Just ${surplus} spare` };
   return { goal, status: 'positive', statusText: t`${surplus} spare` };
 }
@@ -43,7 +50,6 @@ function GoalCard({ goal, status, statusText }: GoalSummary): ReactNode {
   const { color, backgroundColor } = useStatusColors(status);
   const isWide = useIsWideLayout();
   const variant = isWide ? 'bodyStrong' : 'caption';
-  const monthNumber = goal.dueMonthIndex + 1;
   return (
     <Column
       accessible
@@ -52,13 +58,12 @@ function GoalCard({ goal, status, statusText }: GoalSummary): ReactNode {
       style={[styles.card, { borderColor: color, backgroundColor }, isWide && styles.wideCard]}
     >
       <Row gap="xs">
-        <Icon icon={GOAL_ICONS[goal.icon]} size={isWide ? 20 : 14} />
-        <Text variant={variant}>{`${goal.title} ${formatDollars(goal.costCents)}`}</Text>
+        <GoalImage goal={goal} size={isWide ? 48 : 32} />
+        <Column gap="none">
+          <Text variant={variant}>{goal.title}</Text>
+          <Text variant={variant}>{formatDollars(goal.costCents)}</Text>
+        </Column>
       </Row>
-      <Text variant="caption" tone="textMuted">{t`Month ${monthNumber}`}</Text>
-      <Text variant="caption" tone="textMuted">
-        {formatSmileCount(goal.smileCount)}
-      </Text>
       <Appear key={`${goal.status}-${status}`} effect="pop">
         <Text variant={variant} color={color}>
           {statusText}
@@ -78,7 +83,7 @@ export function GoalCards({
   const projections = projectGoals(observation, rule);
   const summaries = observation.goals.map((goal) => {
     const projection = projections.find((candidate) => candidate.goal === goal);
-    return summarizeGoal(goal, projection?.surplusCents ?? 0, observation.level.bufferCents);
+    return summarizeGoal(observation, goal, projection?.surplusCents ?? 0);
   });
   useAnnouncement(
     summaries

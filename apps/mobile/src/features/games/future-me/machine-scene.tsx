@@ -6,6 +6,7 @@ import {
   getSharePercents,
   listAccountIds,
   type AccountId,
+  type Balances,
   type FutureMeObservation,
   type SavingRule,
   type Snapshot,
@@ -24,7 +25,7 @@ import {
   OPEN_PADLOCK,
   SCENE_RECT,
 } from './machine-art';
-import { GoalBurst, RisingSmiles } from './month-end-effects';
+import { RisingSmiles } from './rising-smiles';
 import { SmileCounter } from './smile-counter';
 import { Tank } from './tank';
 import { GoalMarker, LeakMarker, SmileMarkers } from './tank-markers';
@@ -34,6 +35,7 @@ interface MachineSceneProps {
   rule: SavingRule;
   /** The snapshot that is being played back, or null to show `observation`. */
   snapshot: Snapshot | null;
+  balancesCents: Balances;
 }
 
 function countGainedSmiles({ snapshots }: FutureMeObservation, snapshot: Snapshot): number {
@@ -45,10 +47,15 @@ const Machine = memo(function Machine({ tankCount }: { tankCount: number }): Rea
   return <Sprite {...SCENE_RECT} drawing={drawMachine(tankCount)} />;
 });
 
-export function MachineScene({ observation, rule, snapshot }: MachineSceneProps): ReactNode {
+export function MachineScene({
+  observation,
+  rule,
+  snapshot,
+  balancesCents,
+}: MachineSceneProps): ReactNode {
   const { t } = useLingui();
   const { level, phase, payCentsByMonth } = observation;
-  const { monthIndex, balancesCents, presentSmileCount, goals } = snapshot ?? observation;
+  const { monthIndex, presentSmileCount, goals } = snapshot ?? observation;
   const accountIds = listAccountIds(level);
   const tankCount = accountIds.length;
   const gearTransition = useTransitionStyle('transform');
@@ -58,9 +65,6 @@ export function MachineScene({ observation, rule, snapshot }: MachineSceneProps)
   const lastGoal = getItemAt(goals, -1);
   const easyGoal = (hasLockedAccount ? goals.slice(0, -1) : goals).find(
     (goal) => goal.status === 'pending',
-  );
-  const settledGoal = goals.find(
-    (goal) => goal.status !== 'pending' && goal.dueMonthIndex >= monthIndex - 1,
   );
   const futureSmileCount =
     phase === 'finished' && !snapshot ? countFutureSmiles(observation) : countGoalSmiles(goals);
@@ -139,7 +143,6 @@ export function MachineScene({ observation, rule, snapshot }: MachineSceneProps)
           centerX={getCenterX('pocket')}
         />
       )}
-      {settledGoal && <GoalBurst key={settledGoal.title} goal={settledGoal} />}
     </ScaledScene>
   );
 }

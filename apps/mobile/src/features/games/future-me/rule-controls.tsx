@@ -2,7 +2,6 @@ import { useLingui } from '@lingui/react/macro';
 import {
   MAX_SAVING_PERCENT,
   MONTHS_PER_PERIOD,
-  projectPeriodSmiles,
   RULE_INCREMENT_PERCENT,
   type FutureMeObservation,
   type SavingRule,
@@ -11,25 +10,36 @@ import Play from 'lucide-react-native/icons/play';
 import type { ReactNode } from 'react';
 import { Button } from '@/ui/button';
 import { FocusTarget } from '@/ui/focus-target';
-import { useIsLargeText } from '@/ui/font-scale';
+import { useTextWidth } from '@/ui/font-scale';
 import { Column, Row } from '@/ui/layout';
 import { Stepper } from '@/ui/stepper';
 import { Text } from '@/ui/text';
 import { CoachTip } from '../coach-tip';
-import { formatSmileCount, getAccountName } from './future-me-text';
+import { getAccountName } from './future-me-text';
 import { getRuleTip } from './future-me-tips';
+import { RuleReaction } from './rule-reaction';
 
 interface ShareStepperProps {
   label: string;
+  caption: string;
   percent: number;
   otherPercent: number;
   onChange: (percent: number) => void;
 }
 
-function ShareStepper({ label, percent, otherPercent, onChange }: ShareStepperProps): ReactNode {
+function ShareStepper({
+  label,
+  caption,
+  percent,
+  otherPercent,
+  onChange,
+}: ShareStepperProps): ReactNode {
+  const minWidth = useTextWidth(144);
   return (
-    <Column gap="xs" fill>
-      <Text variant="smallStrong" align="center">{`${label} ${percent}%`}</Text>
+    <Column gap="none" fill style={{ minWidth }}>
+      <Text variant="smallStrong" align="center">
+        {caption}
+      </Text>
       <Stepper
         label={label}
         value={percent}
@@ -37,7 +47,9 @@ function ShareStepper({ label, percent, otherPercent, onChange }: ShareStepperPr
         increment={RULE_INCREMENT_PERCENT}
         format={(value) => `${value}%`}
         onChange={onChange}
-      />
+      >
+        <Text variant="heading" align="center" style={{ minWidth: 48 }}>{`${percent}%`}</Text>
+      </Stepper>
     </Column>
   );
 }
@@ -56,10 +68,10 @@ export function RuleControls({
   onSubmit,
 }: RuleControlsProps): ReactNode {
   const { t } = useLingui();
-  const { level, monthIndex, planChange } = observation;
-  const isLargeText = useIsLargeText();
-  const firstMonth = monthIndex + 1;
-  const lastMonth = monthIndex + MONTHS_PER_PERIOD;
+  const { level, planChange } = observation;
+  const hasLockedAccount = level.lockedAprBasisPoints !== null;
+  const easyName = getAccountName(level, 'easy');
+  const lockedName = getAccountName(level, 'locked');
   return (
     <>
       <FocusTarget>
@@ -68,34 +80,26 @@ export function RuleControls({
           text={planChange?.text ?? getRuleTip(observation)}
         />
       </FocusTarget>
+      <RuleReaction observation={observation} rule={rule} />
       <Row gap="none" wrap>
-        <Column accessible gap="none" fill style={isLargeText && { minWidth: '100%' }}>
-          <Text variant="caption" tone="textMuted" align="center">{t`Now Me gets`}</Text>
-          <Text variant="bodyStrong" align="center">
-            {formatSmileCount(projectPeriodSmiles(observation, rule))}
-          </Text>
-          <Text
-            variant="caption"
-            tone="textMuted"
-            align="center"
-          >{t`in ${MONTHS_PER_PERIOD} months`}</Text>
-        </Column>
         <ShareStepper
-          label={getAccountName('easy')}
+          label={easyName}
+          caption={hasLockedAccount ? easyName : t`How much of each pay will you save?`}
           percent={rule.easyPercent}
           otherPercent={rule.lockedPercent}
           onChange={(easyPercent) => onChange({ ...rule, easyPercent })}
         />
-        {level.lockedAprBasisPoints !== null && (
+        {hasLockedAccount && (
           <ShareStepper
-            label={getAccountName('locked')}
+            label={lockedName}
+            caption={lockedName}
             percent={rule.lockedPercent}
             otherPercent={rule.easyPercent}
             onChange={(lockedPercent) => onChange({ ...rule, lockedPercent })}
           />
         )}
       </Row>
-      <Button icon={Play} label={t`Run months ${firstMonth} to ${lastMonth}`} onPress={onSubmit} />
+      <Button icon={Play} label={t`Run ${MONTHS_PER_PERIOD} months`} onPress={onSubmit} />
     </>
   );
 }

@@ -38,12 +38,16 @@ export function SmileCounter({
           {name}
         </SceneText>
       </Sprite>
-      <Sprite x={labelX + 9} y={25} width={16} height={16} drawing={SMILEY} />
-      <Sprite x={labelX + 25} y={22} width={36} height={22}>
-        <SceneText fontSize={17} color={PAINT.cream}>
-          {animatedCount}
-        </SceneText>
-      </Sprite>
+      {smileCount > 0 && (
+        <>
+          <Sprite x={labelX + 9} y={25} width={16} height={16} drawing={SMILEY} />
+          <Sprite x={labelX + 25} y={22} width={36} height={22}>
+            <SceneText fontSize={17} color={PAINT.cream}>
+              {animatedCount}
+            </SceneText>
+          </Sprite>
+        </>
+      )}
     </>
   );
 }

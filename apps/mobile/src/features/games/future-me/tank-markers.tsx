@@ -5,11 +5,10 @@ import {
 } from '@money-quests/rules/games/future-me';
 import type { ReactNode } from 'react';
 import type { CSSAnimationKeyframes } from 'react-native-reanimated';
-import { Icon } from '@/ui/icon';
 import { useKeyframeStyle } from '@/ui/motion';
-import { DURATION_MS, PAINT } from '@/ui/tokens';
+import { DURATION_MS } from '@/ui/tokens';
 import { Sprite, useSceneScale } from '../scaled-scene';
-import { GOAL_ICONS } from './goal-icons';
+import { GoalImage } from './goal-image';
 import { CRACK, DROPLET, GOAL_MARKER, SMILEY } from './machine-art';
 import { getSurfaceY } from './tank';
 
@@ -77,7 +76,7 @@ export function GoalMarker({ accountId, centerX, goal }: GoalMarkerProps): React
     <>
       <Sprite {...rect} width={88} drawing={GOAL_MARKER} />
       <Sprite {...rect} width={20}>
-        <Icon icon={GOAL_ICONS[goal.icon]} size={12 * scale} color={PAINT.ink} />
+        <GoalImage goal={goal} size={14 * scale} />
       </Sprite>
     </>
   );

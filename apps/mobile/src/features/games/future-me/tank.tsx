@@ -5,7 +5,7 @@ import Animated, { type CSSAnimationKeyframes } from 'react-native-reanimated';
 import { Coin } from '@/ui/coin';
 import { useKeyframeStyle, useTransitionStyle } from '@/ui/motion';
 import { DURATION_MS, PAINT } from '@/ui/tokens';
-import { SceneText, Sprite, useSceneScale } from '../scaled-scene';
+import { Sprite, useSceneScale } from '../scaled-scene';
 import { ACCOUNT_ENAMELS, TANK_FRONTS, TANK_SIZE, TANK_TOP, VALVE_WHEEL } from './machine-art';
 
 const CAPACITIES_CENTS: Record<AccountId, number> = { pocket: 8000, easy: 18_000, locked: 44_000 };
@@ -92,9 +92,6 @@ export function Tank({
           ]}
         />
       )}
-      <Sprite x={centerX + 12} y={68} width={40} height={18}>
-        <SceneText fontSize={12} color={PAINT.cream}>{`${sharePercent}%`}</SceneText>
-      </Sprite>
     </>
   );
 }

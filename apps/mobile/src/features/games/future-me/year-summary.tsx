@@ -9,7 +9,6 @@ import {
 import { formatDollars } from '@money-quests/rules/money';
 import type { ReactNode } from 'react';
 import { Appear } from '@/ui/appear';
-import { FocusTarget } from '@/ui/focus-target';
 import { Sign } from '@/ui/sign';
 import { Text } from '@/ui/text';
 import { formatSmileCount, formatWholeDollars } from './future-me-text';
@@ -23,15 +22,13 @@ export function YearSummary({ ending }: { ending: FutureMeObservation }): ReactN
   const leftover = formatWholeDollars(getSavingsCents(ending.balancesCents));
   const smilePrice = formatDollars(LEFTOVER_CENTS_PER_SMILE);
   return (
-    <FocusTarget>
-      <Appear effect="pop">
-        <Sign enamel="green" align="center">
-          <Text variant="title" headingLevel={2} align="center">{t`${smiles} in all`}</Text>
-          <Text variant="small" align="center">
-            {t`You met ${metGoalCount} of ${goalCount} goals and earned ${interest} in interest. ${leftover} is left, and each ${smilePrice} of it adds a smile.`}
-          </Text>
-        </Sign>
-      </Appear>
-    </FocusTarget>
+    <Appear effect="pop">
+      <Sign enamel="green" align="center">
+        <Text variant="title" headingLevel={2} align="center">{t`${smiles} in all`}</Text>
+        <Text variant="small" align="center">
+          {t`You met ${metGoalCount} of ${goalCount} goals and earned ${interest} in interest. ${leftover} is left, and each ${smilePrice} of it adds a smile.`}
+        </Text>
+      </Sign>
+    </Appear>
   );
 }

@@ -3,12 +3,11 @@ import { MONTHS_PER_PERIOD, type FutureMeObservation } from '@money-quests/rules
 import { formatDollars } from '@money-quests/rules/money';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Icon } from '@/ui/icon';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { createThemedStyles, useIsWideLayout } from '@/ui/theme';
 import { PAINT, SPACING } from '@/ui/tokens';
-import { GOAL_ICONS } from './goal-icons';
+import { GoalImage } from './goal-image';
 
 interface YearTimelineProps {
   observation: FutureMeObservation;
@@ -21,15 +20,21 @@ export function YearTimeline({ observation, currentMonthIndex }: YearTimelinePro
   const styles = useStyles();
   const isWide = useIsWideLayout();
   const { payCentsByMonth, goals } = observation;
-  const maxBarHeight = isWide ? 48 : 22;
-  const iconSize = isWide ? 24 : 15;
+  const maxBarHeight = isWide ? 48 : 16;
+  const iconSize = isWide ? 28 : 18;
   const maxPayCents = Math.max(...payCentsByMonth);
   const payList = payCentsByMonth.map(formatDollars).join(', ');
+  const dueDates = goals
+    .map(({ title, dueMonthIndex }) => {
+      const monthNumber = dueMonthIndex + 1;
+      return t`${title}: due in month ${monthNumber}.`;
+    })
+    .join(' ');
   return (
     <Row
       accessible
       role="img"
-      aria-label={t`Pay for each month: ${payList}`}
+      aria-label={t`Pay for each month: ${payList}. ${dueDates}`}
       gap="none"
       align="flex-end"
     >
@@ -45,7 +50,7 @@ export function YearTimeline({ observation, currentMonthIndex }: YearTimelinePro
             fill
             style={startsPeriod && styles.periodStart}
           >
-            {goal && <Icon icon={GOAL_ICONS[goal.icon]} size={iconSize} />}
+            {goal && <GoalImage goal={goal} size={iconSize} />}
             <View
               style={[
                 styles.bar,
