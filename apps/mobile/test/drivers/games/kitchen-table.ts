@@ -1,18 +1,13 @@
 import { getItemById } from '@money-quests/rules/collections';
-import type {
-  KitchenTableMove,
-  KitchenTableObservation,
+import {
+  getCue,
+  type KitchenTableMove,
+  type KitchenTableObservation,
 } from '@money-quests/rules/games/kitchen-table';
 import { formatDollars } from '@money-quests/rules/money';
 import { createButton, matchPrefix, type Control } from '../control.ts';
 
 const SEAT_NAMES = { nana: /^Nana,/, pip: /^Pip,/, kofi: /^Kofi,/ };
-const APPROACH_NAMES = {
-  ask: /^Ask straight/,
-  share: /^Own up first/,
-  comfort: /^Comfort/,
-  blame: /^Call them out/,
-};
 const RESPONSE_NAMES = {
   keep: /^Keep your promise/,
   renegotiate: /^(Ask to be let off|Admit you can't)/,
@@ -23,7 +18,10 @@ const JAR_NAME = /^Your jar/;
 function listButtonNames(observation: KitchenTableObservation, move: KitchenTableMove): RegExp[] {
   switch (move.type) {
     case 'talk':
-      return [SEAT_NAMES[move.relativeId], APPROACH_NAMES[move.approach]];
+      return [
+        SEAT_NAMES[move.relativeId],
+        matchPrefix(`“${getCue(observation, move.relativeId).openingLines[move.approach]}”`),
+      ];
     case 'agree':
       return [
         matchPrefix(`Idea: ${getItemById(observation.ideas, move.ideaId).title},`),

@@ -1,9 +1,9 @@
 import { getItemAt } from '../../collections/index.ts';
 import type { TurnDescription } from '../../steps/step-rules.ts';
 import type { GameRules } from '../game-rules.ts';
-import { kitchenTableLevelSchema, RELATIVE_IDS, type KitchenTableLevel } from './level.ts';
-import { getPendingRequest, listLegalMoves } from './moves.ts';
-import { getOutcome, listAchievementIds, listMisconceptionIds } from './outcome.ts';
+import { kitchenTableLevelSchema, type KitchenTableLevel, type Worry } from './level.ts';
+import { getCurrentRound, getPendingRequest, listLegalMoves } from './moves.ts';
+import { getOutcome, getUnpaidCents, listAchievementIds, listMisconceptionIds } from './outcome.ts';
 import { applyMove } from './reducer.ts';
 import { createInitialState } from './rounds.ts';
 import {
@@ -14,20 +14,25 @@ import {
 } from './state.ts';
 import { chooseBadHabitMove, chooseIdleMove, chooseSensibleMove } from './strategies.ts';
 
-export { MAX_TRUST, RELATIVE_IDS, type Feeling, type RelativeId } from './level.ts';
+export { MAX_TRUST, RELATIVE_IDS, type Approach, type Feeling, type RelativeId } from './level.ts';
 export * from './moves.ts';
 export { getGoalShortfallCents, getUnpaidCents } from './outcome.ts';
 export { LATE_FEE_CENTS } from './rounds.ts';
 export * from './state.ts';
 export { RESERVED_TURN_COUNT } from './strategies.ts';
 
+/** The player reads a cue and its lines only on choosing that relative, so they count on reveal. */
+function listWorryTexts({ cueText, openingLines, text }: Worry): string[] {
+  return [cueText, ...Object.values(openingLines), text];
+}
+
 function describeTalkTurn(observation: KitchenTableObservation): TurnDescription {
-  const { level, roundIndex, cues, ideas, lastRevealedWorry } = observation;
+  const { ideas, lastRevealedWorry } = observation;
+  const round = getCurrentRound(observation);
   const texts = [
-    getItemAt(level.rounds, roundIndex).text,
-    ...RELATIVE_IDS.flatMap((relativeId) => cues[relativeId]?.cueText ?? []),
+    getUnpaidCents(observation) === 0 ? round.paidText : round.text,
     ...ideas.map((idea) => idea.title),
-    ...(lastRevealedWorry ? [lastRevealedWorry.text] : []),
+    ...(lastRevealedWorry ? listWorryTexts(lastRevealedWorry) : []),
   ];
   const hasChoice = listLegalMoves(observation).length > 1;
   return { texts, decisions: hasChoice ? ['simple'] : [] };
@@ -38,7 +43,7 @@ function describeTurn(observation: KitchenTableObservation): TurnDescription {
     case 'talk':
       return describeTalkTurn(observation);
     case 'request':
-      return { texts: [getPendingRequest(observation).text], decisions: ['simple'] };
+      return { texts: listWorryTexts(getPendingRequest(observation)), decisions: ['simple'] };
     case 'commitment':
       return { texts: [getItemAt(observation.commitments, 0).dueText], decisions: ['simple'] };
     case 'finished':

@@ -1,9 +1,11 @@
 import { describe, expect, test } from 'vitest';
+import { createRange } from '../../collections/index.ts';
 import {
   kitchenTableRules as rules,
   type KitchenTableMove,
   type KitchenTableState,
 } from './index.ts';
+import { findBestPlan } from './planning.ts';
 
 const ASK_NANA = { type: 'talk', relativeId: 'nana', approach: 'ask' } as const;
 const ASK_KOFI = { ...ASK_NANA, relativeId: 'kofi' } as const;
@@ -12,20 +14,20 @@ const HEAR_EVERYONE = [ASK_NANA, ASK_NANA, ASK_KOFI, ASK_PIP];
 const AGREE = { type: 'agree', ideaId: 'first' } as const;
 const END_ROUND = { type: 'endRound' } as const;
 
-/** One round with a $50 gap and $10 spare. The arguments change Nana's first worry. */
-function createState(ideaFields = {}, worryFields = {}) {
-  const worry = { feeling: 'puzzled', cueText: 'Cue', text: 'Hidden text' };
+/** One round with a $50 gap and $10 spare. The first two arguments change Nana's first worry. */
+function createState(ideaFields = {}, worryFields = {}, seed = 1) {
+  const openingLines = { ask: 'Ask', share: 'Share', comfort: 'Comfort', blame: 'Blame' };
+  const worry = { feeling: 'puzzled', openingLines, cueText: 'Cue', text: 'Hidden text' };
   const idea = { title: 'Idea', savingCents: 5000, ...ideaFields };
   const level = rules.levelSchema.parse({
     number: 2,
     scoreRange: 10_000,
-    turnsPerRound: 6,
     initialTrust: 2,
     goalCents: 10_000,
     incomePerRoundCents: 1000,
     freeAfternoonOptions: [2],
     shiftPayOptionsCents: [1500],
-    rounds: [{ text: 'Bills', gapOptionsCents: [5000] }],
+    rounds: [{ text: 'Bills', paidText: 'Paid', turnCount: 6, gapOptionsCents: [5000] }],
     worries: [
       { ...worry, id: 'first', relativeId: 'nana', idea, ...worryFields },
       { ...worry, id: 'deep', relativeId: 'nana', isDeep: true },
@@ -33,7 +35,7 @@ function createState(ideaFields = {}, worryFields = {}) {
       { ...worry, id: 'pip', relativeId: 'pip' },
     ],
   });
-  return rules.createInitialState(level, 1);
+  return rules.createInitialState(level, seed);
 }
 
 function playMoves(initialState: KitchenTableState, moves: KitchenTableMove[]) {
@@ -61,9 +63,26 @@ describe('talking', () => {
     expect(rules.listLegalMoves(state)).not.toContainEqual(ASK_NANA);
   });
 
-  test('labels the feelings once Pip has been heard', () => {
-    expect(createState().areFeelingsLabelled).toBe(false);
-    expect(playMoves(createState(), [ASK_PIP]).areFeelingsLabelled).toBe(true);
+  test('lists the matching approach at every index across seeds', () => {
+    const indexes = createRange(40).map((seed) =>
+      rules
+        .listLegalMoves(createState({}, {}, seed))
+        .findIndex((move) => move.type === 'talk' && move.approach === 'ask'),
+    );
+    expect(new Set(indexes)).toEqual(new Set([0, 1, 2, 3]));
+  });
+
+  test('hides the next idea until Pip has been heard', () => {
+    expect(rules.getObservation(createState()).cues.nana?.previewedIdea).toBeNull();
+  });
+
+  test('previews the next idea once Pip has been heard', () => {
+    const { cues } = rules.getObservation(playMoves(createState(), [ASK_PIP]));
+    expect(cues.nana?.previewedIdea).toMatchObject({ savingCents: 5000 });
+  });
+
+  test('costs no trust to leave a deep worry unrevealed', () => {
+    expect(playMoves(createState(), [ASK_NANA, AGREE, END_ROUND]).relatives.nana.trust).toBe(3);
   });
 
   test('omits the text of an unrevealed worry from its cue', () => {
@@ -72,6 +91,33 @@ describe('talking', () => {
 
   test('lowers the trust of a relative who was not heard by the end of the round', () => {
     expect(playMoves(createState(), [ASK_NANA, AGREE, END_ROUND]).relatives.kofi.trust).toBe(1);
+  });
+});
+
+describe('findBestPlan', () => {
+  const FREE_IDEA = {
+    id: 'free',
+    relativeId: 'nana',
+    title: 'Idea',
+    savingCents: 2000,
+    trustCost: 0,
+    feeBasisPoints: 0,
+  } as const;
+  const SECOND_FREE_IDEA = { ...FREE_IDEA, id: 'second' };
+  const LARGE_IDEA = { ...FREE_IDEA, id: 'large', savingCents: 5000, trustCost: 2 };
+  const IDEAS = [LARGE_IDEA, FREE_IDEA, SECOND_FREE_IDEA];
+
+  test('spends turns instead of trust when turnCount allows', () => {
+    expect(findBestPlan(createState(), IDEAS, 2)).toEqual([FREE_IDEA, SECOND_FREE_IDEA]);
+  });
+
+  test('spends trust when turnCount is too low for the free ideas', () => {
+    expect(findBestPlan(createState(), IDEAS, 1)).toEqual([LARGE_IDEA]);
+  });
+
+  test('excludes a commitment that exceeds the free afternoons', () => {
+    const idea = { ...FREE_IDEA, commitment: { afternoonCount: 3, dueText: 'Due' } };
+    expect(findBestPlan(createState(), [idea], 2)).toEqual([]);
   });
 });
 

@@ -10,6 +10,9 @@ export type RelativeId = (typeof RELATIVE_IDS)[number];
 const feelingSchema = z.enum(['puzzled', 'ashamed', 'scared']);
 export type Feeling = z.infer<typeof feelingSchema>;
 
+export const APPROACHES = ['ask', 'share', 'comfort', 'blame'] as const;
+export type Approach = (typeof APPROACHES)[number];
+
 const ideaSchema = z.strictObject({
   title: textSchema.max(22),
   savingCents: centsSchema.positive(),
@@ -31,6 +34,8 @@ const worrySchema = z.strictObject({
   feeling: feelingSchema,
   /** Body language from which the player can infer `feeling`. */
   cueText: textSchema.max(90),
+  /** What the player says for each approach. The approach that suits `feeling` succeeds. */
+  openingLines: z.record(z.enum(APPROACHES), textSchema.max(44)),
   text: textSchema.max(150),
   idea: ideaSchema.optional(),
   /** Money that the relative asks the player for on revealing the worry. */
@@ -40,7 +45,6 @@ export type Worry = z.infer<typeof worrySchema>;
 
 export const kitchenTableLevelSchema = baseLevelSchema
   .extend({
-    turnsPerRound: z.int().positive(),
     initialTrust: z.int().min(0).max(MAX_TRUST),
     /** The player's initial savings, all of which are reserved for their own goal. */
     goalCents: centsSchema.positive(),
@@ -52,6 +56,9 @@ export const kitchenTableLevelSchema = baseLevelSchema
       .array(
         z.strictObject({
           text: textSchema.max(150),
+          /** Shown when the gap is closed without a loan. */
+          paidText: textSchema.max(110),
+          turnCount: z.int().positive(),
           gapOptionsCents: z.array(centsSchema.positive()).min(1),
         }),
       )

@@ -1,11 +1,17 @@
 import { getItemAt, removeDuplicates } from '../../collections/index.ts';
 import { sumBy } from '../../math/index.ts';
 import { calculatePeriodInterest } from '../../money/index.ts';
-import { RELATIVE_IDS, type Feeling, type RelativeId, type Worry } from './level.ts';
 import {
-  APPROACHES,
+  RELATIVE_IDS,
   type Approach,
+  type Feeling,
+  type KitchenTableLevel,
+  type RelativeId,
+  type Worry,
+} from './level.ts';
+import {
   type CommitmentResponse,
+  type Cue,
   type Idea,
   type KitchenTableMove,
   type KitchenTableObservation,
@@ -21,6 +27,29 @@ export const APPROACH_BY_FEELING: Record<Feeling, Approach> = {
   ashamed: 'share',
   scared: 'comfort',
 };
+
+export function getCurrentRound({
+  level,
+  roundIndex,
+}: VisibleState): KitchenTableLevel['rounds'][number] {
+  return getItemAt(level.rounds, roundIndex);
+}
+
+/** Only the tutorial round names each feeling and the approach that suits it. */
+export function isTutorialRound({ level, roundIndex }: VisibleState): boolean {
+  return level.number === 1 && roundIndex === 0;
+}
+
+export function getCue({ cues }: KitchenTableObservation, relativeId: RelativeId): Cue {
+  const cue = cues[relativeId];
+  if (!cue) throw new RangeError(`relativeId "${relativeId}" has no unrevealed worry`);
+  return cue;
+}
+
+/** Returns the relatives whose first worry of the round is still unrevealed. */
+export function listUnheardRelativeIds({ cues }: KitchenTableObservation): RelativeId[] {
+  return RELATIVE_IDS.filter((relativeId) => cues[relativeId]?.isDeep === false);
+}
 
 export function getSpareCents({ savingsCents, level }: VisibleState): number {
   return Math.max(0, savingsCents - level.goalCents);
@@ -122,7 +151,7 @@ function listTalkPhaseMoves(observation: KitchenTableObservation): KitchenTableM
   for (const relativeId of RELATIVE_IDS) {
     if (!canTalkTo(observation, relativeId)) continue;
     const { failedApproaches } = observation.relatives[relativeId];
-    for (const approach of APPROACHES) {
+    for (const approach of getCue(observation, relativeId).approachOrder) {
       if (!failedApproaches.includes(approach)) moves.push({ type: 'talk', relativeId, approach });
     }
   }

@@ -9,7 +9,7 @@ import type { VisibleState } from './state.ts';
  * so that sharing the cost among relatives beats charging it all to one.
  */
 const TRUST_VALUES_CENTS = [0, 1600, 2900, 3900, 4700, 5300];
-const SHORTFALL_WEIGHT = 2;
+export const SHORTFALL_WEIGHT = 2;
 
 export function getUnpaidCents({ gapCents, deferredCents }: VisibleState): number {
   return gapCents + deferredCents;

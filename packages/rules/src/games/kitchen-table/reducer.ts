@@ -1,5 +1,5 @@
 import { getItemAt, getItemById } from '../../collections/index.ts';
-import type { RelativeId } from './level.ts';
+import type { Approach, RelativeId } from './level.ts';
 import {
   APPROACH_BY_FEELING,
   BLAME_TRUST_COST,
@@ -10,17 +10,23 @@ import {
   getRequestTrustChange,
 } from './moves.ts';
 import { advanceAfterRound, endRound } from './rounds.ts';
-import type { Approach, CommitmentResponse, KitchenTableMove, KitchenTableState } from './state.ts';
+import {
+  getWorryIdea,
+  type CommitmentResponse,
+  type KitchenTableMove,
+  type KitchenTableState,
+} from './state.ts';
 import { changeTrust, incrementCount, updateRelative } from './updates.ts';
 
 function revealWorry(state: KitchenTableState, relativeId: RelativeId): KitchenTableState {
   const queue = state.worryQueues[relativeId];
   const worry = getItemAt(queue, 0);
+  const idea = getWorryIdea(worry);
   return {
     ...updateRelative(state, relativeId, { failedApproaches: [] }),
     phase: worry.requestCents > 0 ? 'request' : 'talk',
     worryQueues: { ...state.worryQueues, [relativeId]: queue.slice(1) },
-    ideas: worry.idea ? [...state.ideas, { ...worry.idea, id: worry.id, relativeId }] : state.ideas,
+    ideas: idea ? [...state.ideas, idea] : state.ideas,
     lastRevealedWorry: worry,
   };
 }
@@ -42,7 +48,7 @@ function applyTalk(
   const nextState = changeTrust(revealWorry(state, relativeId), relativeId, 1);
   return {
     ...incrementCount(nextState, 'heardWorries'),
-    areFeelingsLabelled: state.areFeelingsLabelled || relativeId === 'pip',
+    areIdeasPreviewed: state.areIdeasPreviewed || relativeId === 'pip',
   };
 }
 

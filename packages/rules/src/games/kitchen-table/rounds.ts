@@ -1,7 +1,8 @@
 import { getItemAt } from '../../collections/index.ts';
 import { createRandom } from '../../random/index.ts';
-import { RELATIVE_IDS, type KitchenTableLevel } from './level.ts';
-import { mapRelatives, type DealtRound, type KitchenTableState } from './state.ts';
+import { APPROACHES, type KitchenTableLevel } from './level.ts';
+import { listUnheardRelativeIds } from './moves.ts';
+import { getObservation, mapRelatives, type DealtRound, type KitchenTableState } from './state.ts';
 import { changeTrust, incrementCount } from './updates.ts';
 
 export const LATE_FEE_CENTS = 500;
@@ -17,7 +18,9 @@ function dealRounds(level: KitchenTableLevel, seed: number): DealtRound[] {
       const ownWorries = worries.filter((worry) => worry.relativeId === relativeId);
       const firstWorry = ownWorries.filter((worry) => !worry.isDeep)[roundIndex];
       const deepWorry = ownWorries.filter((worry) => worry.isDeep)[roundIndex];
-      return [firstWorry, deepWorry].filter((worry) => worry !== undefined);
+      return [firstWorry, deepWorry]
+        .filter((worry) => worry !== undefined)
+        .map((worry) => ({ ...worry, approachOrder: random.shuffleItems(APPROACHES) }));
     }),
   }));
 }
@@ -30,14 +33,13 @@ function startRound(state: KitchenTableState, roundIndex: number): KitchenTableS
     ...dealtRound,
     phase: 'talk',
     roundIndex,
-    remainingTurnCount: level.turnsPerRound,
+    remainingTurnCount: getItemAt(level.rounds, roundIndex).turnCount,
     gapCents: state.gapCents + state.deferredCents + dealtRound.gapCents,
     deferredCents: 0,
     savingsCents: state.savingsCents + level.incomePerRoundCents,
     relatives: mapRelatives((id) => ({ ...state.relatives[id], failedApproaches: [] })),
     isLimitDisclosed: false,
-    // The first round of the first level is the tutorial.
-    areFeelingsLabelled: level.number === 1 && roundIndex === 0,
+    areIdeasPreviewed: false,
   };
 }
 
@@ -50,11 +52,9 @@ export function advanceAfterRound(state: KitchenTableState): KitchenTableState {
 
 export function endRound(state: KitchenTableState): KitchenTableState {
   let nextState = state;
-  for (const relativeId of RELATIVE_IDS) {
-    const missedCount = state.worryQueues[relativeId].length;
-    if (missedCount === 0) continue;
+  for (const relativeId of listUnheardRelativeIds(getObservation(state))) {
     nextState = changeTrust(nextState, relativeId, -1);
-    nextState = incrementCount(nextState, 'missedWorries', missedCount);
+    nextState = incrementCount(nextState, 'missedWorries');
   }
   return advanceAfterRound({
     ...nextState,
@@ -82,7 +82,7 @@ export function createInitialState(level: KitchenTableLevel, seed: number): Kitc
     freeAfternoonCount: 0,
     shiftPayCents: 0,
     isLimitDisclosed: false,
-    areFeelingsLabelled: false,
+    areIdeasPreviewed: false,
     lastRevealedWorry: null,
     counts: {
       heardWorries: 0,

@@ -1,7 +1,4 @@
-import type { IdeaDefinition, KitchenTableLevel, RelativeId, Worry } from './level.ts';
-
-export const APPROACHES = ['ask', 'share', 'comfort', 'blame'] as const;
-export type Approach = (typeof APPROACHES)[number];
+import type { Approach, IdeaDefinition, KitchenTableLevel, RelativeId, Worry } from './level.ts';
 
 export type CommitmentResponse = 'keep' | 'renegotiate' | 'break';
 
@@ -27,8 +24,19 @@ export interface Commitment {
   savingCents: number;
 }
 
+export interface DealtWorry extends Worry {
+  /** The display order of `openingLines`, shuffled by the seed. */
+  approachOrder: Approach[];
+}
+
 /** The visible part of a relative's next worry. The board draws `feeling` as a facial expression. */
-export type Cue = Pick<Worry, 'feeling' | 'cueText' | 'isDeep' | 'requestCents'>;
+export interface Cue extends Pick<
+  DealtWorry,
+  'feeling' | 'cueText' | 'openingLines' | 'approachOrder' | 'isDeep' | 'requestCents'
+> {
+  /** The idea that the worry would reveal. It is null until Pip has been heard in this round. */
+  previewedIdea: Idea | null;
+}
 
 export interface Relative {
   trust: number;
@@ -38,7 +46,7 @@ export interface Relative {
 
 export interface KitchenTableCounts {
   heardWorries: number;
-  /** Worries that were never revealed, or were revealed by blame. */
+  /** First worries that were never revealed, and any worry that was revealed by blame. */
   missedWorries: number;
   blames: number;
   loans: number;
@@ -63,7 +71,7 @@ export interface VisibleState {
   /** The pay of the shift that competes with each commitment of this round. */
   shiftPayCents: number;
   isLimitDisclosed: boolean;
-  areFeelingsLabelled: boolean;
+  areIdeasPreviewed: boolean;
   lastRevealedWorry: Worry | null;
   counts: KitchenTableCounts;
 }
@@ -78,18 +86,22 @@ export interface DealtRound {
   gapCents: number;
   freeAfternoonCount: number;
   shiftPayCents: number;
-  worryQueues: Record<RelativeId, Worry[]>;
+  worryQueues: Record<RelativeId, DealtWorry[]>;
 }
 
 export interface KitchenTableState extends VisibleState {
   dealtRounds: DealtRound[];
-  worryQueues: Record<RelativeId, Worry[]>;
+  worryQueues: Record<RelativeId, DealtWorry[]>;
 }
 
 export function mapRelatives<Value>(
   getValue: (relativeId: RelativeId) => Value,
 ): Record<RelativeId, Value> {
   return { nana: getValue('nana'), pip: getValue('pip'), kofi: getValue('kofi') };
+}
+
+export function getWorryIdea({ id, relativeId, idea }: Worry): Idea | null {
+  return idea ? { ...idea, id, relativeId } : null;
 }
 
 export function getObservation(state: KitchenTableState): KitchenTableObservation {
@@ -100,8 +112,9 @@ export function getObservation(state: KitchenTableState): KitchenTableObservatio
     cues: mapRelatives((relativeId) => {
       const [worry] = worryQueues[relativeId];
       if (!worry) return null;
-      const { feeling, cueText, isDeep, requestCents } = worry;
-      return { feeling, cueText, isDeep, requestCents };
+      const { feeling, cueText, openingLines, approachOrder, isDeep, requestCents } = worry;
+      const previewedIdea = state.areIdeasPreviewed ? getWorryIdea(worry) : null;
+      return { feeling, cueText, openingLines, approachOrder, isDeep, requestCents, previewedIdea };
     }),
   };
 }

@@ -1,65 +1,51 @@
 import { findMaxBy, getItemAt } from '../../collections/index.ts';
-import { sumBy } from '../../math/index.ts';
-import { RELATIVE_IDS, type RelativeId } from './level.ts';
+import type { RelativeId } from './level.ts';
 import {
   APPROACH_BY_FEELING,
-  canAgreeTo,
   canDiscloseLimit,
   canEndRound,
   canKeepCommitment,
   canTalkTo,
+  getCue,
   getPendingRequest,
   getSpareCents,
-  getUncommittedAfternoonCount,
   listContributionsCents,
   listLegalMoves,
 } from './moves.ts';
+import { findBestPlan, getPlanCostCents } from './planning.ts';
 import type { KitchenTableMove, KitchenTableObservation } from './state.ts';
 
 /** Turns that sensible play reserves for agreeing to ideas. */
 export const RESERVED_TURN_COUNT = 2;
-const TRUST_PRICE_CENTS = 1100;
+/** Pip is first because hearing her previews the other ideas. */
+const TALK_ORDER: RelativeId[] = ['pip', 'nana', 'kofi'];
 
-/** Pip has no ideas, so she goes last when the turns do not suffice for everyone. */
-function getTalkOrder(observation: KitchenTableObservation): RelativeId[] {
-  const worryCount = sumBy(RELATIVE_IDS, (relativeId) => observation.worryCounts[relativeId]);
-  return worryCount + RESERVED_TURN_COUNT <= observation.remainingTurnCount
-    ? ['pip', 'nana', 'kofi']
-    : ['nana', 'kofi', 'pip'];
+/** Hears each first worry, then the deep worry whose previewed idea allows the cheapest plan. */
+function chooseRelative(observation: KitchenTableObservation): RelativeId | null {
+  const relativeIds = TALK_ORDER.filter((id) => canTalkTo(observation, id));
+  if (relativeIds.length === 0) return null;
+  const unheardId = relativeIds.find((id) => !getCue(observation, id).isDeep);
+  if (unheardId) return unheardId;
+  return findMaxBy(relativeIds, (id) => {
+    const { previewedIdea } = getCue(observation, id);
+    const ideas = previewedIdea ? [...observation.ideas, previewedIdea] : observation.ideas;
+    return -getPlanCostCents(observation, findBestPlan(observation, ideas, RESERVED_TURN_COUNT));
+  });
 }
 
 function chooseTalk(observation: KitchenTableObservation): KitchenTableMove | null {
-  for (const relativeId of getTalkOrder(observation)) {
-    const cue = observation.cues[relativeId];
-    if (!cue || !canTalkTo(observation, relativeId)) continue;
-    if (cue.requestCents > getSpareCents(observation) && canDiscloseLimit(observation)) {
-      return { type: 'discloseLimit' };
-    }
-    return { type: 'talk', relativeId, approach: APPROACH_BY_FEELING[cue.feeling] };
+  const relativeId = chooseRelative(observation);
+  if (!relativeId) return null;
+  const cue = getCue(observation, relativeId);
+  if (cue.requestCents > getSpareCents(observation) && canDiscloseLimit(observation)) {
+    return { type: 'discloseLimit' };
   }
-  return null;
+  return { type: 'talk', relativeId, approach: APPROACH_BY_FEELING[cue.feeling] };
 }
 
-/**
- * Excludes loans and commitments without free afternoons. Takes the cheapest idea that closes the
- * gap together with the spare savings, or else the one that saves most for its trust cost.
- */
 function chooseAgreement(observation: KitchenTableObservation): KitchenTableMove | null {
-  const missingCents = observation.gapCents - getSpareCents(observation);
-  const afternoonCount = Math.max(0, getUncommittedAfternoonCount(observation));
-  const ideas = observation.ideas.filter(
-    (idea) =>
-      canAgreeTo(observation, idea) &&
-      idea.feeBasisPoints === 0 &&
-      (idea.commitment?.afternoonCount ?? 0) <= afternoonCount,
-  );
-  if (missingCents <= 0 || ideas.length === 0) return null;
-  const sufficientIdeas = ideas.filter((idea) => idea.savingCents >= missingCents);
-  const { id } =
-    sufficientIdeas.length > 0
-      ? findMaxBy(sufficientIdeas, (idea) => -idea.trustCost)
-      : findMaxBy(ideas, (idea) => idea.savingCents - idea.trustCost * TRUST_PRICE_CENTS);
-  return { type: 'agree', ideaId: id };
+  const [idea] = findBestPlan(observation, observation.ideas, observation.remainingTurnCount);
+  return idea ? { type: 'agree', ideaId: idea.id } : null;
 }
 
 function chooseClosingMove(observation: KitchenTableObservation): KitchenTableMove {

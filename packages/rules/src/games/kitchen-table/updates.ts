@@ -23,7 +23,6 @@ export function changeTrust(
 export function incrementCount(
   state: KitchenTableState,
   name: keyof KitchenTableCounts,
-  increment = 1,
 ): KitchenTableState {
-  return { ...state, counts: { ...state.counts, [name]: state.counts[name] + increment } };
+  return { ...state, counts: { ...state.counts, [name]: state.counts[name] + 1 } };
 }

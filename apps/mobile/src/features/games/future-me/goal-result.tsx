@@ -6,7 +6,7 @@ import { Column } from '@/ui/layout';
 import { useKeyframeStyle } from '@/ui/motion';
 import { Text } from '@/ui/text';
 import { DURATION_MS, SPACING } from '@/ui/tokens';
-import { formatSignedChange } from '../floating-change';
+import { formatSignedChange } from '../format';
 import { LearnerPortrait } from '../learner-portrait';
 import { ScaledScene, SceneText, Sprite, useSceneScale } from '../scaled-scene';
 import { SceneFrame } from '../scene-layout';

@@ -1,22 +1,18 @@
 import { useLingui } from '@lingui/react/macro';
 import type { Idea } from '@money-quests/rules/games/kitchen-table';
-import { formatDollars } from '@money-quests/rules/money';
-import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { type CSSAnimationKeyframes } from 'react-native-reanimated';
 import { useIsLargeText } from '@/ui/font-scale';
-import { Icon } from '@/ui/icon';
-import { Row } from '@/ui/layout';
 import { useKeyframeStyle } from '@/ui/motion';
 import { Text } from '@/ui/text';
-import { useIsWideLayout } from '@/ui/theme';
 import { DURATION_MS } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
 import { useSceneTextVariant } from '../scene-scale';
-import { describeHearts } from './kitchen-table-text';
+import { IdeaFigures } from './idea-figures';
+import { describeIdeaFigures } from './kitchen-table-text';
+import { PressHint } from './press-hint';
 import { RELATIVE_COLORS, TableLabel } from './table-label';
-import { TrustHearts } from './trust-hearts';
 
 const DROP_KEYFRAMES: CSSAnimationKeyframes = {
   from: { opacity: 0, transform: [{ translateY: -120 }, { rotate: '-20deg' }, { scale: 0.4 }] },
@@ -26,23 +22,27 @@ interface IdeaNoteProps {
   idea: Idea;
   isSelected: boolean;
   isDisabled: boolean;
+  hasPressHint: boolean;
   onPress: () => void;
 }
 
-export function IdeaNote({ idea, isSelected, isDisabled, onPress }: IdeaNoteProps): ReactNode {
+export function IdeaNote({
+  idea,
+  isSelected,
+  isDisabled,
+  hasPressHint,
+  onPress,
+}: IdeaNoteProps): ReactNode {
   const { t } = useLingui();
-  const isWide = useIsWideLayout();
   const isLargeText = useIsLargeText();
   const textVariant = useSceneTextVariant();
   const dropStyle = useKeyframeStyle(DROP_KEYFRAMES, { durationMs: DURATION_MS.slow });
-  const { title, trustCost, commitment } = idea;
-  const saving = formatDollars(idea.savingCents);
+  const { title } = idea;
+  const figures = describeIdeaFigures(idea);
   const backgroundColor = RELATIVE_COLORS[idea.relativeId];
-  const afternoonCount = commitment?.afternoonCount ?? 0;
-  const cost = commitment ? t`${afternoonCount} of your afternoons` : describeHearts(trustCost);
   return (
     <Touchable
-      aria-label={t`Idea: ${title}, ${saving}, ${cost}`}
+      aria-label={t`Idea: ${title}, ${figures}`}
       aria-expanded={isSelected}
       disabled={isDisabled}
       onPress={onPress}
@@ -53,17 +53,9 @@ export function IdeaNote({ idea, isSelected, isDisabled, onPress }: IdeaNoteProp
           <Text variant={textVariant} align="center">
             {title}
           </Text>
-          <Row gap="none" justify="center" wrap style={styles.figures}>
-            <Text variant={isWide ? 'heading' : 'smallStrong'}>{saving}</Text>
-            {trustCost > 0 && <TrustHearts filledCount={trustCost} size={isWide ? 16 : 11} />}
-            {commitment && (
-              <>
-                <Icon icon={CalendarClock} size={14} />
-                <Text variant={textVariant}>{afternoonCount}</Text>
-              </>
-            )}
-          </Row>
+          <IdeaFigures idea={idea} />
         </TableLabel>
+        {hasPressHint && <PressHint position={{ right: -3, bottom: -7 }} />}
       </Animated.View>
     </Touchable>
   );
@@ -82,5 +74,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: 1,
     borderBottomWidth: 4,
   },
-  figures: { gap: 2 },
 });

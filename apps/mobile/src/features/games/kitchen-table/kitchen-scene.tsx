@@ -1,29 +1,22 @@
 import {
+  getUnpaidCents,
   RELATIVE_IDS,
   type KitchenTableObservation,
 } from '@money-quests/rules/games/kitchen-table';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Illustration } from '@/ui/drawing/illustration';
-import { Column, Row } from '@/ui/layout';
+import { Column } from '@/ui/layout';
 import { useIsWideLayout } from '@/ui/theme';
 import { BORDER_WIDTH, ENAMELS, PAINT, SCENE_FRAME_STYLE, SPACING } from '@/ui/tokens';
 import { useArtScale } from '../scene-scale';
 import { AfternoonCalendar } from './afternoon-calendar';
-import { IdeaNote } from './idea-note';
-import {
-  ROOM,
-  ROOM_VIEW_BOX,
-  PLACE_SETTING,
-  PLACE_SETTING_VIEW_BOX,
-  WOOD_GRAIN,
-  WOOD_GRAIN_VIEW_BOX,
-} from './kitchen-art';
+import { DECORATED_ROOM } from './celebration-art';
+import { IdeaRow } from './idea-row';
+import { ROOM, ROOM_VIEW_BOX, WOOD_GRAIN, WOOD_GRAIN_VIEW_BOX } from './kitchen-art';
 import { RelativeSeat, SEAT_HEIGHT } from './relative-seat';
 import type { Selection } from './selection';
 import { TableObjects } from './table-objects';
-
-const NOTE_HEIGHT = 57;
 
 interface KitchenSceneProps {
   observation: KitchenTableObservation;
@@ -37,12 +30,12 @@ export function KitchenScene({ selection, onSelect, ...turn }: KitchenSceneProps
   const isWide = useIsWideLayout();
   const scale = useArtScale();
   const wallHeight = SPACING.xs + SEAT_HEIGHT * scale;
-  const { level, phase, ideas } = turn.observation;
+  const { level, phase } = turn.observation;
   const hasCalendar = phase !== 'finished' && level.worries.some((worry) => worry.idea?.commitment);
   return (
     <View style={styles.scene}>
       <Illustration
-        drawing={ROOM}
+        drawing={getUnpaidCents(turn.observation) === 0 ? DECORATED_ROOM : ROOM}
         viewBox={ROOM_VIEW_BOX}
         preserveAspectRatio="xMidYMin slice"
         style={[styles.room, { height: wallHeight }]}
@@ -72,30 +65,7 @@ export function KitchenScene({ selection, onSelect, ...turn }: KitchenSceneProps
           isJarSelected={selection?.type === 'jar'}
           onPressJar={() => onSelect({ type: 'jar' })}
         />
-        <Row
-          gap="xs"
-          align="stretch"
-          justify="center"
-          wrap
-          style={{ minHeight: NOTE_HEIGHT * scale }}
-        >
-          {ideas.length === 0 && (
-            <Illustration
-              drawing={PLACE_SETTING}
-              viewBox={PLACE_SETTING_VIEW_BOX}
-              style={StyleSheet.absoluteFill}
-            />
-          )}
-          {ideas.map((idea) => (
-            <IdeaNote
-              key={idea.id}
-              idea={idea}
-              isSelected={selection?.type === 'idea' && selection.ideaId === idea.id}
-              isDisabled={phase !== 'talk'}
-              onPress={() => onSelect({ type: 'idea', ideaId: idea.id })}
-            />
-          ))}
-        </Row>
+        <IdeaRow observation={turn.observation} selection={selection} onSelect={onSelect} />
         {hasCalendar && <AfternoonCalendar observation={turn.observation} />}
       </Column>
     </View>

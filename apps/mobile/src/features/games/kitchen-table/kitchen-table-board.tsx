@@ -34,9 +34,9 @@ export function KitchenTableBoard({
     ? getSelectionSpeech(observation, selection)
     : getTurnSpeech(observation, lastTurn);
   const isRetry = selection !== null && selection === retrySelection;
-  const recap =
-    lastTurn && (!selection || isRetry) ? getRecap(lastTurn.observation, lastTurn.move) : null;
-  const tip = selection ? null : getTip(observation);
+  const recap = lastTurn && !selection ? getRecap(lastTurn.observation, lastTurn.move) : null;
+  const moves = listLegalMoves(observation).filter((move) => isMoveShown(move, selection));
+  const tip = moves.length > 0 ? null : getTip(observation);
 
   return (
     <SceneLayout
@@ -60,11 +60,7 @@ export function KitchenTableBoard({
               recap={recap}
               isRejection={isRetry}
             />
-            <MoveCards
-              observation={observation}
-              moves={listLegalMoves(observation).filter((move) => isMoveShown(move, selection))}
-              onMove={onMove}
-            />
+            <MoveCards observation={observation} moves={moves} onMove={onMove} />
             {tip ? <CoachTip speaker="pip" text={tip} /> : null}
             <EndRoundButton observation={observation} onMove={onMove} />
             {isWide && observation.phase !== 'commitment' && (

@@ -2,31 +2,28 @@ import { plural, t } from '@lingui/core/macro';
 import { getItemAt, getItemById } from '@money-quests/rules/collections';
 import {
   canKeepCommitment,
+  getCue,
   getPendingRequest,
-  type Approach,
   type CommitmentResponse,
   type Feeling,
+  type Idea,
   type KitchenTableMove,
   type KitchenTableObservation,
 } from '@money-quests/rules/games/kitchen-table';
 import { formatDollars } from '@money-quests/rules/money';
-import { getCharacterName } from '@/features/cast/character-names';
 
 export function getFeelingName(feeling: Feeling): string {
   return { puzzled: t`Puzzled`, ashamed: t`Ashamed`, scared: t`Scared` }[feeling];
 }
 
-export function describeHearts(heartCount: number): string {
-  return plural(heartCount, { one: '# heart', other: '# hearts' });
+export function describeIdeaFigures({ savingCents, trustCost, commitment }: Idea): string {
+  const afternoonCount = commitment?.afternoonCount ?? 0;
+  const cost = commitment ? t`${afternoonCount} of your afternoons` : describeHearts(trustCost);
+  return `${formatDollars(savingCents)}, ${cost}`;
 }
 
-function getApproachLabel(approach: Approach): string {
-  return {
-    ask: t`Ask straight`,
-    share: t`Own up first`,
-    comfort: t`Comfort`,
-    blame: t`Call them out`,
-  }[approach];
+export function describeHearts(heartCount: number): string {
+  return plural(heartCount, { one: '# heart', other: '# hearts' });
 }
 
 function getResponseLabel(
@@ -41,8 +38,10 @@ function getResponseLabel(
 /** The label of the move's button, which is shown next to the move's subject. */
 export function getMoveLabel(observation: KitchenTableObservation, move: KitchenTableMove): string {
   switch (move.type) {
-    case 'talk':
-      return getApproachLabel(move.approach);
+    case 'talk': {
+      const text = getCue(observation, move.relativeId).openingLines[move.approach];
+      return t`“${text}”`;
+    }
     case 'agree':
       return getItemById(observation.ideas, move.ideaId).commitment
         ? t`Promise it`
@@ -67,9 +66,8 @@ export function getMoveLabel(observation: KitchenTableObservation, move: Kitchen
 export function describeMove(observation: KitchenTableObservation, move: KitchenTableMove): string {
   const label = getMoveLabel(observation, move);
   if (move.type === 'talk') {
-    const name = getCharacterName(move.relativeId);
-    const cueText = observation.cues[move.relativeId]?.cueText ?? '';
-    return t`${label} (${name}). ${cueText}`;
+    const { cueText } = getCue(observation, move.relativeId);
+    return t`${cueText} Say ${label}`;
   }
   if (move.type !== 'agree') return label;
   const { title, savingCents } = getItemById(observation.ideas, move.ideaId);

@@ -1,47 +1,80 @@
 import { t } from '@lingui/core/macro';
 import {
+  canAgreeTo,
   canDiscloseLimit,
   canTalkTo,
+  getCurrentRound,
   getSpareCents,
+  isTutorialRound,
+  listUnheardRelativeIds,
   RELATIVE_IDS,
   RESERVED_TURN_COUNT,
   type KitchenTableObservation,
 } from '@money-quests/rules/games/kitchen-table';
 
-function getFirstRoundTip(observation: KitchenTableObservation): string | null {
-  const { counts, gapCents, ideas } = observation;
-  if (gapCents === 0) return null;
-  if (gapCents <= getSpareCents(observation))
-    return t`So close! Press your jar to add spare money. It takes no tea.`;
-  if (!RELATIVE_IDS.some((relativeId) => canTalkTo(observation, relativeId))) {
-    return ideas.length > 0 && observation.remainingTurnCount > 0
-      ? t`Now press an idea. Spend few hearts, and watch out for any that cost more later!`
-      : null;
-  }
-  if (counts.heardWorries === 0) return t`Press someone with a cloud. Each try uses a cup of tea.`;
-  return ideas.length > 0
-    ? t`Keep listening. Purple clouds hide the big ideas.`
-    : t`Listening earns a heart. Now try Nana or Kofi.`;
+function shouldDiscloseLimit(observation: KitchenTableObservation): boolean {
+  const spareCents = getSpareCents(observation);
+  return (
+    canDiscloseLimit(observation) &&
+    RELATIVE_IDS.some((id) => (observation.cues[id]?.requestCents ?? 0) > spareCents)
+  );
 }
 
-export function getTip(observation: KitchenTableObservation): string | null {
-  const { level, phase, roundIndex, remainingTurnCount, gapCents, ideas, cues } = observation;
-  if (phase !== 'talk') return null;
-  const spareCents = getSpareCents(observation);
-  if (remainingTurnCount === RESERVED_TURN_COUNT && gapCents > spareCents && ideas.length > 0) {
-    return t`The pot is nearly empty. Each idea needs a cup too!`;
-  }
-  if (level.number === 1 && roundIndex === 0) return getFirstRoundTip(observation);
-  if (level.number === 1 && remainingTurnCount === level.turnsPerRound) {
-    return t`No labels now. Read their faces, or talk to me and I will tell.`;
-  }
-  if (roundIndex > 0) return null;
-  const hasLargeRequest = RELATIVE_IDS.some((id) => (cues[id]?.requestCents ?? 0) > spareCents);
-  if (hasLargeRequest && canDiscloseLimit(observation)) {
+/** False when the jar's only moves would withdraw from the player's goal. */
+export function hasUsefulJarMove(observation: KitchenTableObservation): boolean {
+  const canContributeSpare = observation.gapCents > 0 && getSpareCents(observation) > 0;
+  return canContributeSpare || shouldDiscloseLimit(observation);
+}
+
+function getMechanicTip(observation: KitchenTableObservation): string | null {
+  const { roundIndex, remainingTurnCount, counts, ideas } = observation;
+  if (roundIndex === 0 && shouldDiscloseLimit(observation)) {
     return t`A coin means they will ask for money. Press your jar first!`;
   }
-  if (level.number === 2 && gapCents > 0 && ideas.some((idea) => idea.commitment)) {
-    return t`Calendar ideas cost no hearts. But count your afternoons.`;
+  if (isTutorialRound(observation) && counts.heardWorries === 0 && ideas.length === 0) {
+    return t`Press someone with a cloud. Each try uses a cup of tea.`;
+  }
+  if (
+    observation.areIdeasPreviewed &&
+    observation.lastRevealedWorry?.relativeId === 'pip' &&
+    remainingTurnCount > RESERVED_TURN_COUNT
+  ) {
+    return t`Now each cloud shows what its idea is worth. Press a face.`;
+  }
+  if (roundIndex > 0 && remainingTurnCount === getCurrentRound(observation).turnCount) {
+    return t`Less tea tonight! Press a face. I know what each idea is worth.`;
   }
   return null;
+}
+
+function getIdeaTip(observation: KitchenTableObservation, canTalk: boolean): string {
+  if (observation.remainingTurnCount <= RESERVED_TURN_COUNT) {
+    return t`The pot is nearly empty! Press an idea. Each one takes a cup too.`;
+  }
+  if (!canTalk) return t`Now press an idea. Watch out for any that cost more later!`;
+  return listUnheardRelativeIds(observation).length > 0
+    ? t`Press a face to hear more, or press an idea to use it.`
+    : t`Purple clouds hide the big ideas. Press a face, or use an idea you have.`;
+}
+
+/** Names what can be pressed next. Returns null outside the `talk` phase, where all moves are shown. */
+export function getTip(observation: KitchenTableObservation): string | null {
+  const { phase, gapCents, ideas } = observation;
+  if (phase !== 'talk') return null;
+  const canTalk = RELATIVE_IDS.some((id) => canTalkTo(observation, id));
+  const spareCents = getSpareCents(observation);
+  if (gapCents === 0) {
+    return canTalk
+      ? t`There is tea left. Press a face to listen, or end the evening.`
+      : t`No gap left! You can end the evening.`;
+  }
+  if (gapCents <= spareCents)
+    return t`So close! Press your jar to add spare money. It takes no tea.`;
+  const mechanicTip = canTalk ? getMechanicTip(observation) : null;
+  if (mechanicTip) return mechanicTip;
+  if (ideas.some((idea) => canAgreeTo(observation, idea))) return getIdeaTip(observation, canTalk);
+  if (canTalk) return t`Press someone with a cloud. Listening is how we find ideas.`;
+  return spareCents > 0
+    ? t`Press your jar to add spare money, or end the evening.`
+    : t`We did what we could. You can end the evening.`;
 }

@@ -7,8 +7,9 @@ import {
   getRepaymentCents,
   getRequestTrustChange,
   getSpareCents,
+  isTutorialRound,
   LATE_FEE_CENTS,
-  RELATIVE_IDS,
+  listUnheardRelativeIds,
   type Approach,
   type CommitmentEffect,
   type Idea,
@@ -27,10 +28,10 @@ function describeTrustChange(trustChange: number): string {
 function describeApproach(approach: Approach): string {
   const trustChange = describeTrustChange(-BLAME_TRUST_COST);
   return {
-    ask: t`If they are puzzled`,
-    share: t`If they are ashamed`,
-    comfort: t`If they are scared`,
-    blame: t`Never fails. ${trustChange}`,
+    ask: t`Asking helps if puzzled`,
+    share: t`Sharing helps if ashamed`,
+    comfort: t`Comfort helps if scared`,
+    blame: t`Blame: ${trustChange}`,
   }[approach];
 }
 
@@ -65,10 +66,11 @@ function listCommitmentEffects({
   return effects;
 }
 
-function listRoundEndEffects({ gapCents, cues }: KitchenTableObservation): string[] {
+function listRoundEndEffects(observation: KitchenTableObservation): string[] {
   const lateFee = formatDollars(LATE_FEE_CENTS);
-  const effects = gapCents > 0 ? [t`The gap would stay, plus a ${lateFee} late fee`] : [];
-  if (RELATIVE_IDS.some((relativeId) => cues[relativeId])) {
+  const effects =
+    observation.gapCents > 0 ? [t`The gap would stay, plus a ${lateFee} late fee`] : [];
+  if (listUnheardRelativeIds(observation).length > 0) {
     effects.push(t`Anyone unheard would lose a heart`);
   }
   return effects;
@@ -81,7 +83,7 @@ export function listMoveEffects(
 ): string[] {
   switch (move.type) {
     case 'talk':
-      return [describeApproach(move.approach)];
+      return isTutorialRound(observation) ? [describeApproach(move.approach)] : [];
     case 'agree': {
       const { savingCents } = getItemById(observation.ideas, move.ideaId);
       const gap = formatDollars(Math.max(0, observation.gapCents - savingCents));

@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import {
   getGoalShortfallCents,
-  RELATIVE_IDS,
+  listUnheardRelativeIds,
   type KitchenTableObservation,
 } from '@money-quests/rules/games/kitchen-table';
 import Check from 'lucide-react-native/icons/check';
@@ -20,7 +20,7 @@ export function ObjectiveList({
   const weekNumber = observation.roundIndex + 1;
   const weekCount = observation.level.rounds.length;
   const objectives = [
-    { label: t`Hear everyone`, isMet: RELATIVE_IDS.every((id) => !observation.cues[id]) },
+    { label: t`Hear everyone`, isMet: listUnheardRelativeIds(observation).length === 0 },
     { label: t`Close the gap together`, isMet: observation.gapCents === 0 },
     { label: t`Keep your own goal`, isMet: getGoalShortfallCents(observation) === 0 },
   ];

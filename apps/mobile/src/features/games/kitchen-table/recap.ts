@@ -2,33 +2,12 @@ import { t } from '@lingui/core/macro';
 import { getItemAt } from '@money-quests/rules/collections';
 import {
   canKeepCommitment,
-  type Approach,
   type CommitmentResponse,
   type KitchenTableMove,
   type KitchenTableObservation,
 } from '@money-quests/rules/games/kitchen-table';
 import { getCharacterName } from '@/features/cast/character-names';
-
-function listOpeningLines(approach: Approach): string[] {
-  return {
-    ask: [
-      t`“What are you trying to work out?”`,
-      t`“Can we look at it together?”`,
-      t`“What are you thinking?”`,
-    ],
-    share: [
-      t`“I find money hard to talk about too.”`,
-      t`“I once hid a bill in my sock drawer.”`,
-      t`“Me first: I hate having no pay.”`,
-    ],
-    comfort: [
-      t`“Whatever it is, we will face it together.”`,
-      t`“Take your time. I am right here.”`,
-      t`“Nobody is in trouble. I promise.”`,
-    ],
-    blame: [t`“You are hiding something. Out with it!”`, t`“This is all your fault, isn't it?”`],
-  }[approach];
-}
+import { getMoveLabel } from './kitchen-table-text';
 
 function describeResponse(previous: KitchenTableObservation, response: CommitmentResponse): string {
   const name = getCharacterName(getItemAt(previous.commitments, 0).relativeId);
@@ -42,10 +21,8 @@ function describeResponse(previous: KitchenTableObservation, response: Commitmen
 /** What the player said or did in `move`, or null when the reply makes it obvious. */
 export function getRecap(previous: KitchenTableObservation, move: KitchenTableMove): string | null {
   switch (move.type) {
-    case 'talk': {
-      const lines = listOpeningLines(move.approach);
-      return getItemAt(lines, previous.remainingTurnCount % lines.length);
-    }
+    case 'talk':
+      return getMoveLabel(previous, move);
     case 'discloseLimit':
       return t`“I can share my spare money. The rest is for my goal, and I am keeping it.”`;
     case 'answerRequest':

@@ -1,6 +1,8 @@
 import { t } from '@lingui/core/macro';
 import type { Expression } from '@money-quests/rules/curriculum';
 import {
+  canTalkTo,
+  getUnpaidCents,
   MAX_TRUST,
   type Feeling,
   type KitchenTableObservation,
@@ -19,7 +21,8 @@ import { Touchable } from '@/ui/touchable';
 import { useAnnouncement } from '@/ui/use-announcement';
 import { FloatingChange } from '../floating-change';
 import { useSceneTextVariant } from '../scene-scale';
-import { describeHearts } from './kitchen-table-text';
+import { describeHearts, describeIdeaFigures } from './kitchen-table-text';
+import { PressHint } from './press-hint';
 import { RELATIVE_COLORS, TableLabel } from './table-label';
 import { TrustHearts } from './trust-hearts';
 import { CloudBurst, WorryCloud } from './worry-cloud';
@@ -54,11 +57,15 @@ const POSTURE_KEYFRAMES: Record<Feeling | 'calm', CSSAnimationKeyframes> = {
   calm: { '50%': { transform: [{ translateY: 1.5 }] } },
 };
 
-/** After the first level, the face hides a deep worry until Pip has labelled it. */
+/** After the first level, only `cueText` and the posture show the feeling of a deep worry. */
 function getExpression(observation: KitchenTableObservation, relativeId: RelativeId): Expression {
   const cue = observation.cues[relativeId];
-  if (!cue) return TRUST_EXPRESSIONS[observation.relatives[relativeId].trust] ?? 'excited';
-  const isMasked = cue.isDeep && observation.level.number > 1 && !observation.areFeelingsLabelled;
+  if (!cue) {
+    const expression = TRUST_EXPRESSIONS[observation.relatives[relativeId].trust] ?? 'excited';
+    const isCelebrating = getUnpaidCents(observation) === 0 && expression !== 'annoyed';
+    return isCelebrating ? 'excited' : expression;
+  }
+  const isMasked = cue.isDeep && observation.level.number > 1;
   return isMasked ? 'neutral' : FEELING_EXPRESSIONS[cue.feeling];
 }
 
@@ -70,9 +77,14 @@ function describeSeat(
   const hearts = describeHearts(relatives[relativeId].trust);
   const cue = cues[relativeId];
   if (!cue) return t`${name}, ${hearts}, no worries`;
-  if (cue.requestCents === 0) return t`${name}, ${hearts}, has a worry`;
   const amount = formatDollars(cue.requestCents);
-  return t`${name}, ${hearts}, has a worry and will ask for ${amount}`;
+  const phrases = [name, hearts, cue.isDeep ? t`has a deeper worry` : t`has a worry`];
+  if (cue.requestCents > 0) phrases.push(t`will ask for ${amount}`);
+  if (cue.previewedIdea) {
+    const figures = describeIdeaFigures(cue.previewedIdea);
+    phrases.push(t`hides an idea: ${figures}`);
+  }
+  return phrases.join(', ');
 }
 
 interface RelativeSeatProps {
@@ -104,6 +116,8 @@ export function RelativeSeat({
   const expression = getExpression(observation, relativeId);
   const trustChange = trust - previous.relatives[relativeId].trust;
   useAnnouncement(trustChange === 0 ? '' : describeSeat(observation, relativeId));
+  const hasPressHint =
+    observation.phase === 'talk' && !isSelected && canTalkTo(observation, relativeId);
   const wasHeard =
     observation.counts.heardWorries > previous.counts.heardWorries &&
     observation.lastRevealedWorry?.relativeId === relativeId;
@@ -133,6 +147,7 @@ export function RelativeSeat({
           <Text variant={textVariant}>{getCharacterName(relativeId)}</Text>
           <TrustHearts filledCount={trust} totalCount={MAX_TRUST} size={10.5 * scale} />
         </TableLabel>
+        {hasPressHint && <PressHint position={{ right: SPACING.xs, bottom: '18%' }} />}
       </Touchable>
       <View
         style={[

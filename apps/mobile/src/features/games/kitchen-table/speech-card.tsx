@@ -32,7 +32,11 @@ export function SpeechCard({ speech, recap, isRejection }: SpeechCardProps): Rea
       ) : null}
       <Appear effect={isRejection ? 'shake' : 'rise'}>
         <Panel gap="none" style={{ paddingVertical: isWide ? SPACING.lg : SPACING.xs }}>
-          <Text variant={isWide ? 'heading' : 'caption'} tone="link" headingLevel={2}>
+          <Text
+            variant={isWide ? 'heading' : 'caption'}
+            tone={isRejection ? 'negative' : 'link'}
+            headingLevel={2}
+          >
             {speech.heading}
           </Text>
           <Text variant={textVariant}>{speech.text}</Text>

@@ -3,9 +3,14 @@ import { getItemAt, getItemById } from '@money-quests/rules/collections';
 import {
   canKeepCommitment,
   DEEP_WORRY_MIN_TRUST,
+  getCurrentRound,
   getPendingRequest,
   getSpareCents,
+  getUnpaidCents,
+  isTutorialRound,
   isWorryLocked,
+  type Approach,
+  type Feeling,
   type Idea,
   type KitchenTableMove,
   type KitchenTableObservation,
@@ -83,24 +88,62 @@ function getCommitmentSpeech(observation: KitchenTableObservation): Speech {
   };
 }
 
+/** True when the last move closed the gap with no loan and no withdrawal from the player's goal. */
+function wasGapClosedFairly(
+  previous: KitchenTableObservation,
+  current: KitchenTableObservation,
+): boolean {
+  const contributedCents = previous.savingsCents - current.savingsCents;
+  return (
+    previous.gapCents > 0 &&
+    getUnpaidCents(current) === 0 &&
+    contributedCents <= getSpareCents(previous)
+  );
+}
+
 /** What is said at the table while nothing is selected. */
 export function getTurnSpeech(
   observation: KitchenTableObservation,
   lastTurn: BoardProps<KitchenTableObservation, KitchenTableMove>['lastTurn'],
 ): Speech {
   const { phase, level, roundIndex, lastRevealedWorry } = observation;
+  const round = getCurrentRound(observation);
   if (phase === 'commitment') return getCommitmentSpeech(observation);
   if (lastTurn?.move.type === 'talk' && lastRevealedWorry) {
     return createQuote(lastRevealedWorry.relativeId, lastRevealedWorry.text);
+  }
+  if (lastTurn && wasGapClosedFairly(lastTurn.observation, observation)) {
+    return {
+      ...createQuote('nana', round.paidText),
+      heading: t`The gap is closed! Nana jumps up.`,
+    };
   }
   const reply = lastTurn && getReply(lastTurn.observation, lastTurn.move);
   if (reply) return reply;
   const weekNumber = roundIndex + 1;
   const weekCount = level.rounds.length;
   return {
-    ...createQuote('nana', getItemAt(level.rounds, roundIndex).text),
+    ...createQuote('nana', round.text),
     heading: t`Nana, week ${weekNumber} of ${weekCount}`,
   };
+}
+
+/** `approach` must be one that fails for `feeling`. */
+function describeRejection(name: string, feeling: Feeling, approach: Approach): string {
+  switch (feeling) {
+    case 'puzzled':
+      return approach === 'comfort'
+        ? t`${name} wants an answer, not a hug.`
+        : t`That does not help ${name} work it out.`;
+    case 'ashamed':
+      return approach === 'ask'
+        ? t`That question makes ${name} want to hide.`
+        : t`Pity makes ${name} feel even smaller.`;
+    case 'scared':
+      return approach === 'ask'
+        ? t`${name} is too shaken for questions.`
+        : t`Now ${name} has your fears to carry too.`;
+  }
 }
 
 function describeRelative(observation: KitchenTableObservation, relativeId: RelativeId): Speech {
@@ -116,12 +159,15 @@ function describeRelative(observation: KitchenTableObservation, relativeId: Rela
       text: t`${name} has a deeper worry, but needs ${DEEP_WORRY_MIN_TRUST} hearts to share it.`,
     };
   }
-  if (observation.relatives[relativeId].failedApproaches.length > 0) {
-    return { heading: t`“I'm fine,” says ${name}. Look again.`, text: cue.cueText };
+  const failedApproach = observation.relatives[relativeId].failedApproaches.at(-1);
+  if (failedApproach) {
+    return { heading: describeRejection(name, cue.feeling, failedApproach), text: cue.cueText };
   }
   const feeling = getFeelingName(cue.feeling);
   return {
-    heading: observation.areFeelingsLabelled ? t`${name}: ${feeling}` : t`How does ${name} feel?`,
+    heading: isTutorialRound(observation)
+      ? t`${name}: ${feeling}. What do you say?`
+      : t`What do you say to ${name}?`,
     text: cue.cueText,
   };
 }

@@ -1,6 +1,7 @@
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import {
+  getCurrentRound,
   getGoalShortfallCents,
   getSpareCents,
   type KitchenTableObservation,
@@ -21,6 +22,8 @@ import { useAnnouncement } from '@/ui/use-announcement';
 import { FloatingChange } from '../floating-change';
 import { useSceneTextVariant } from '../scene-scale';
 import { drawBillPile, drawSavingsJar, drawTeapot, PROP_VIEW_BOX, STEAM } from './kitchen-art';
+import { hasUsefulJarMove } from './kitchen-table-tips';
+import { PressHint } from './press-hint';
 import { TableLabel } from './table-label';
 
 const CENTS_PER_SHEET = 1000;
@@ -35,7 +38,7 @@ interface TeapotProps {
 }
 
 function Teapot({ observation, size }: TeapotProps): ReactNode {
-  const remainingRatio = observation.remainingTurnCount / observation.level.turnsPerRound;
+  const remainingRatio = observation.remainingTurnCount / getCurrentRound(observation).turnCount;
   const color = TEAPOT_COLORS[Math.ceil(remainingRatio * (TEAPOT_COLORS.length - 1))] ?? PAINT.sky;
   return (
     <Animated.View style={useKeyframeStyle(POUR_KEYFRAMES, { durationMs: 500 })}>
@@ -76,6 +79,8 @@ export function TableObjects({
   const shortfall = formatDollars(getGoalShortfallCents(observation));
   const jarText = savingsCents < level.goalCents ? t`${shortfall} short` : t`${spare} spare`;
   const cupsText = t`${plural(remainingTurnCount, { one: '# cup left', other: '# cups left' })}`;
+  const hasJarHint =
+    observation.phase === 'talk' && !isJarSelected && hasUsefulJarMove(observation);
   useAnnouncement(t`Gap ${gap}. ${cupsText}. Your jar: ${jarText}.`);
 
   return (
@@ -121,6 +126,7 @@ export function TableObjects({
         <TableLabel isSelected={isJarSelected} style={styles.jarLabel}>
           <Text variant={textVariant}>{jarText}</Text>
         </TableLabel>
+        {hasJarHint && <PressHint position={{ top: '25%', right: '16%' }} />}
         <FloatingChange
           key={moveCount}
           change={savingsCents - previous.savingsCents}

@@ -1,3 +1,4 @@
+import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import {
   getGoalShortfallCents,
@@ -13,8 +14,7 @@ import { Text } from '@/ui/text';
 
 export function TableSummary({ observation }: { observation: KitchenTableObservation }): ReactNode {
   const { t } = useLingui();
-  const { heardWorries, missedWorries } = observation.counts;
-  const worryCount = heardWorries + missedWorries;
+  const { heardWorries } = observation.counts;
   const unpaidCents = getUnpaidCents(observation);
   const shortfallCents = getGoalShortfallCents(observation);
   const unpaid = formatDollars(unpaidCents);
@@ -29,7 +29,7 @@ export function TableSummary({ observation }: { observation: KitchenTableObserva
           <Text
             variant="small"
             align="center"
-          >{t`You heard ${heardWorries} of ${worryCount} worries.`}</Text>
+          >{t`You heard ${plural(heardWorries, { one: '# worry', other: '# worries' })}.`}</Text>
           <Text variant="small" align="center">
             {shortfallCents === 0
               ? t`Your own goal is safe.`

@@ -1,6 +1,8 @@
 import {
   DEEP_WORRY_MIN_TRUST,
+  isTutorialRound,
   isWorryLocked,
+  type Cue,
   type KitchenTableObservation,
   type RelativeId,
 } from '@money-quests/rules/games/kitchen-table';
@@ -14,10 +16,12 @@ import { Appear } from '@/ui/appear';
 import { Coin } from '@/ui/coin';
 import { Illustration } from '@/ui/drawing/illustration';
 import { Icon } from '@/ui/icon';
+import { Column } from '@/ui/layout';
 import { useKeyframeStyle } from '@/ui/motion';
 import { Text } from '@/ui/text';
-import { DURATION_MS, PAINT } from '@/ui/tokens';
+import { DURATION_MS, PAINT, SPACING } from '@/ui/tokens';
 import { useSceneTextVariant } from '../scene-scale';
+import { IdeaFigures } from './idea-figures';
 import { CLOUD_VIEW_BOX, drawCloud, SPARKLES } from './kitchen-art';
 import { getFeelingName } from './kitchen-table-text';
 import { TableLabel } from './table-label';
@@ -48,12 +52,37 @@ interface WorryCloudProps {
   relativeId: RelativeId;
 }
 
+function CloudContent({ observation, relativeId, cue }: WorryCloudProps & { cue: Cue }): ReactNode {
+  const textVariant = useSceneTextVariant();
+  if (isWorryLocked(observation, relativeId)) {
+    return (
+      <>
+        <Icon icon={Lock} size={18} color={PAINT.ink} />
+        <TrustHearts filledCount={DEEP_WORRY_MIN_TRUST} size={12} />
+      </>
+    );
+  }
+  const isLabelled = isTutorialRound(observation);
+  if (!isLabelled && !cue.previewedIdea)
+    return <Icon icon={Ellipsis} size={18} color={PAINT.ink} />;
+  return (
+    <Column gap="none" align="center" style={styles.content}>
+      {isLabelled && (
+        <Text variant={textVariant} color={PAINT.ink} maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+          {getFeelingName(cue.feeling)}
+        </Text>
+      )}
+      {cue.previewedIdea && (
+        <IdeaFigures idea={cue.previewedIdea} maxFontSizeMultiplier={MAX_TEXT_SCALE} />
+      )}
+    </Column>
+  );
+}
+
 export function WorryCloud({ observation, relativeId }: WorryCloudProps): ReactNode {
   const textVariant = useSceneTextVariant();
   const cue = observation.cues[relativeId];
   if (!cue) return null;
-  const isLocked = isWorryLocked(observation, relativeId);
-  const isLabelled = observation.areFeelingsLabelled && !isLocked;
   return (
     <Appear key={cue.cueText} effect="pop" delayMs={DURATION_MS.medium} style={styles.cloud}>
       <Illustration
@@ -62,14 +91,7 @@ export function WorryCloud({ observation, relativeId }: WorryCloudProps): ReactN
         preserveAspectRatio="none"
         style={styles.outline}
       />
-      {isLabelled ? (
-        <Text variant={textVariant} color={PAINT.ink} maxFontSizeMultiplier={MAX_TEXT_SCALE}>
-          {getFeelingName(cue.feeling)}
-        </Text>
-      ) : (
-        <Icon icon={isLocked ? Lock : Ellipsis} size={18} color={PAINT.ink} />
-      )}
-      {isLocked && <TrustHearts filledCount={DEEP_WORRY_MIN_TRUST} size={12} />}
+      <CloudContent observation={observation} relativeId={relativeId} cue={cue} />
       {cue.requestCents > 0 && (
         <TableLabel style={styles.request}>
           <Coin size={12} />
@@ -90,6 +112,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingBottom: 2,
   },
+  content: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm, paddingBottom: SPACING.xs },
   outline: { position: 'absolute', inset: 0 },
   burst: { position: 'absolute', inset: 0, opacity: 0 },
   request: { position: 'absolute', top: '80%', right: -8 },
