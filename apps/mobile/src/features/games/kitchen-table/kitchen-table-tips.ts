@@ -72,7 +72,11 @@ export function getTip(observation: KitchenTableObservation): string | null {
     return t`So close! Press your jar to add spare money. It takes no tea.`;
   const mechanicTip = canTalk ? getMechanicTip(observation) : null;
   if (mechanicTip) return mechanicTip;
-  if (ideas.some((idea) => canAgreeTo(observation, idea))) return getIdeaTip(observation, canTalk);
+  // A tip must not recommend the ideas when all of them are loans.
+  const hasUsefulIdea = ideas.some(
+    (idea) => idea.feeBasisPoints === 0 && canAgreeTo(observation, idea),
+  );
+  if (hasUsefulIdea) return getIdeaTip(observation, canTalk);
   if (canTalk) return t`Press someone with a cloud. Listening is how we find ideas.`;
   return spareCents > 0
     ? t`Press your jar to add spare money, or end the evening.`

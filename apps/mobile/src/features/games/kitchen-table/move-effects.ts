@@ -28,9 +28,9 @@ function describeTrustChange(trustChange: number): string {
 function describeApproach(approach: Approach): string {
   const trustChange = describeTrustChange(-BLAME_TRUST_COST);
   return {
-    ask: t`Asking helps if puzzled`,
-    share: t`Sharing helps if ashamed`,
-    comfort: t`Comfort helps if scared`,
+    ask: t`Ask if puzzled`,
+    share: t`Own up if ashamed`,
+    comfort: t`Comfort if scared`,
     blame: t`Blame: ${trustChange}`,
   }[approach];
 }

@@ -112,7 +112,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingBottom: 2,
   },
-  content: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm, paddingBottom: SPACING.xs },
+  content: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
   outline: { position: 'absolute', inset: 0 },
   burst: { position: 'absolute', inset: 0, opacity: 0 },
   request: { position: 'absolute', top: '80%', right: -8 },
