@@ -40,6 +40,8 @@ export function updateProfile(
 }
 
 /** Cascades to every table of account data, including the budget. */
-export async function eraseAccount(executor: SqlExecutor, accountId: string): Promise<void> {
-  await executor.execute('DELETE FROM accounts WHERE id = ?', [accountId]);
+export async function eraseAccount(database: Database, accountId: string): Promise<void> {
+  await database.execute('DELETE FROM accounts WHERE id = ?', [accountId]);
+  // The write-ahead log holds earlier versions of the erased pages until it is truncated.
+  await database.execute('PRAGMA wal_checkpoint(TRUNCATE)');
 }

@@ -1,5 +1,9 @@
+import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
 import { open } from '@op-engineering/op-sqlite';
-import { expect, test, vi } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
+import { eraseAccount } from './accounts';
 import { createDatabase } from './database';
 import { applyMigrations } from './migrate';
 import { createExecutor } from './sql';
@@ -29,6 +33,22 @@ test('every table of account data is erased with its account', async () => {
      ) ORDER BY name`,
   );
   expect(tablesWithoutCascade).toEqual([{ name: 'accounts' }, { name: 'migrations' }]);
+});
+
+test('an erased account leaves no data in the database file or its write-ahead log', async () => {
+  const directory = mkdtempSync(path.join(tmpdir(), 'money-quests-database-'));
+  onTestFinished(() => rmSync(directory, { recursive: true }));
+  const database = createDatabase(async () => open({ name: 'test', location: directory }));
+  const readFiles = () =>
+    readdirSync(directory)
+      .map((name) => readFileSync(path.join(directory, name), 'latin1'))
+      .join('');
+  await database.execute(INSERT_ACCOUNT, ['erased', 'Maple_Fox']);
+  expect(readFiles()).toContain('Maple_Fox');
+
+  await eraseAccount(database, 'erased');
+
+  expect(readFiles()).not.toContain('Maple_Fox');
 });
 
 test('reopening a database keeps its rows', async () => {

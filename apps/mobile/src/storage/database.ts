@@ -35,6 +35,9 @@ export function createDatabase(connect: () => Promise<SqliteConnection>): Databa
     await executor.execute('PRAGMA foreign_keys = ON');
     // Overwrites deleted rows, so that an erased account is not recoverable from the file.
     await executor.execute('PRAGMA secure_delete = ON');
+    // Each move waits for its commit. With these settings a commit is durable after one disk sync.
+    await executor.execute('PRAGMA journal_mode = WAL');
+    await executor.execute('PRAGMA synchronous = FULL');
     await applyMigrations(executor, MIGRATIONS);
     return executor;
   }
