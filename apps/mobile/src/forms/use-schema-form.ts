@@ -38,6 +38,7 @@ export function useSchemaForm<Values extends FieldValues, Output = Values>({
   errorFields = {},
   onSubmit,
 }: SchemaFormOptions<Values, Output>): SchemaForm<Values, Output> {
+  'use no memo'; // react-hook-form mutates `errors` in place.
   const { t } = useLingui();
   const { control, formState, handleSubmit, setError, setFocus, setValue } = useForm<
     Values,

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View, type ViewProps, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 import { useIsLargeText } from './font-scale';
 import { useIsWideLayout } from './theme';
 import { SPACING } from './tokens';
@@ -20,12 +20,18 @@ export function Column({
   style,
   ...props
 }: StackProps): ReactNode {
-  const layoutStyle = {
-    gap: gap === 'none' ? 0 : SPACING[gap],
-    alignItems: align,
-    justifyContent: justify,
-  };
-  return <View {...props} style={[layoutStyle, fill && { flex: 1 }, style]} />;
+  return (
+    <View
+      {...props}
+      style={[
+        gapStyles[gap],
+        align && { alignItems: align },
+        justify && { justifyContent: justify },
+        fill && { flex: 1 },
+        style,
+      ]}
+    />
+  );
 }
 
 export function Row({
@@ -40,7 +46,7 @@ export function Row({
       {...props}
       gap={gap}
       align={align}
-      style={[{ flexDirection: 'row', flexWrap: wrap ? 'wrap' : 'nowrap' }, style]}
+      style={[styles.row, wrap && styles.wrapping, style]}
     />
   );
 }
@@ -66,3 +72,12 @@ export function SplitLayout({ start, end }: SplitLayoutProps): ReactNode {
     </Column>
   );
 }
+
+const gapStyles = StyleSheet.create(
+  Object.fromEntries(Object.entries({ ...SPACING, none: 0 }).map(([name, gap]) => [name, { gap }])),
+);
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row' },
+  wrapping: { flexWrap: 'wrap' },
+});

@@ -1,8 +1,11 @@
+import { getOrCreate } from '@money-quests/rules/collections';
 import { createContext, use, useEffect, useRef, useState } from 'react';
 import {
+  css,
   useReducedMotion,
   type CSSAnimationKeyframes,
   type CSSAnimationProperties,
+  type CSSKeyframesRule,
   type CSSTransitionProperties,
 } from 'react-native-reanimated';
 import { playHaptic, type HapticKind } from '@/platform/haptics';
@@ -33,6 +36,13 @@ export function useTransitionStyle(
   };
 }
 
+const keyframesRules = new Map<string, CSSKeyframesRule>();
+
+/** Reanimated compiles and registers a plain keyframes object again for each view that mounts. */
+function getKeyframesRule(keyframes: CSSAnimationKeyframes): CSSKeyframesRule {
+  return getOrCreate(keyframesRules, JSON.stringify(keyframes), () => css.keyframes(keyframes));
+}
+
 interface KeyframeOptions {
   durationMs?: number;
   delayMs?: number;
@@ -46,7 +56,7 @@ export function useKeyframeStyle(
 ): CSSAnimationProperties | undefined {
   if (useIsMotionReduced()) return undefined;
   return {
-    animationName: keyframes,
+    animationName: getKeyframesRule(keyframes),
     animationDuration: durationMs,
     animationDelay: delayMs,
     animationFillMode: 'backwards',

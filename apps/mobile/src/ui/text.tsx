@@ -1,5 +1,5 @@
 import { createContext, use, type ComponentRef, type ReactNode, type Ref } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { scaleTextStyle } from '@/platform/font-scale';
 import { useFontScale } from './font-scale';
 import { useColors } from './theme';
@@ -60,8 +60,9 @@ export function Text({
   const variantScale = 1 + Math.max(0, systemScale - 1) * (FONT_GROWTH_RATES[variant] ?? 1);
   const maxScale = Math.min(variantScale, maxFontSizeMultiplier);
   const textStyle: TextProps['style'] = [
-    TEXT_VARIANTS[variant],
-    { color: color ?? foregroundColor, textAlign: align, flexShrink: 1, maxWidth: '100%' },
+    styles.base,
+    styles[variant],
+    { color: color ?? foregroundColor, textAlign: align },
     textShadowColor !== undefined &&
       offset !== undefined && {
         textShadowColor,
@@ -81,3 +82,5 @@ export function Text({
     />
   );
 }
+
+const styles = StyleSheet.create({ base: { flexShrink: 1, maxWidth: '100%' }, ...TEXT_VARIANTS });

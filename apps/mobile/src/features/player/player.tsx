@@ -2,7 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import { getItemAt } from '@money-quests/rules/collections';
 import { getStepRules } from '@money-quests/rules/steps';
 import { useMachine } from '@xstate/react';
-import { useCallback, useEffect, useRef, type ComponentRef, type ReactNode } from 'react';
+import { use, useCallback, useEffect, useRef, type ComponentRef, type ReactNode } from 'react';
 import { View, type ScrollView } from 'react-native';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
@@ -11,7 +11,7 @@ import { Text } from '@/ui/text';
 import { useIsForeground } from '@/ui/use-is-foreground';
 import { CurrentStep } from './current-step';
 import { getRemainingTimeMs, playerMachine, type PlayerInput } from './player-machine';
-import { ReadAloud } from './read-aloud';
+import { ReadAloud, ReadAloudContext } from './read-aloud';
 import { getStepMoves, getStepSeed } from './run';
 import { getSpokenText } from './spoken-text';
 import { TimerBar } from './timer-bar';
@@ -34,6 +34,7 @@ export function Player({ title, intro, startLabel, input }: PlayerProps): ReactN
   const isRevealed = showsFeedback && run.stepStatus !== 'answering';
   const stepAction = useStepAction(step, run, showsFeedback);
 
+  const isReadAloudOn = use(ReadAloudContext);
   const isForeground = useIsForeground();
   useEffect(() => send({ type: 'setForeground', isForeground }), [isForeground, send]);
 
@@ -113,7 +114,7 @@ export function Player({ title, intro, startLabel, input }: PlayerProps): ReactN
           onMove={handleMove}
         />
       </View>
-      {(isRevealed || run.stepStatus === 'answering') && (
+      {isReadAloudOn && (isRevealed || run.stepStatus === 'answering') && (
         <ReadAloud text={getSpokenText(step, run)} />
       )}
     </Screen>

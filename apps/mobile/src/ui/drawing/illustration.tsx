@@ -1,19 +1,21 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import Svg, { G, Path } from 'react-native-svg';
+import Svg from 'react-native-svg';
+import { G, Path } from '@/platform/svg-elements';
 import type { Drawing } from './shapes';
 
-function renderDrawing(drawing: Drawing): ReactNode {
+/** Memoized, so that a changed drawing renders only its changed groups again. */
+const DrawingItems = memo(({ drawing }: { drawing: Drawing }): ReactNode => {
   return drawing.map((item, index) =>
     'children' in item ? (
       <G key={index} transform={item.transform}>
-        {renderDrawing(item.children)}
+        <DrawingItems drawing={item.children} />
       </G>
     ) : (
       <Path key={index} {...item} />
     ),
   );
-}
+});
 
 interface IllustrationProps {
   drawing: Drawing;
@@ -33,7 +35,7 @@ export const Illustration = memo(function Illustration({
     <View aria-hidden style={[styles.frame, style]}>
       <Svg width="100%" height="100%" style={StyleSheet.absoluteFill} {...svgProps}>
         <G strokeLinecap="round" strokeLinejoin="round">
-          {renderDrawing(drawing)}
+          <DrawingItems drawing={drawing} />
         </G>
       </Svg>
     </View>

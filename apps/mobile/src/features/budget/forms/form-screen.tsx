@@ -34,6 +34,7 @@ export function FormScreen<Values extends FieldValues, Output>({
   deletion,
   children,
 }: FormScreenProps<Values, Output>): ReactNode {
+  'use no memo'; // react-hook-form mutates `errors` in place.
   const { t } = useLingui();
   const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const { isDirty, errors } = useFormState({ control: form.control });

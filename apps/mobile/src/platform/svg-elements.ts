@@ -1,0 +1,1 @@
+export { G, Path } from 'react-native-svg';
