@@ -3,8 +3,8 @@ import { deleteCounters, recordHit } from '../limits/counters.ts';
 import {
   getRecoveryCodeGuessLimits,
   getRecoveryMailLimits,
-  getSignUpLimits,
 } from '../limits/limits.ts';
+import { recordSignUp } from '../limits/sign-up-limit.ts';
 import { startSession } from '../sessions/sessions.ts';
 import { hashCredential } from './credential-hash.ts';
 import { checkPassword } from './password-check.ts';
@@ -14,7 +14,7 @@ import { findLeader, insertUser } from './users.ts';
 
 export const signUpLeader: Handler<'signUpLeader'> = async (context, request) => {
   const { email, password } = request.body;
-  await recordHit(context, getSignUpLimits(request.address));
+  await recordSignUp(context, request.address);
   const credentialHash = await hashCredential(password);
   const userId = await insertUser(context, { role: 'leader', email, credentialHash });
   return startSession(context, request.reply, userId);

@@ -1,7 +1,7 @@
 import { normalizeNickname } from '@money-quests/rules/accounts';
 import type { Handler } from '../http/handler.ts';
-import { recordHit } from '../limits/counters.ts';
-import { getRecoveryCodeGuessLimits, getSignUpLimits } from '../limits/limits.ts';
+import { getRecoveryCodeGuessLimits } from '../limits/limits.ts';
+import { recordSignUp } from '../limits/sign-up-limit.ts';
 import { startSession } from '../sessions/sessions.ts';
 import { hashCredential } from './credential-hash.ts';
 import { assertNicknameAllowed } from './nickname-blocklist.ts';
@@ -17,7 +17,7 @@ import { findLearner, insertUser, loadAccount } from './users.ts';
 export const signUpLearner: Handler<'signUpLearner'> = async (context, request) => {
   const { nickname, pin } = request.body;
   assertNicknameAllowed(nickname);
-  await recordHit(context, getSignUpLimits(request.address));
+  await recordSignUp(context, request.address);
   const credentialHash = await hashCredential(pin);
   const { recoveryCode, columns } = await createLearnerRecoveryCode(context);
   const userId = await insertUser(context, {
