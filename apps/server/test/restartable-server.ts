@@ -90,7 +90,7 @@ export async function startRestartableServer(courses: Course[], clock: Clock) {
       });
       const membership = { groupId: group.id, joinedAt: clock.getCurrentTime() };
       await db.updateTable('users').set(membership).where('id', '=', id).execute();
-      return { id, nickname };
+      return id;
     },
     async createSession(userId: string): Promise<Session> {
       const response = await activeInstance.app.inject({

@@ -22,7 +22,7 @@ async function setUpSchedule(simulation: Simulation, { connections, time }: Fixt
   await server.restart(ORIGINAL_COURSE);
   const learnerCount = random.nextInteger(1, 2);
   while (learners.length < learnerCount) {
-    learners.push({ ...(await server.insertLearner()), model: new LearnerModel() });
+    learners.push({ id: await server.insertLearner(), model: new LearnerModel() });
   }
   const deviceCount = random.nextInteger(2, connections.length);
   for (const [index, connection] of connections.slice(0, deviceCount).entries()) {

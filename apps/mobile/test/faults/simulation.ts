@@ -21,7 +21,6 @@ export interface Fixtures {
 
 export interface Learner {
   id: string;
-  nickname: string;
   model: LearnerModel;
 }
 
