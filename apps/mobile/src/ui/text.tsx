@@ -1,4 +1,4 @@
-import { createContext, use, type ComponentRef, type ReactNode, type Ref } from 'react';
+import { createContext, memo, use, type ComponentRef, type ReactNode, type Ref } from 'react';
 import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { scaleTextStyle } from '@/platform/font-scale';
 import { useFontScale } from './font-scale';
@@ -42,7 +42,8 @@ export interface TextProps extends NativeTextProps {
   headingLevel?: 1 | 2 | 3;
 }
 
-export function Text({
+/** Memoized for list items, which the React Compiler does not cache one by one. */
+export const Text = memo(function Text({
   variant = 'body',
   tone,
   color,
@@ -81,6 +82,6 @@ export function Text({
       style={scaleTextStyle(textStyle, allowFontScaling ? Math.min(systemScale, maxScale) : 1)}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({ base: { flexShrink: 1, maxWidth: '100%' }, ...TEXT_VARIANTS });
