@@ -19,10 +19,15 @@ const STEPS = ACTIVITIES.flatMap((activity) => activity.steps);
 const STEP_KINDS = new Set(STEPS.map((step) => step.kind).filter((kind) => kind !== 'game'));
 const EXHIBIT_STYLES = new Set(STEPS.flatMap((step) => step.exhibit?.style ?? []));
 
+/** Matches the buttons that close a report, which some games show between two moves. */
+const REPORT_BUTTON_PATTERN = /^(Start day|Next week|On to the next goal)/;
+
 test.beforeEach(({ context }) => setFixedSeed(context));
 
 function getPhaseName(step: Step, state, move): string {
   if (step.kind !== 'game') return 'answering';
+  const [firstControl] = listMovePresses(step, state, move);
+  if (REPORT_BUTTON_PATTERN.test(String(firstControl.name))) return 'report';
   return state.rules.getObservation(state.currentState).phase ?? move.type;
 }
 

@@ -3,7 +3,7 @@ export function listLayoutProblems(root: HTMLElement): string[] {
   const TOLERANCE_PX = 2;
   const MIN_SCROLL_AREA_HEIGHT_PX = 120;
   // These have no spaces and can be longer than a line, so they may wrap anywhere.
-  const NICKNAME_OR_ADDRESS_PATTERN = /_|@|:\d/;
+  const NICKNAME_OR_ADDRESS_PATTERN = /_|@|http/;
   const problems = new Set<string>();
 
   function listAncestors(element: Element | null): Element[] {
@@ -80,7 +80,7 @@ export function listLayoutProblems(root: HTMLElement): string[] {
     const subject = `"${element.textContent.slice(0, 40)}"`;
     const surfaceBounds = findSurface(element).getBoundingClientRect();
 
-    if (rects.length > 1 && !NICKNAME_OR_ADDRESS_PATTERN.test(text))
+    if (rects.length > 1 && !NICKNAME_OR_ADDRESS_PATTERN.test(element.textContent))
       problems.add(`"${text}" wraps mid-word`);
     if (isClipped(element, rect)) problems.add(`${subject} is clipped`);
     else if (overflowsHorizontally(rect, surfaceBounds))

@@ -84,4 +84,8 @@ export const Text = memo(function Text({
   );
 });
 
-const styles = StyleSheet.create({ base: { flexShrink: 1, maxWidth: '100%' }, ...TEXT_VARIANTS });
+const styles = StyleSheet.create({
+  // Without minWidth, a browser lets a long word overflow its row, where a phone wraps it.
+  base: { flexShrink: 1, minWidth: 0, maxWidth: '100%' },
+  ...TEXT_VARIANTS,
+});

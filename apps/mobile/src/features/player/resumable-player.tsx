@@ -12,7 +12,6 @@ import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { Player } from './player';
 import type { PlayerInput } from './player-machine';
-import { ReadAloudContext } from './read-aloud';
 import { createRun, restoreRun, type Run } from './run';
 
 const EXTRA_TIME_FACTOR = 10;
@@ -63,25 +62,22 @@ export function ResumablePlayer({
   const { seed } = data.run;
   return (
     <LearnerAvatarContext value={avatar}>
-      <ReadAloudContext value={settings.isReadAloudOn}>
-        <Player
-          title={title}
-          intro={
-            <>
-              {intro}
-              <Text variant="caption" tone="textMuted" align="center">{t`Deal no. ${seed}`}</Text>
-            </>
-          }
-          startLabel={data.isResumed ? t`Resume` : t`Start`}
-          input={{
-            ...input,
-            stepTimeLimitsMs:
-              input.stepTimeLimitsMs?.map((limitMs) => limitMs * timeFactor) ?? null,
-            run: data.run,
-            saveRun: (run: Run) => progressStore.saveRun(runKey, run),
-          }}
-        />
-      </ReadAloudContext>
+      <Player
+        title={title}
+        intro={
+          <>
+            {intro}
+            <Text variant="caption" tone="textMuted" align="center">{t`Deal no. ${seed}`}</Text>
+          </>
+        }
+        startLabel={data.isResumed ? t`Resume` : t`Start`}
+        input={{
+          ...input,
+          stepTimeLimitsMs: input.stepTimeLimitsMs?.map((limitMs) => limitMs * timeFactor) ?? null,
+          run: data.run,
+          saveRun: (run: Run) => progressStore.saveRun(runKey, run),
+        }}
+      />
     </LearnerAvatarContext>
   );
 }

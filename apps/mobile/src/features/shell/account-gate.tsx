@@ -1,6 +1,7 @@
 import { QueryClientProvider, useQueries } from '@tanstack/react-query';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useAccountQueryOptions } from '@/features/account/use-account';
+import { ReadAloudContext } from '@/features/player/read-aloud';
 import { useSettingsQueryOptions } from '@/features/settings/use-settings';
 import { useSessionState } from '@/session/use-session';
 import { useProgressQueryOptions } from '@/sync/use-progress';
@@ -19,7 +20,9 @@ function LocalDataGate({ children }: PropsWithChildren): ReactNode {
   if (queries.some((query) => query.isPending)) return <LoadingState />;
   return (
     <ReducedMotionContext value={settingsQuery.data?.isMotionReduced ?? false}>
-      {children}
+      <ReadAloudContext value={settingsQuery.data?.isReadAloudOn ?? false}>
+        {children}
+      </ReadAloudContext>
     </ReducedMotionContext>
   );
 }

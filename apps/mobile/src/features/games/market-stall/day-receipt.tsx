@@ -47,7 +47,9 @@ function listNotes({
 function ReceiptLine({ label, cents }: { label: string; cents: number }): ReactNode {
   return (
     <Row justify="space-between">
-      <Text variant="small">{label}</Text>
+      <Text variant="small" style={{ flex: 1 }}>
+        {label}
+      </Text>
       <Text variant="smallStrong">{formatSignedChange(cents, formatDollars)}</Text>
     </Row>
   );
@@ -67,7 +69,7 @@ export function DayReceipt({ report }: { report: DayReport }): ReactNode {
             <ReceiptLine label={t`Bought ${crates}`} cents={-report.stockCostCents} />
           )}
           <Row justify="space-between">
-            <Text variant="bodyStrong">{t`Profit before bills`}</Text>
+            <Text variant="bodyStrong" style={{ flex: 1 }}>{t`Profit before bills`}</Text>
             <Text variant="heading" tone={profitCents < 0 ? 'negative' : 'positive'}>
               {formatDollars(profitCents)}
             </Text>
