@@ -1,6 +1,6 @@
 import type { Fetch } from '@money-quests/api';
 import type { Course } from '@money-quests/rules/content';
-import { createRandom, MAX_SEED, type Random } from '@money-quests/rules/random';
+import { createRandom, type Random } from '@money-quests/rules/random';
 import { v4 } from 'uuid';
 import type { DeviceServices, StoredSession } from '@/services/device-services';
 import { SessionManager } from '@/session/session-manager';
