@@ -1,5 +1,6 @@
 import {
   createContext,
+  memo,
   use,
   useState,
   type ComponentProps,
@@ -58,7 +59,15 @@ interface SpriteProps extends SceneRect, PropsWithChildren {
 }
 
 /** An animatable part of a ScaledScene. It centres its children. */
-export function Sprite({ x, y, width, height, drawing, style, children }: SpriteProps): ReactNode {
+export const Sprite = memo(function Sprite({
+  x,
+  y,
+  width,
+  height,
+  drawing,
+  style,
+  children,
+}: SpriteProps): ReactNode {
   const scale = useSceneScale();
   const size = { width: width * scale, height: height * scale };
   return (
@@ -79,7 +88,7 @@ export function Sprite({ x, y, width, height, drawing, style, children }: Sprite
       {children}
     </Animated.View>
   );
-}
+});
 
 interface SceneTextProps extends PropsWithChildren {
   fontSize: number;
