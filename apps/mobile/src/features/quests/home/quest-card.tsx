@@ -58,7 +58,7 @@ export function QuestCard({ quest }: { quest: Quest }): ReactNode {
         </View>
         <Column gap="xs" style={[styles.footer, { backgroundColor: ENAMELS[enamelName].base }]}>
           <EnamelForeground>
-            <Row gap="xs">
+            <Row gap="xs" wrap>
               <Icon icon={STATUS_LABELS[status].icon} size={14} />
               <Text variant="caption" style={styles.status}>
                 {t(STATUS_LABELS[status].label)}
