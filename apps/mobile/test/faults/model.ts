@@ -91,7 +91,7 @@ export class LearnerModel {
     const { attempts } = this;
     const passedIds = attempts.filter(isPassed).map((attempt) => attempt.activityId);
     const conditions = {
-      'quest-1': ['game', 'quiz', 'challenge'].every((id) => passedIds.includes(id)),
+      'quest-1': passedIds.includes('challenge'),
       'quest-2': passedIds.includes('added-quiz'),
       'perfect-quiz': attempts.some(
         (item) => item.activityId.endsWith('quiz') && item.score === 100,

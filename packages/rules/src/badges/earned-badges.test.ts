@@ -44,3 +44,10 @@ test('an achievement rule needs its own achievement id', () => {
     '2027-03-02',
   ]);
 });
+
+test('a Quest badge is kept when the Quest gains an activity', () => {
+  const resultsWithoutA2 = createResults(['a1', 80], ['a3', 80]);
+  expect(listEarnedDates({ type: 'questCompleted', questId: 1 }, resultsWithoutA2)).toEqual([
+    '2027-03-02',
+  ]);
+});

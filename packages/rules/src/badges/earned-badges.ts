@@ -1,3 +1,4 @@
+import { getItemAt, getItemById } from '../collections/index.ts';
 import { listActivities, type Course } from '../content/index.ts';
 import {
   applyAttemptResult,
@@ -5,7 +6,7 @@ import {
   countCompletedActivities,
   EMPTY_PROGRESS,
   getTotalPoints,
-  isQuestCompleted,
+  isActivityCompleted,
   type ActivityProgress,
   type AttemptResult,
   type Progress,
@@ -28,10 +29,12 @@ function hasPassedAfterFailing({
 
 function isRuleSatisfied(course: Course, progress: Progress, rule: BadgeRule): boolean {
   switch (rule.type) {
-    case 'questCompleted':
-      return course.quests.some(
-        (quest) => quest.id === rule.questId && isQuestCompleted(progress, quest),
-      );
+    case 'questCompleted': {
+      // The closing challenge unlocks only after the other activities. Testing it alone keeps the
+      // badge when a course update inserts an activity into a completed Quest.
+      const closingChallenge = getItemAt(getItemById(course.quests, rule.questId).activities, -1);
+      return isActivityCompleted(progress, closingChallenge.id);
+    }
     case 'activitiesCompleted':
       return countCompletedActivities(progress, listActivities(course)) >= rule.count;
     case 'perfectScores': {
