@@ -5,6 +5,10 @@ import { playMoves, playUntilStep } from '../apps/mobile/test/drivers/play-steps
 import { openActivity } from './drivers/open-activity.ts';
 import { createPageAdapter } from './drivers/page-adapter.ts';
 import { getButton, getVisibleText, pressButton, test } from './support/index.ts';
+import { setFixedSeed } from './support/seeds.ts';
+
+// On some seeds the rewind below scores 0, which would not differ from the real run.
+test.beforeEach(({ context }) => setFixedSeed(context, 7));
 
 async function playGame(page, server, strategy, moveCount?: number) {
   await openActivity(page, server, FIRST_GAME);

@@ -49,6 +49,7 @@ test('Budget', async ({ page, server }) => {
   await addExpense(page, { amount: '42', category: 'Transport' });
   await addExpense(page, { amount: '18.50', category: 'Snacks' });
   await expect(getFigure(page, 'Balance: $59.50')).toBeVisible();
+  await expect(page.getByRole('main').getByText(/^Logged/)).toBeHidden();
   await saveScreenshot(page, 'budget');
 });
 

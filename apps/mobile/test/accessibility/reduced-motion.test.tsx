@@ -1,15 +1,11 @@
 import { screen } from '@testing-library/react-native';
-import { notificationAsync, selectionAsync } from 'expo-haptics';
+import { playHaptic } from '@/platform/haptics';
 import { FIRST_QUIZ } from '../drivers/course-lookup';
 import { nativeAdapter } from '../drivers/native-adapter';
 import { playUntilStep } from '../drivers/play-steps';
 import { openActivity } from './flows';
 
-jest.mock('expo-haptics', () => ({
-  ...jest.requireActual('expo-haptics'),
-  selectionAsync: jest.fn(async () => undefined),
-  notificationAsync: jest.fn(async () => undefined),
-}));
+jest.mock('@/platform/haptics');
 
 async function answerFirstQuestion(settingName?: string) {
   await openActivity(FIRST_QUIZ, settingName);
@@ -20,12 +16,11 @@ async function answerFirstQuestion(settingName?: string) {
 
 test('presses and feedback play haptics by default', async () => {
   await answerFirstQuestion();
-  expect(selectionAsync).toHaveBeenCalled();
-  expect(notificationAsync).toHaveBeenCalled();
+  expect(playHaptic).toHaveBeenCalledWith('press');
+  expect(playHaptic).toHaveBeenCalledWith('success');
 });
 
 test('the reduced-motion setting stops haptics', async () => {
   await answerFirstQuestion('Reduce motion');
-  expect(selectionAsync).not.toHaveBeenCalled();
-  expect(notificationAsync).not.toHaveBeenCalled();
+  expect(playHaptic).not.toHaveBeenCalled();
 });

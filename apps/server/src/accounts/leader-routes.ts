@@ -1,9 +1,6 @@
 import type { Handler } from '../http/handler.ts';
 import { deleteCounters, recordHit } from '../limits/counters.ts';
-import {
-  getRecoveryCodeGuessLimits,
-  getRecoveryMailLimits,
-} from '../limits/limits.ts';
+import { getRecoveryCodeGuessLimits, getRecoveryMailLimits } from '../limits/limits.ts';
 import { recordSignUp } from '../limits/sign-up-limit.ts';
 import { startSession } from '../sessions/sessions.ts';
 import { hashCredential } from './credential-hash.ts';

@@ -9,6 +9,7 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactNode } from 'react';
 import { BadgeReveal } from '@/features/badges/badge-reveal';
 import { ResultAnimation } from '@/features/badges/result-animation';
+import { RealTaskCard } from '@/features/quests/map/real-task-card';
 import { WorkedExampleOffer } from '@/features/review/worked-example-offer';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
@@ -72,6 +73,7 @@ export function ResultsScreen({ activity, outcome, onReplay }: ResultsScreenProp
           title={t`Money rule`}
           message={activity.ruleOfThumb}
         />
+        {isCompleted && !nextActivity && <RealTaskCard realTask={quest.realTask} isUnlocked />}
       </Screen>
       <ResultAnimation outcome={getAnimationOutcome(outcome.score)} />
     </>

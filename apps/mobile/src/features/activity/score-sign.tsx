@@ -1,4 +1,3 @@
-import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { isPassingScore } from '@money-quests/rules/progress';
 import type { ReactNode } from 'react';
@@ -8,6 +7,7 @@ import { AvatarImage } from '@/features/avatar/avatar-image';
 import { Appear } from '@/ui/appear';
 import { Coin } from '@/ui/coin';
 import { FocusTarget } from '@/ui/focus-target';
+import { formatPoints } from '@/ui/format';
 import { Column, Row } from '@/ui/layout';
 import { RollingNumber } from '@/ui/rolling-number';
 import { Sign } from '@/ui/sign';
@@ -18,6 +18,7 @@ export function ScoreSign({ outcome }: { outcome: RunOutcome }): ReactNode {
   const { t } = useLingui();
   const { avatar } = useAccount();
   const { score, addedPoints, timeBonus, totalPoints } = outcome;
+  const total = formatPoints(totalPoints);
   const isPassed = isPassingScore(score);
 
   function getHeadline(): string {
@@ -48,15 +49,15 @@ export function ScoreSign({ outcome }: { outcome: RunOutcome }): ReactNode {
           <Column gap="none" align="center">
             <Row>
               <Coin size={24} />
-              <Text variant="heading">{t`+${plural(addedPoints, { one: '# point', other: '# points' })}`}</Text>
+              <Text variant="heading">{`+${formatPoints(addedPoints)}`}</Text>
             </Row>
             {timeBonus > 0 && (
               <Text variant="small" align="center">{t`Time bonus: ${timeBonus}`}</Text>
             )}
             <Text variant="small" align="center">
               {addedPoints === 0 && score > 0
-                ? t`Only your best run counts. Your total stays at ${totalPoints}.`
-                : t`Your total is now ${totalPoints}.`}
+                ? t`Only your best run counts. Your total stays at ${total}.`
+                : t`Your total is now ${total}.`}
             </Text>
           </Column>
         </Sign>
