@@ -1,3 +1,4 @@
+import type { Socket } from 'node:net';
 import Fastify, { LogController, type FastifyInstance, type FastifyPluginAsync } from 'fastify';
 import type { Context } from '../context.ts';
 import { apiPlugin } from './api.ts';
@@ -19,6 +20,21 @@ function closeConnectionsWhenIdle(app: FastifyInstance): void {
   app.addHook('onClose', async () => clearInterval(timer));
 }
 
+/**
+ * Browsers and proxies open connections ahead of need. Node.js does not count a connection as idle
+ * before its first request, so one that is never used would block the shutdown.
+ */
+function closeUnusedConnections(app: FastifyInstance): void {
+  const sockets = new Set<Socket>();
+  app.server.on('connection', (socket) => {
+    sockets.add(socket);
+    socket.once('close', () => sockets.delete(socket));
+  });
+  app.addHook('preClose', async () => {
+    for (const socket of sockets) if (socket.bytesRead === 0) socket.destroy();
+  });
+}
+
 export async function buildApp(
   context: Context,
   browserApp?: FastifyPluginAsync,
@@ -33,6 +49,7 @@ export async function buildApp(
   });
   app.setErrorHandler(sendError);
   closeConnectionsWhenIdle(app);
+  closeUnusedConnections(app);
   await app.register(apiPlugin, { context });
   if (browserApp) await app.register(browserApp);
   else app.setNotFoundHandler(throwNotFound);
