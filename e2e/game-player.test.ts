@@ -1,14 +1,13 @@
-import { simulateMoves } from '@money-quests/rules/steps';
+import { createDebrief } from '@money-quests/rules/games';
+import { deriveSeed } from '@money-quests/rules/random';
+import { gameStepRules, replayMoves, scoreStep, simulateMoves } from '@money-quests/rules/steps';
 import { expect } from '@playwright/test';
 import { FIRST_GAME } from '../apps/mobile/test/drivers/course-lookup.ts';
 import { playMoves, playUntilStep } from '../apps/mobile/test/drivers/play-steps.ts';
+import { listMovePresses } from '../apps/mobile/test/drivers/step-presses.ts';
 import { openActivity } from './drivers/open-activity.ts';
 import { createPageAdapter } from './drivers/page-adapter.ts';
-import { getButton, getVisibleText, pressButton, test } from './support/index.ts';
-import { setFixedSeed } from './support/seeds.ts';
-
-// On some seeds the rewind below scores 0, which would not differ from the real run.
-test.beforeEach(({ context }) => setFixedSeed(context, 7));
+import { getVisibleText, pressButton, test } from './support/index.ts';
 
 async function playGame(page, server, strategy, moveCount?: number) {
   await openActivity(page, server, FIRST_GAME);
@@ -16,6 +15,21 @@ async function playGame(page, server, strategy, moveCount?: number) {
   const seed = await playUntilStep(adapter, FIRST_GAME.steps, 0);
   const [moves] = simulateMoves(FIRST_GAME.steps, seed, { strategy });
   await playMoves(adapter, FIRST_GAME.steps, seed, 0, moves.slice(0, moveCount));
+  return { step: FIRST_GAME.steps[0], seed: deriveSeed(seed, 0), moves };
+}
+
+/** Plays sensibly from the costliest decision of `moves`, and returns the score of that run. */
+async function playRewind(page, { step, seed, moves }) {
+  const { rules, initialState } = gameStepRules.createInitialState(step, seed);
+  const { moveIndex } = createDebrief(rules, initialState, moves).costliestDecision!;
+  const adapter = createPageAdapter(page);
+  let state = replayMoves(gameStepRules, step, seed, moves.slice(0, moveIndex));
+  while (!gameStepRules.isComplete(state)) {
+    const move = rules.chooseSensibleMove(rules.getObservation(state.currentState));
+    for (const control of listMovePresses(step, state, move)) await adapter.pressControl(control);
+    state = gameStepRules.applyMove(state, move);
+  }
+  return gameStepRules.getResult(state).score;
 }
 
 test('a game resumes at the same move after the app is killed', async ({ page, server }) => {
@@ -29,21 +43,17 @@ test('a game resumes at the same move after the app is killed', async ({ page, s
 });
 
 test('playing a rewind to its end leaves the score unchanged', async ({ page, server }) => {
-  await playGame(page, server, 'idle');
+  const game = await playGame(page, server, 'badHabit');
+  const { score } = scoreStep(game.step, game.seed, game.moves);
   await pressButton(page, 'See how you did');
   await pressButton(page, 'Rewind to that moment');
 
-  const backButton = getButton(page, 'Back to my run');
-  const nextButton = getButton(
-    page,
-    /^(50-30-20|Start the week|Pay|Skip it|Back to my run)/,
-  ).first();
-  while ((await nextButton.innerText()) !== 'Back to my run') await nextButton.click();
-  await expect(
-    getVisibleText(page, /would score [1-9]\d*\. Your real run scored 0\./),
-  ).toBeVisible();
+  const rewindScore = await playRewind(page, game);
+  await expect(getVisibleText(page, /^Same luck/)).toContainText(
+    `would score ${rewindScore}. Your real run scored ${score}.`,
+  );
 
-  await backButton.click();
+  await pressButton(page, 'Back to my run');
   await pressButton(page, 'Continue');
-  await expect(page.getByRole('img', { name: 'Score 0 out of 100' })).toBeVisible();
+  await expect(page.getByRole('img', { name: `Score ${score} out of 100` })).toBeVisible();
 });

@@ -63,6 +63,8 @@ export const COURSE_ROUTE_AUDITS: RouteAudits = {
       await page.getByRole('progressbar', { name: 'Activities completed' }).waitFor();
       await auditState(page, `Quest ${questId}`);
       await pressButton(page, 'Back');
+      // The browser goes back asynchronously, which would cancel a navigation started before it.
+      await page.waitForURL('/home');
     }
     await page.goto('/quest/3');
     await auditStateWithText(page, 'This Quest is locked');
