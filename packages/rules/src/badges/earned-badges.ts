@@ -1,4 +1,3 @@
-import { getItemAt, getItemById } from '../collections/index.ts';
 import { listActivities, type Course } from '../content/index.ts';
 import {
   applyAttemptResult,
@@ -32,8 +31,10 @@ function isRuleSatisfied(course: Course, progress: Progress, rule: BadgeRule): b
     case 'questCompleted': {
       // The closing challenge unlocks only after the other activities. Testing it alone keeps the
       // badge when a course update inserts an activity into a completed Quest.
-      const closingChallenge = getItemAt(getItemById(course.quests, rule.questId).activities, -1);
-      return isActivityCompleted(progress, closingChallenge.id);
+      const closingChallenge = course.quests
+        .find(({ id }) => id === rule.questId)
+        ?.activities.at(-1);
+      return closingChallenge !== undefined && isActivityCompleted(progress, closingChallenge.id);
     }
     case 'activitiesCompleted':
       return countCompletedActivities(progress, listActivities(course)) >= rule.count;
