@@ -1,9 +1,10 @@
+const SCRIPT_PATTERN = '\\.[jt]sx?$';
+
 const ESM_ONLY_PACKAGES = [
   '@formatjs',
   '@lingui',
   '@messageformat',
   '@op-engineering',
-  '@shopify',
   '@wuba',
   'echarts',
   'lucide-react-native',
@@ -12,9 +13,24 @@ const ESM_ONLY_PACKAGES = [
   'zrender',
 ];
 
+/** The preset would transform these, although they are plain CommonJS already. */
+const COMMONJS_PATH_PATTERNS = [
+  '/node_modules/expo-router/build/(?!testing-library/)',
+  '/node_modules/react-native-svg/lib/commonjs/',
+  '/node_modules/react-native/Libraries/Renderer/implementations/',
+];
+
+const BABEL_OPTIONS = {
+  configFile: require.resolve('./test/babel.config.js'),
+  // Merging a package's source maps is slow, and improves only that package's stack frames.
+  inputSourceMap: false,
+};
+
 function createProject(platform) {
   const preset = require(`jest-expo/${platform}/jest-preset`);
   const [packagePattern, ...otherPatterns] = preset.transformIgnorePatterns;
+  const [babelJest, { caller }] = preset.transform[SCRIPT_PATTERN];
+  const babelTransform = [babelJest, { ...BABEL_OPTIONS, caller }];
   return {
     preset: `jest-expo/${platform}`,
     // Vitest runs the `.test.ts` files, which render nothing.
@@ -25,16 +41,21 @@ function createProject(platform) {
     moduleNameMapper: {
       '^@op-engineering/op-sqlite$': require.resolve('@op-engineering/op-sqlite'),
     },
-    transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+    transform: { [SCRIPT_PATTERN]: babelTransform, '\\.mjs$': babelTransform },
     transformIgnorePatterns: [
       packagePattern.replace('(?!(', `(?!(${ESM_ONLY_PACKAGES.join('|')}|`),
       ...otherPatterns,
+      ...COMMONJS_PATH_PATTERNS,
     ],
+    // Reading a global is slow in Jest's sandbox, and React reads these for every element.
+    sandboxInjectedGlobals: ['Array', 'Error', 'Math', 'Number', 'Object', 'String', 'globalThis'],
   };
 }
 
 module.exports = {
   projects: [createProject('ios'), createProject('android')],
-  // The first test of a file also transforms the whole app.
+  // The default leaves one core idle, which is half of a two-core machine.
+  maxWorkers: '100%',
+  // With an empty cache, the first test to open a screen also transforms its modules.
   testTimeout: 300_000,
 };
