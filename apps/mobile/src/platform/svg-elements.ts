@@ -1,1 +1,1 @@
-export { G, Path } from 'react-native-svg';
+export { G, Path, Svg } from 'react-native-svg';

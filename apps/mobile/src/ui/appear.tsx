@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
-import Animated, { type CSSAnimationKeyframes } from 'react-native-reanimated';
+import type { CSSAnimationKeyframes } from 'react-native-reanimated';
+import { AnimatedView, type AnimatedViewStyle } from './animated-view';
 import { useKeyframeStyle } from './motion';
 
 const EFFECTS = {
@@ -21,14 +21,14 @@ const EFFECTS = {
 interface AppearProps extends PropsWithChildren {
   effect?: keyof typeof EFFECTS;
   delayMs?: number;
-  style?: StyleProp<ViewStyle>;
+  style?: AnimatedViewStyle;
 }
 
 /** Animates on mount. Change its `key` to play the effect again. */
 export function Appear({ effect = 'rise', delayMs, style, children }: AppearProps): ReactNode {
   return (
-    <Animated.View style={[style, useKeyframeStyle(EFFECTS[effect], { delayMs })]}>
+    <AnimatedView style={[style, useKeyframeStyle(EFFECTS[effect], { delayMs })]}>
       {children}
-    </Animated.View>
+    </AnimatedView>
   );
 }

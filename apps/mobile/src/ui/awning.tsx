@@ -1,9 +1,10 @@
 import { createRange } from '@money-quests/rules/collections';
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
+import { View } from 'react-native';
+import { Path, Svg } from '@/platform/svg-elements';
 import { useEnamel } from './theme';
 import { PAINT } from './tokens';
+import { useWindowWidth } from './window-width';
 
 export const AWNING_HEIGHT = 12;
 const STRIPE_WIDTH = 24;
@@ -16,7 +17,7 @@ function getStripesPath(width: number, offset: number): string {
 
 /** The scalloped edge under a header. It overlaps the content below it. */
 export function Awning(): ReactNode {
-  const { width } = useWindowDimensions();
+  const width = useWindowWidth();
   const { base, shade } = useEnamel();
   return (
     <View

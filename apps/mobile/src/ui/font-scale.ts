@@ -1,5 +1,5 @@
 import { createContext, use } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { useWindowWidth } from './window-width';
 
 /** The width, in points at the default text size, that the phone layouts need for their rows. */
 const MIN_ROW_LAYOUT_WIDTH = 280;
@@ -14,12 +14,10 @@ export function useFontScale(): number {
 
 /** Scales `defaultWidth` with the text size, as far as the window has room for it. */
 export function useTextWidth(defaultWidth: number): number {
-  const { width } = useWindowDimensions();
-  return Math.min(defaultWidth * useFontScale(), width * MAX_TEXT_WIDTH_RATIO);
+  return Math.min(defaultWidth * useFontScale(), useWindowWidth() * MAX_TEXT_WIDTH_RATIO);
 }
 
 /** True when text is so large for the window that items which share a row must be stacked. */
 export function useIsLargeText(): boolean {
-  const { width } = useWindowDimensions();
-  return width / useFontScale() < MIN_ROW_LAYOUT_WIDTH;
+  return useWindowWidth() / useFontScale() < MIN_ROW_LAYOUT_WIDTH;
 }

@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { memo, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useForegroundColor, type TextTone } from './text';
 
 interface IconProps {
@@ -11,11 +11,25 @@ interface IconProps {
 }
 
 /** Decorative. The text or label beside it carries the meaning. */
-export function Icon({ icon: Glyph, size = 20, tone, color }: IconProps): ReactNode {
+export const Icon = memo(function Icon({
+  icon: Glyph,
+  size = 20,
+  tone,
+  color,
+}: IconProps): ReactNode {
   const foregroundColor = useForegroundColor(tone);
   return (
-    <View aria-hidden>
-      <Glyph size={size} color={color ?? foregroundColor} strokeWidth={2.4} />
-    </View>
+    <Glyph
+      aria-hidden
+      size={size}
+      color={color ?? foregroundColor}
+      strokeWidth={2.4}
+      style={styles.icon}
+    />
   );
-}
+});
+
+const styles = StyleSheet.create({
+  // The defaults of a View, which an SVG element lacks in a browser.
+  icon: { position: 'relative', flexShrink: 0 },
+});

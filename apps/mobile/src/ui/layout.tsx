@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 import { useIsLargeText } from './font-scale';
+import { createStyleLookup } from './style-lookup';
 import { useIsWideLayout } from './theme';
 import { SPACING } from './tokens';
 
@@ -24,10 +25,10 @@ export function Column({
     <View
       {...props}
       style={[
-        gapStyles[gap],
-        align && { alignItems: align },
-        justify && { justifyContent: justify },
-        fill && { flex: 1 },
+        gap !== 'none' && getGapStyle(SPACING[gap]),
+        getAlignStyle(align),
+        getJustifyStyle(justify),
+        fill && styles.fill,
         style,
       ]}
     />
@@ -66,18 +67,20 @@ interface SplitLayoutProps {
 export function SplitLayout({ start, end }: SplitLayoutProps): ReactNode {
   const isWide = useIsWideLayout();
   return (
-    <Column gap={isWide ? 'xl' : 'md'} style={isWide && { flexDirection: 'row' }}>
+    <Column gap={isWide ? 'xl' : 'md'} style={isWide && styles.row}>
       <Column fill={isWide}>{start}</Column>
       <Column fill={isWide}>{end}</Column>
     </Column>
   );
 }
 
-const gapStyles = StyleSheet.create(
-  Object.fromEntries(Object.entries({ ...SPACING, none: 0 }).map(([name, gap]) => [name, { gap }])),
-);
+const ALIGNMENTS = ['flex-start', 'center', 'flex-end'] as const;
+const getGapStyle = createStyleLookup('gap', Object.values(SPACING));
+const getAlignStyle = createStyleLookup('alignItems', [...ALIGNMENTS, 'stretch']);
+const getJustifyStyle = createStyleLookup('justifyContent', [...ALIGNMENTS, 'space-between']);
 
 const styles = StyleSheet.create({
+  fill: { flex: 1 },
   row: { flexDirection: 'row' },
   wrapping: { flexWrap: 'wrap' },
 });

@@ -23,7 +23,7 @@ export function useHaptics(): (kind: HapticKind) => void {
   return useIsMotionReduced() ? () => undefined : playHaptic;
 }
 
-/** Returns an Animated.View style that eases changes of `transitionProperty`. */
+/** Returns an AnimatedView style that eases changes of `transitionProperty`. */
 export function useTransitionStyle(
   transitionProperty: CSSTransitionProperties['transitionProperty'],
   durationMs: number = DURATION_MS.slow,
@@ -49,7 +49,7 @@ interface KeyframeOptions {
   isLooping?: boolean;
 }
 
-/** Returns an Animated.View style that plays `keyframes` on mount. */
+/** Returns an AnimatedView style that plays `keyframes` on mount. */
 export function useKeyframeStyle(
   keyframes: CSSAnimationKeyframes,
   { durationMs = DURATION_MS.medium, delayMs = 0, isLooping = false }: KeyframeOptions = {},
@@ -65,7 +65,10 @@ export function useKeyframeStyle(
   };
 }
 
-/** Eases towards `target`. It renders on every frame, so call it from a small leaf component. */
+/** Each update of a number lays out text, and digits that change faster cannot be read. */
+const NUMBER_UPDATE_INTERVAL_MS = 50;
+
+/** Eases towards `target`. It renders at each update, so call it from a small leaf component. */
 export function useAnimatedNumber(target: number, initialValue: number = target): number {
   const isMotionReduced = useIsMotionReduced();
   const [value, setValue] = useState(initialValue);
@@ -75,13 +78,13 @@ export function useAnimatedNumber(target: number, initialValue: number = target)
     const startValue = valueRef.current;
     if (isMotionReduced || startValue === target) return;
     const startTimeMs = performance.now();
-    let frameId = requestAnimationFrame(function renderFrame() {
+    const intervalId = setInterval(() => {
       const progress = Math.min(1, (performance.now() - startTimeMs) / DURATION_MS.slow);
       valueRef.current = target - (target - startValue) * (1 - progress) ** 3;
       setValue(valueRef.current);
-      if (progress < 1) frameId = requestAnimationFrame(renderFrame);
-    });
-    return () => cancelAnimationFrame(frameId);
+      if (progress === 1) clearInterval(intervalId);
+    }, NUMBER_UPDATE_INTERVAL_MS);
+    return () => clearInterval(intervalId);
   }, [target, isMotionReduced]);
 
   return isMotionReduced ? target : value;

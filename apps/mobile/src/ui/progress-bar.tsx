@@ -1,7 +1,7 @@
 import { clamp } from '@money-quests/rules/math';
 import { use, type ReactNode } from 'react';
 import { View } from 'react-native';
-import Animated from 'react-native-reanimated';
+import { AnimatedView } from './animated-view';
 import { useTransitionStyle } from './motion';
 import { ForegroundContext } from './text';
 import { createThemedStyles } from './theme';
@@ -36,7 +36,7 @@ export function ProgressBar({
       aria-valuenow={value}
       style={[styles.track, { height }, isOnEnamel && styles.enamelTrack]}
     >
-      <Animated.View
+      <AnimatedView
         style={[
           { height: '100%', width: `${percent}%`, backgroundColor: color },
           percent > 0 && percent < 100 && styles.fillEdge,

@@ -7,7 +7,7 @@ import {
   usePanGesture,
   useTapGesture,
 } from 'react-native-gesture-handler';
-import Animated from 'react-native-reanimated';
+import { AnimatedView } from './animated-view';
 import { Coin } from './coin';
 import { useTransitionStyle } from './motion';
 import { createThemedStyles } from './theme';
@@ -60,7 +60,7 @@ export function SliderTrack({
         onLayout={(event) => setTrackWidth(event.nativeEvent.layout.width)}
       >
         <View style={styles.track}>
-          <Animated.View
+          <AnimatedView
             style={[
               styles.fill,
               { width: `${(100 * value) / trackMaximum}%`, backgroundColor: color },
@@ -70,7 +70,7 @@ export function SliderTrack({
             <View style={styles.thumb}>
               <Coin size={THUMB_SIZE} />
             </View>
-          </Animated.View>
+          </AnimatedView>
         </View>
       </View>
     </GestureDetector>

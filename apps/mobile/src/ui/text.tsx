@@ -2,8 +2,9 @@ import { createContext, memo, use, type ComponentRef, type ReactNode, type Ref }
 import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { scaleTextStyle } from '@/platform/font-scale';
 import { useFontScale } from './font-scale';
+import { createStyleLookup } from './style-lookup';
 import { useColors } from './theme';
-import { PAINT, TEXT_VARIANTS, type TextVariant } from './tokens';
+import { DARK_COLORS, LIGHT_COLORS, PAINT, TEXT_VARIANTS, type TextVariant } from './tokens';
 
 export type TextTone = 'text' | 'textMuted' | 'link' | 'positive' | 'negative' | 'warning';
 
@@ -63,7 +64,8 @@ export const Text = memo(function Text({
   const textStyle: TextProps['style'] = [
     styles.base,
     styles[variant],
-    { color: color ?? foregroundColor, textAlign: align },
+    getColorStyle(color ?? foregroundColor),
+    getAlignStyle(align),
     textShadowColor !== undefined &&
       offset !== undefined && {
         textShadowColor,
@@ -83,6 +85,12 @@ export const Text = memo(function Text({
     />
   );
 });
+
+const getColorStyle = createStyleLookup(
+  'color',
+  [PAINT, LIGHT_COLORS, DARK_COLORS].flatMap((palette) => Object.values(palette)),
+);
+const getAlignStyle = createStyleLookup('textAlign', ['left', 'center', 'right']);
 
 const styles = StyleSheet.create({
   // Without minWidth, a browser lets a long word overflow its row, where a phone wraps it.

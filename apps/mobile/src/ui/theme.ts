@@ -1,11 +1,5 @@
 import { createContext, use } from 'react';
-import {
-  StyleSheet,
-  useWindowDimensions,
-  type ImageStyle,
-  type TextStyle,
-  type ViewStyle,
-} from 'react-native';
+import { StyleSheet, type ImageStyle, type TextStyle, type ViewStyle } from 'react-native';
 import { useFontScale } from './font-scale';
 import {
   CONTENT_WIDTHS,
@@ -17,6 +11,7 @@ import {
   type Enamel,
   type EnamelName,
 } from './tokens';
+import { useWindowWidth } from './window-width';
 
 export const DarkModeContext = createContext(false);
 
@@ -40,7 +35,7 @@ export function useColors(): Colors {
 
 /** Larger text needs a proportionally wider window for two columns. */
 export function useIsWideLayout(): boolean {
-  const contentWidth = Math.min(useWindowDimensions().width, CONTENT_WIDTHS.wide);
+  const contentWidth = Math.min(useWindowWidth(), CONTENT_WIDTHS.wide);
   return contentWidth / useFontScale() >= WIDE_LAYOUT_MIN_WIDTH;
 }
 

@@ -6,6 +6,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { getSpaceKeyProps } from '@/platform/accessibility';
 import { useHaptics } from './motion';
 import { MIN_TARGET_SIZE } from './tokens';
@@ -25,10 +26,11 @@ export function Touchable({
 }: TouchableProps): ReactNode {
   const playHaptic = useHaptics();
 
-  function handlePress(): void {
+  // A stable handler lets Pressable skip a render in which only `onPress` is new.
+  const handlePress = useLatestCallback(() => {
     playHaptic('press');
     onPress();
-  }
+  });
 
   return (
     <Pressable

@@ -11,14 +11,14 @@ import { useAnnouncement } from '@/ui/use-announcement';
 export function CoachTip({ speaker, text }: { speaker: CharacterId; text: string }): ReactNode {
   useAnnouncement(text);
   return (
-    <Appear key={text}>
-      <Row>
-        <SpeakerTile speaker={speaker} expression="happy" size={36} />
+    <Row>
+      <SpeakerTile speaker={speaker} expression="happy" size={36} />
+      <Appear key={text} style={{ flexShrink: 1 }}>
         <Text testID="coach-tip" variant="smallStrong">
           {text}
         </Text>
-      </Row>
+      </Appear>
       <ReadAloud text={text} />
-    </Appear>
+    </Row>
   );
 }

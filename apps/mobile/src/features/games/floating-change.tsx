@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import Animated, { type CSSAnimationKeyframes } from 'react-native-reanimated';
+import type { CSSAnimationKeyframes } from 'react-native-reanimated';
+import { AnimatedView } from '@/ui/animated-view';
 import { useKeyframeStyle } from '@/ui/motion';
 import { Tag } from '@/ui/tag';
 import { formatSignedChange } from './format';
@@ -28,12 +29,12 @@ export function FloatingChange({
   if (change === 0) return null;
   const isGoodChange = isIncreaseGood ? change > 0 : change < 0;
   return (
-    <Animated.View aria-hidden style={[styles.container, animationStyle]}>
+    <AnimatedView aria-hidden style={[styles.container, animationStyle]}>
       <Tag
         status={isGoodChange ? 'positive' : 'negative'}
         label={formatSignedChange(change, format)}
       />
-    </Animated.View>
+    </AnimatedView>
   );
 }
 

@@ -1,5 +1,6 @@
-import { gameStepRules, replayMoves, type GameStep } from '@money-quests/rules/steps';
-import { useMemo, type ReactNode } from 'react';
+import { gameStepRules, type GameStep } from '@money-quests/rules/steps';
+import type { ReactNode } from 'react';
+import { useStepState } from '@/features/player/use-step-state';
 import { getGameView } from './game-view-table';
 
 interface GameBoardProps {
@@ -10,20 +11,13 @@ interface GameBoardProps {
 }
 
 export function GameBoard({ step, seed, moves, onMove }: GameBoardProps): ReactNode {
-  const { state, observation, lastTurn } = useMemo(() => {
-    const previousState = replayMoves(gameStepRules, step, seed, moves.slice(0, -1));
-    const { rules } = previousState;
-    const move = moves.at(-1);
-    const state = move === undefined ? previousState : gameStepRules.applyMove(previousState, move);
-    return {
-      state,
-      observation: rules.getObservation(state.currentState),
-      lastTurn:
-        move === undefined
-          ? null
-          : { move, observation: rules.getObservation(previousState.currentState) },
-    };
-  }, [step, seed, moves]);
+  const { state, previousState } = useStepState(gameStepRules, step, seed, moves);
+  const { rules } = state;
+  const observation = rules.getObservation(state.currentState);
+  const lastTurn =
+    moves.length === 0
+      ? null
+      : { move: moves.at(-1), observation: rules.getObservation(previousState.currentState) };
 
   function playMove(move: unknown): void {
     // A saved illegal move would make the run impossible to resume.

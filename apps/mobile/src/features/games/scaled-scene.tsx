@@ -1,15 +1,7 @@
-import {
-  createContext,
-  memo,
-  use,
-  useState,
-  type ComponentProps,
-  type PropsWithChildren,
-  type ReactNode,
-} from 'react';
+import { createContext, memo, use, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated from 'react-native-reanimated';
-import { Illustration } from '@/ui/drawing/illustration';
+import { AnimatedView, type AnimatedViewStyle } from '@/ui/animated-view';
+import { DrawingLayer } from '@/ui/drawing/drawing-layer';
 import type { Drawing } from '@/ui/drawing/shapes';
 import { Text } from '@/ui/text';
 import { PAINT } from '@/ui/tokens';
@@ -55,7 +47,7 @@ export function ScaledScene({ label, width, height, children }: ScaledSceneProps
 interface SpriteProps extends SceneRect, PropsWithChildren {
   /** Drawn behind `children`, with its origin at the sprite's top left corner. */
   drawing?: Drawing;
-  style?: ComponentProps<typeof Animated.View>['style'];
+  style?: AnimatedViewStyle;
 }
 
 /** An animatable part of a ScaledScene. It centres its children. */
@@ -69,25 +61,15 @@ export const Sprite = memo(function Sprite({
   children,
 }: SpriteProps): ReactNode {
   const scale = useSceneScale();
-  const size = { width: width * scale, height: height * scale };
-  return (
-    <Animated.View
-      style={[
-        { position: 'absolute', alignItems: 'center', justifyContent: 'center' },
-        { left: x * scale, top: y * scale, ...size },
-        style,
-      ]}
-    >
-      {drawing && (
-        <Illustration
-          drawing={drawing}
-          viewBox={`0 0 ${width} ${height}`}
-          style={StyleSheet.absoluteFill}
-        />
-      )}
+  const rect = { left: x * scale, top: y * scale, width: width * scale, height: height * scale };
+  const content = (
+    <>
+      {drawing && <DrawingLayer drawing={drawing} viewBox={`0 0 ${width} ${height}`} />}
       {children}
-    </Animated.View>
+    </>
   );
+  if (style === undefined) return <View style={[styles.sprite, rect]}>{content}</View>;
+  return <AnimatedView style={[styles.sprite, rect, style]}>{content}</AnimatedView>;
 });
 
 interface SceneTextProps extends PropsWithChildren {
@@ -109,3 +91,7 @@ export function SceneText({ fontSize, color = PAINT.ink, children }: SceneTextPr
     </Text>
   );
 }
+
+const styles = StyleSheet.create({
+  sprite: { position: 'absolute', alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,7 +1,7 @@
 import { getItemAt } from '@money-quests/rules/collections';
 import type { Step } from '@money-quests/rules/steps';
 import { assign, fromPromise, setup } from 'xstate';
-import { addMove, addTimeUsed, getStepTimeUsedMs, type Run } from './run';
+import { addMove, addTimeUsed, advanceRun, getStepTimeUsedMs, type Run } from './run';
 
 /** The timer is saved at this interval, so killing the app returns at most this much time. */
 const TIMER_TICK_MS = 1000;
@@ -41,10 +41,6 @@ function getRunWithMove({ run, steps }: PlayerContext, move: unknown): Run {
 export const playerMachine = setup({
   types: { input: {} as PlayerInput, context: {} as PlayerContext, events: {} as PlayerEvent },
   actors: {
-    startRun: fromPromise(async ({ input }: { input: PlayerContext }) => {
-      await input.saveRun(input.run);
-      await input.markStarted?.();
-    }),
     saveRun: fromPromise(({ input }: { input: PlayerContext }) => input.saveRun(input.unsavedRun)),
     finishRun: fromPromise(({ input }: { input: PlayerContext }) => input.finishRun(input.run)),
   },
@@ -54,6 +50,10 @@ export const playerMachine = setup({
       const elapsedMs = Math.round(performance.now() - context.timerStartedAtMs);
       return { run: addTimeUsed(context.run, Math.min(elapsedMs, getRemainingTimeMs(context))) };
     }),
+    markStarted: ({ context }) => {
+      // After a failure, the next resume or the finished attempt sets the activity's status.
+      context.markStarted?.().catch(() => undefined);
+    },
     saveCheckpoint: ({ context }) => {
       // The next submit or turn saves the same data and reports a failure to the learner.
       context.saveRun(context.run).catch(() => undefined);
@@ -78,12 +78,13 @@ export const playerMachine = setup({
   on: { setForeground: { actions: assign({ isForeground: ({ event }) => event.isForeground }) } },
   initial: 'intro',
   states: {
-    intro: { on: { start: 'starting' } },
+    intro: { tags: 'intro', on: { start: 'starting' } },
     starting: {
+      tags: 'intro',
       invoke: {
-        src: 'startRun',
+        src: 'saveRun',
         input: ({ context }) => context,
-        onDone: 'routing',
+        onDone: { target: 'routing', actions: 'markStarted' },
         onError: 'saveFailed',
       },
     },
@@ -151,13 +152,7 @@ export const playerMachine = setup({
         { guard: 'isLastStep', target: 'finishing' },
         {
           target: 'saving',
-          actions: assign({
-            unsavedRun: ({ context: { run } }) => ({
-              ...run,
-              stepIndex: run.stepIndex + 1,
-              stepStatus: 'answering',
-            }),
-          }),
+          actions: assign({ unsavedRun: ({ context }) => advanceRun(context.run) }),
         },
       ],
     },

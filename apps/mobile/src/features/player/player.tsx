@@ -3,17 +3,17 @@ import { getItemAt } from '@money-quests/rules/collections';
 import { getStepRules } from '@money-quests/rules/steps';
 import { useMachine } from '@xstate/react';
 import { use, useCallback, useEffect, useRef, type ComponentRef, type ReactNode } from 'react';
-import { View, type ScrollView } from 'react-native';
+import type { ScrollView } from 'react-native';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { useIsForeground } from '@/ui/use-is-foreground';
-import { CurrentStep } from './current-step';
 import { getRemainingTimeMs, playerMachine, type PlayerInput } from './player-machine';
 import { ReadAloud, ReadAloudContext } from './read-aloud';
-import { getStepMoves, getStepSeed } from './run';
+import { getStepMoves } from './run';
 import { getSpokenText } from './spoken-text';
+import { StepSequence } from './step-sequence';
 import { TimerBar } from './timer-bar';
 import { useStepAction } from './use-step-action';
 
@@ -25,12 +25,27 @@ interface PlayerProps {
   input: PlayerInput;
 }
 
+function SaveFailure({ onRetry }: { onRetry: () => void }): ReactNode {
+  const { t } = useLingui();
+  return (
+    <>
+      <Banner
+        status="negative"
+        title={t`That wasn't saved`}
+        message={t`This device may be out of space. Free some up, then try again.`}
+      />
+      <Button label={t`Try again`} onPress={onRetry} />
+    </>
+  );
+}
+
 /** Plays a list of steps from the intro card to the call of `input.finishRun`. */
 export function Player({ title, intro, startLabel, input }: PlayerProps): ReactNode {
   const { t } = useLingui();
   const [snapshot, send] = useMachine(playerMachine, { input });
   const { run, steps, stepTimeLimitsMs, showsFeedback } = snapshot.context;
   const step = getItemAt(steps, run.stepIndex);
+  const isIntro = snapshot.hasTag('intro');
   const isRevealed = showsFeedback && run.stepStatus !== 'answering';
   const stepAction = useStepAction(step, run, showsFeedback);
 
@@ -42,7 +57,7 @@ export function Player({ title, intro, startLabel, input }: PlayerProps): ReactN
   const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
   useEffect(() => {
     scrollRef.current?.scrollTo({ y: 0, animated: false });
-  }, [run.stepIndex, isRevealed, dialogueTurnIndex]);
+  }, [isIntro, run.stepIndex, isRevealed, dialogueTurnIndex]);
 
   const moveEventType = getStepRules(step).inputMode === 'draft' ? 'editDraft' : 'playTurn';
   const handleMove = useCallback(
@@ -50,71 +65,51 @@ export function Player({ title, intro, startLabel, input }: PlayerProps): ReactN
     [moveEventType, send],
   );
 
-  if (snapshot.matches('intro') || snapshot.matches('starting')) {
+  function renderFooter(): ReactNode {
+    if (isIntro)
+      return <Button key="start" label={startLabel} onPress={() => send({ type: 'start' })} />;
+    if (snapshot.hasTag('failed')) return <SaveFailure onRetry={() => send({ type: 'retry' })} />;
+    const timeLimitMs = stepTimeLimitsMs?.[run.stepIndex];
+    if (timeLimitMs === undefined && !stepAction) return null;
     return (
-      <Screen
-        // The steps need a new ScrollView: react-native-web attaches `scrollRef` only on mount.
-        key="intro"
-        title={title}
-        backHref="/home"
-        footer={<Button label={startLabel} onPress={() => send({ type: 'start' })} />}
-      >
-        {intro}
-      </Screen>
+      <>
+        {timeLimitMs !== undefined && (
+          <TimerBar limitMs={timeLimitMs} remainingMs={getRemainingTimeMs(snapshot.context)} />
+        )}
+        {stepAction && (
+          <Button
+            label={stepAction.label}
+            isDisabled={stepAction.isDisabled}
+            onPress={() => send({ type: stepAction.type })}
+          />
+        )}
+      </>
     );
   }
 
   const stepNumber = run.stepIndex + 1;
   const stepCount = steps.length;
-  const timeLimitMs = stepTimeLimitsMs?.[run.stepIndex];
-  const stepFooter = (timeLimitMs !== undefined || stepAction) && (
-    <>
-      {timeLimitMs !== undefined && (
-        <TimerBar limitMs={timeLimitMs} remainingMs={getRemainingTimeMs(snapshot.context)} />
-      )}
-      {stepAction && (
-        <Button
-          label={stepAction.label}
-          isDisabled={stepAction.isDisabled}
-          onPress={() => send({ type: stepAction.type })}
-        />
-      )}
-    </>
-  );
-  const failureFooter = (
-    <>
-      <Banner
-        status="negative"
-        title={t`That wasn't saved`}
-        message={t`This device may be out of space. Free some up, then try again.`}
-      />
-      <Button label={t`Try again`} onPress={() => send({ type: 'retry' })} />
-    </>
-  );
-
   return (
     <Screen
       title={title}
       backHref="/home"
-      width="medium"
+      width={isIntro ? 'narrow' : 'medium'}
       scrollRef={scrollRef}
       headerActions={
+        !isIntro &&
         stepCount > 1 && <Text variant="smallStrong">{t`${stepNumber} of ${stepCount}`}</Text>
       }
-      footer={snapshot.hasTag('failed') ? failureFooter : stepFooter}
+      footer={renderFooter()}
     >
-      <View testID={`step-${run.stepIndex}-${run.stepStatus}-${getStepMoves(run).length}`}>
-        <CurrentStep
-          key={run.stepIndex}
-          step={step}
-          seed={getStepSeed(run)}
-          moves={getStepMoves(run)}
-          isRevealed={isRevealed}
-          isTimedOut={run.stepStatus === 'timedOut'}
-          onMove={handleMove}
-        />
-      </View>
-      {isReadAloudOn && (isRevealed || run.stepStatus === 'answering') && (
+      {isIntro && intro}
+      <StepSequence
+        steps={steps}
+        run={run}
+        isStarted={!isIntro}
+        isRevealed={isRevealed}
+        onMove={handleMove}
+      />
+      {isReadAloudOn && !isIntro && (isRevealed || run.stepStatus === 'answering') && (
         <ReadAloud text={getSpokenText(step, run)} />
       )}
     </Screen>

@@ -59,6 +59,10 @@ export function addMove(run: Run, step: Step, move: unknown): Run {
   };
 }
 
+export function advanceRun(run: Run): Run {
+  return { ...run, stepIndex: run.stepIndex + 1, stepStatus: 'answering' };
+}
+
 export function addTimeUsed(run: Run, elapsedMs: number): Run {
   const stepTimesUsedMs = run.stepTimesUsedMs.map((usedMs, index) =>
     index === run.stepIndex ? usedMs + elapsedMs : usedMs,

@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
-import { getStepRules, isStepComplete, type Step } from '@money-quests/rules/steps';
-import { useMemo } from 'react';
+import { getStepRules, type Step } from '@money-quests/rules/steps';
 import { getStepMoves, getStepSeed, type Run } from './run';
+import { useStepState } from './use-step-state';
 
 interface StepAction {
   type: 'submit' | 'continue';
@@ -12,13 +12,13 @@ interface StepAction {
 /** Returns the footer button of the current step, or null while a game or dialogue is in play. */
 export function useStepAction(step: Step, run: Run, showsFeedback: boolean): StepAction | null {
   const { t } = useLingui();
-  const seed = getStepSeed(run);
-  const moves = getStepMoves(run);
-  const isComplete = useMemo(() => isStepComplete(step, seed, moves), [step, seed, moves]);
+  const rules = getStepRules(step);
+  const { state } = useStepState(rules, step, getStepSeed(run), getStepMoves(run));
+  const isComplete = rules.isComplete(state);
 
   if (!showsFeedback) return { type: 'submit', label: t`Continue`, isDisabled: !isComplete };
   if (run.stepStatus !== 'answering') return { type: 'continue', label: t`Continue` };
-  if (getStepRules(step).inputMode === 'draft')
+  if (rules.inputMode === 'draft')
     return { type: 'submit', label: t`Check`, isDisabled: !isComplete };
   return isComplete ? { type: 'submit', label: t`See how you did` } : null;
 }

@@ -1,3 +1,4 @@
+import { getOrCreate } from '@money-quests/rules/collections';
 import type { CharacterId, Expression } from '@money-quests/rules/curriculum';
 import { ACCESSORY_ART, drawHeadphones } from '@/features/avatar/art/accessories';
 import { HAIR_COLORS } from '@/features/avatar/art/hairstyle';
@@ -89,8 +90,12 @@ const CHARACTERS: Record<CharacterId, Appearance & { isChild?: boolean }> = {
   },
 };
 
+const drawingCache = new Map<string, Drawing>();
+
 export function drawCharacter(characterId: CharacterId, expression: Expression): Drawing {
-  const character = CHARACTERS[characterId];
-  const portrait = drawPortrait(character, expression);
-  return character.isChild ? [transformDrawing(portrait, CHILD_PLACEMENT)] : portrait;
+  return getOrCreate(drawingCache, `${characterId} ${expression}`, () => {
+    const character = CHARACTERS[characterId];
+    const portrait = drawPortrait(character, expression);
+    return character.isChild ? [transformDrawing(portrait, CHILD_PLACEMENT)] : portrait;
+  });
 }

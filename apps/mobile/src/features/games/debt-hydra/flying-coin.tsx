@@ -1,6 +1,7 @@
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import Animated, { type CSSAnimationKeyframes } from 'react-native-reanimated';
+import type { CSSAnimationKeyframes } from 'react-native-reanimated';
+import { AnimatedView } from '@/ui/animated-view';
 import { Coin } from '@/ui/coin';
 import { useKeyframeStyle } from '@/ui/motion';
 
@@ -19,9 +20,9 @@ export function FlyingCoin({ x, y }: Offset): ReactNode {
     [x, y],
   );
   return (
-    <Animated.View style={[styles.coin, useKeyframeStyle(keyframes)]}>
+    <AnimatedView style={[styles.coin, useKeyframeStyle(keyframes)]}>
       <Coin size={28} />
-    </Animated.View>
+    </AnimatedView>
   );
 }
 

@@ -2,12 +2,13 @@ import { useLingui } from '@lingui/react/macro';
 import { sumCharges, type Debt, type HydraObservation } from '@money-quests/rules/games/debt-hydra';
 import { formatDollars } from '@money-quests/rules/money';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useFontScale } from '@/ui/font-scale';
 import { Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { useIsWideLayout } from '@/ui/theme';
 import { ENAMELS, PAINT, SCENE_FRAME_STYLE, SPACING } from '@/ui/tokens';
+import { useWindowWidth } from '@/ui/window-width';
 import { SEA_COLOR } from './art/harbour';
 import { DebtTarget } from './debt-target';
 import { DEBT_ROW_MAX_WIDTH, getBalanceChangeCents, HydraFigure } from './hydra-figure';
@@ -28,7 +29,7 @@ export function HarbourScene({ observation, previous, onPressDebt }: HarbourScen
   const figureHeight = useIsWideLayout() ? FIGURE_HEIGHTS.wide : FIGURE_HEIGHTS.narrow;
   const [rowSize, setRowSize] = useState({ width: 0, height: 0 });
   const { debts, charges, phase } = observation;
-  const { width } = useWindowDimensions();
+  const width = useWindowWidth();
   const fontScale = useFontScale();
   const areLabelsStacked =
     debts.length * MIN_LABEL_WIDTH * fontScale > Math.min(width, DEBT_ROW_MAX_WIDTH);

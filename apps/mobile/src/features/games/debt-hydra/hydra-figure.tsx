@@ -6,7 +6,7 @@ import {
 } from '@money-quests/rules/games/debt-hydra';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated from 'react-native-reanimated';
+import { AnimatedView } from '@/ui/animated-view';
 import { Appear } from '@/ui/appear';
 import { Illustration } from '@/ui/drawing/illustration';
 import { useTransitionStyle } from '@/ui/motion';
@@ -53,7 +53,7 @@ export function HydraFigure({ observation, previous, height }: HydraFigureProps)
   const isDebtFree = getTotalBalanceCents(observation) === 0;
   const bodyHeight = height * 0.25;
   return (
-    <Animated.View
+    <AnimatedView
       aria-hidden
       style={[
         styles.layer,
@@ -81,7 +81,7 @@ export function HydraFigure({ observation, previous, height }: HydraFigureProps)
             />
           </Appear>
         ))}
-        <Animated.View
+        <AnimatedView
           style={[
             styles.body,
             { transform: [{ translateY: isDebtFree ? bodyHeight : 0 }] },
@@ -94,7 +94,7 @@ export function HydraFigure({ observation, previous, height }: HydraFigureProps)
             preserveAspectRatio="none"
             style={{ height: bodyHeight }}
           />
-        </Animated.View>
+        </AnimatedView>
       </View>
       <Illustration
         drawing={WAVE_ART}
@@ -102,7 +102,7 @@ export function HydraFigure({ observation, previous, height }: HydraFigureProps)
         preserveAspectRatio="xMidYMax slice"
         style={styles.waves}
       />
-    </Animated.View>
+    </AnimatedView>
   );
 }
 

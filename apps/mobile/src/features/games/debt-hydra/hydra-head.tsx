@@ -1,7 +1,8 @@
 import type { DebtId } from '@money-quests/rules/games/debt-hydra';
 import { memo, useMemo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import Animated, { type CSSAnimationKeyframes } from 'react-native-reanimated';
+import type { CSSAnimationKeyframes } from 'react-native-reanimated';
+import { AnimatedView } from '@/ui/animated-view';
 import { Illustration } from '@/ui/drawing/illustration';
 import { useKeyframeStyle, useTransitionStyle } from '@/ui/motion';
 import { DURATION_MS } from '@/ui/tokens';
@@ -69,19 +70,19 @@ export const HydraHead = memo(function HydraHead({
   const scale = 0.55 + 0.45 * sizeRatio;
   const width = sceneHeight * 0.68;
   return (
-    <Animated.View
+    <AnimatedView
       style={[styles.position, { transform: [{ translateY }, { scale }] }, transitionStyle]}
     >
-      <Animated.View style={[styles.pivot, swayStyle]}>
-        <Animated.View key={balanceCents} style={reactionStyle}>
+      <AnimatedView style={[styles.pivot, swayStyle]}>
+        <AnimatedView key={balanceCents} style={reactionStyle}>
           <Illustration
             drawing={drawing}
             viewBox={HEAD_VIEW_BOX}
             style={{ width, height: width / HEAD_ASPECT_RATIO }}
           />
-        </Animated.View>
-      </Animated.View>
-    </Animated.View>
+        </AnimatedView>
+      </AnimatedView>
+    </AnimatedView>
   );
 });
 

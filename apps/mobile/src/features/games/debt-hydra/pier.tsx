@@ -7,7 +7,7 @@ import {
 import { formatDollars } from '@money-quests/rules/money';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated from 'react-native-reanimated';
+import { AnimatedView } from '@/ui/animated-view';
 import { Appear } from '@/ui/appear';
 import { Coin } from '@/ui/coin';
 import { Illustration } from '@/ui/drawing/illustration';
@@ -75,9 +75,9 @@ export function Pier({ observation, shotOffsets }: PierProps): ReactNode {
         {shotOffsets.map((offset, index) => (
           <FlyingCoin key={`${cashCents}-${index}`} {...offset} />
         ))}
-        <Animated.View style={[{ transform: [{ rotate: `${angleRadians}rad` }] }, transitionStyle]}>
+        <AnimatedView style={[{ transform: [{ rotate: `${angleRadians}rad` }] }, transitionStyle]}>
           <Illustration drawing={CANNON_ART} viewBox={CANNON_VIEW_BOX} style={styles.cannon} />
-        </Animated.View>
+        </AnimatedView>
       </View>
       <Row fill>
         {nextBill ? (

@@ -10,6 +10,7 @@ import { useState, type ReactNode } from 'react';
 import { Button } from '@/ui/button';
 import { FocusTarget } from '@/ui/focus-target';
 import { Column } from '@/ui/layout';
+import { Prerendered } from '@/ui/prerendered';
 import { CONTENT_WIDTHS } from '@/ui/tokens';
 import { useAnnouncement } from '@/ui/use-announcement';
 import type { BoardProps } from '../game-view';
@@ -47,21 +48,19 @@ export function FutureMeBoard({
   const snapshot = usePlayback(observation, { isPaused: settledGoal !== undefined });
   useAnnouncement(lastTurn ? describeChanges(lastTurn.observation, observation) : '');
 
-  if (settledGoal) {
-    return (
-      <Column gap="sm" style={RESULT_STYLE}>
-        {phase !== 'finished' && <GoalCards observation={observation} rule={rule} />}
-        <FocusTarget>
-          <GoalResult goal={settledGoal} />
-        </FocusTarget>
-        {phase === 'finished' ? (
-          <YearSummary ending={observation} />
-        ) : (
-          <Button label={t`On to the next goal`} onPress={() => setDismissedMoveCount(moveCount)} />
-        )}
-      </Column>
-    );
-  }
+  const goalResult = settledGoal && (
+    <Column gap="sm" style={RESULT_STYLE}>
+      {phase !== 'finished' && <GoalCards observation={observation} rule={rule} />}
+      <FocusTarget>
+        <GoalResult goal={settledGoal} />
+      </FocusTarget>
+      {phase === 'finished' ? (
+        <YearSummary ending={observation} />
+      ) : (
+        <Button label={t`On to the next goal`} onPress={() => setDismissedMoveCount(moveCount)} />
+      )}
+    </Column>
+  );
 
   const isTutorial = isTutorialTurn(observation);
   const { monthIndex, balancesCents } = snapshot ?? observation;
@@ -69,7 +68,7 @@ export function FutureMeBoard({
   const displayedBalancesCents = isTutorial
     ? depositPay(balancesCents, getItemAt(payCentsByMonth, monthIndex), rule)
     : balancesCents;
-  return (
+  const machine = (
     <SceneLayout
       scene={
         <>
@@ -109,5 +108,11 @@ export function FutureMeBoard({
         )
       }
     />
+  );
+  return (
+    <>
+      {goalResult}
+      <Prerendered isVisible={!settledGoal}>{machine}</Prerendered>
+    </>
   );
 }

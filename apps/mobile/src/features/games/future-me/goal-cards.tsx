@@ -6,7 +6,7 @@ import {
   type SavingRule,
 } from '@money-quests/rules/games/future-me';
 import { formatDollars } from '@money-quests/rules/money';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Appear } from '@/ui/appear';
 import { Column, Row } from '@/ui/layout';
@@ -46,7 +46,7 @@ function summarizeGoal(
   return { goal, status: 'positive', statusText: t`${surplus} spare` };
 }
 
-function GoalCard({ goal, status, statusText }: GoalSummary): ReactNode {
+const GoalCard = memo(function GoalCard({ goal, status, statusText }: GoalSummary): ReactNode {
   const { color, backgroundColor } = useStatusColors(status);
   const isWide = useIsWideLayout();
   const variant = isWide ? 'bodyStrong' : 'caption';
@@ -71,7 +71,7 @@ function GoalCard({ goal, status, statusText }: GoalSummary): ReactNode {
       </Appear>
     </Column>
   );
-}
+});
 
 export function GoalCards({
   observation,

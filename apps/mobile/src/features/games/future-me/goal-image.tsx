@@ -1,10 +1,16 @@
 import type { Goal } from '@money-quests/rules/games/future-me';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { convertToGreyscale } from '@/ui/drawing/greyscale';
 import { Illustration } from '@/ui/drawing/illustration';
 import { GOAL_DRAWINGS, GOAL_VIEW_BOX } from './goal-art';
 
-export function GoalImage({ goal, size }: { goal: Goal; size: number }): ReactNode {
+export const GoalImage = memo(function GoalImage({
+  goal,
+  size,
+}: {
+  goal: Goal;
+  size: number;
+}): ReactNode {
   const drawing = GOAL_DRAWINGS[goal.icon];
   return (
     <Illustration
@@ -13,4 +19,4 @@ export function GoalImage({ goal, size }: { goal: Goal; size: number }): ReactNo
       style={{ width: size, height: size }}
     />
   );
-}
+});

@@ -1,7 +1,8 @@
 import { createRange } from '@money-quests/rules/collections';
 import type { AccountId } from '@money-quests/rules/games/future-me';
-import type { ReactNode } from 'react';
-import Animated, { type CSSAnimationKeyframes } from 'react-native-reanimated';
+import { memo, type ReactNode } from 'react';
+import type { CSSAnimationKeyframes } from 'react-native-reanimated';
+import { AnimatedView } from '@/ui/animated-view';
 import { Coin } from '@/ui/coin';
 import { useKeyframeStyle, useTransitionStyle } from '@/ui/motion';
 import { DURATION_MS, PAINT } from '@/ui/tokens';
@@ -44,7 +45,7 @@ interface TankProps {
   isReceivingPay: boolean;
 }
 
-export function Tank({
+export const Tank = memo(function Tank({
   accountId,
   centerX,
   balanceCents,
@@ -72,7 +73,7 @@ export function Tank({
   return (
     <>
       <Sprite {...rect} style={glassStyle}>
-        <Animated.View style={[liquidStyle, liquidTransition]} />
+        <AnimatedView style={[liquidStyle, liquidTransition]} />
       </Sprite>
       {isReceivingPay &&
         createRange(sharePercent / PERCENT_PER_COIN).map((index) => (
@@ -94,4 +95,4 @@ export function Tank({
       )}
     </>
   );
-}
+});

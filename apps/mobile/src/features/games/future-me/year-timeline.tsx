@@ -1,13 +1,46 @@
 import { useLingui } from '@lingui/react/macro';
-import { MONTHS_PER_PERIOD, type FutureMeObservation } from '@money-quests/rules/games/future-me';
+import {
+  MONTHS_PER_PERIOD,
+  type FutureMeObservation,
+  type Goal,
+} from '@money-quests/rules/games/future-me';
 import { formatDollars } from '@money-quests/rules/money';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { createThemedStyles, useIsWideLayout } from '@/ui/theme';
 import { PAINT, SPACING } from '@/ui/tokens';
 import { GoalImage } from './goal-image';
+
+interface MonthBarProps {
+  /** The month's pay as a share of the year's highest. */
+  payRatio: number;
+  goal: Goal | undefined;
+  startsPeriod: boolean;
+  isPast: boolean;
+  isCurrent: boolean;
+}
+
+const MonthBar = memo(function MonthBar({
+  payRatio,
+  goal,
+  startsPeriod,
+  isPast,
+  isCurrent,
+}: MonthBarProps): ReactNode {
+  const styles = useStyles();
+  const isWide = useIsWideLayout();
+  const height = payRatio * (isWide ? 48 : 16);
+  return (
+    <Column gap="none" align="center" fill style={startsPeriod && styles.periodStart}>
+      {goal && <GoalImage goal={goal} size={isWide ? 28 : 18} />}
+      <View
+        style={[styles.bar, { height }, isPast && styles.pastBar, isCurrent && styles.currentBar]}
+      />
+    </Column>
+  );
+});
 
 interface YearTimelineProps {
   observation: FutureMeObservation;
@@ -18,10 +51,7 @@ interface YearTimelineProps {
 export function YearTimeline({ observation, currentMonthIndex }: YearTimelineProps): ReactNode {
   const { t } = useLingui();
   const styles = useStyles();
-  const isWide = useIsWideLayout();
   const { payCentsByMonth, goals } = observation;
-  const maxBarHeight = isWide ? 48 : 16;
-  const iconSize = isWide ? 28 : 18;
   const maxPayCents = Math.max(...payCentsByMonth);
   const payList = payCentsByMonth.map(formatDollars).join(', ');
   const dueDates = goals
@@ -39,29 +69,16 @@ export function YearTimeline({ observation, currentMonthIndex }: YearTimelinePro
       align="flex-end"
     >
       <Text variant="caption" tone="textMuted" style={styles.label}>{t`Pay`}</Text>
-      {payCentsByMonth.map((payCents, monthIndex) => {
-        const goal = goals.find(({ dueMonthIndex }) => dueMonthIndex === monthIndex);
-        const startsPeriod = monthIndex > 0 && monthIndex % MONTHS_PER_PERIOD === 0;
-        return (
-          <Column
-            key={monthIndex}
-            gap="none"
-            align="center"
-            fill
-            style={startsPeriod && styles.periodStart}
-          >
-            {goal && <GoalImage goal={goal} size={iconSize} />}
-            <View
-              style={[
-                styles.bar,
-                { height: (maxBarHeight * payCents) / maxPayCents },
-                monthIndex < currentMonthIndex && styles.pastBar,
-                monthIndex === currentMonthIndex && styles.currentBar,
-              ]}
-            />
-          </Column>
-        );
-      })}
+      {payCentsByMonth.map((payCents, monthIndex) => (
+        <MonthBar
+          key={monthIndex}
+          payRatio={payCents / maxPayCents}
+          goal={goals.find(({ dueMonthIndex }) => dueMonthIndex === monthIndex)}
+          startsPeriod={monthIndex > 0 && monthIndex % MONTHS_PER_PERIOD === 0}
+          isPast={monthIndex < currentMonthIndex}
+          isCurrent={monthIndex === currentMonthIndex}
+        />
+      ))}
     </Row>
   );
 }

@@ -2,7 +2,8 @@ import { useLingui } from '@lingui/react/macro';
 import type { Idea } from '@money-quests/rules/games/kitchen-table';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import Animated, { type CSSAnimationKeyframes } from 'react-native-reanimated';
+import type { CSSAnimationKeyframes } from 'react-native-reanimated';
+import { AnimatedView } from '@/ui/animated-view';
 import { useIsLargeText } from '@/ui/font-scale';
 import { useKeyframeStyle } from '@/ui/motion';
 import { Text } from '@/ui/text';
@@ -48,7 +49,7 @@ export function IdeaNote({
       onPress={onPress}
       style={isLargeText ? styles.fullWidthSlot : styles.slot}
     >
-      <Animated.View style={[styles.content, dropStyle]}>
+      <AnimatedView style={[styles.content, dropStyle]}>
         <TableLabel isSelected={isSelected} style={[styles.note, { backgroundColor }]}>
           <Text variant={textVariant} align="center">
             {title}
@@ -56,7 +57,7 @@ export function IdeaNote({
           <IdeaFigures idea={idea} />
         </TableLabel>
         {hasPressHint && <PressHint position={{ right: -3, bottom: -7 }} />}
-      </Animated.View>
+      </AnimatedView>
     </Touchable>
   );
 }

@@ -1,7 +1,8 @@
 import Pointer from 'lucide-react-native/icons/pointer';
 import type { ReactNode } from 'react';
 import { StyleSheet, type ViewStyle } from 'react-native';
-import Animated, { type CSSAnimationKeyframes } from 'react-native-reanimated';
+import type { CSSAnimationKeyframes } from 'react-native-reanimated';
+import { AnimatedView } from '@/ui/animated-view';
 import { Icon } from '@/ui/icon';
 import { useKeyframeStyle } from '@/ui/motion';
 import { PAINT, RADIUS } from '@/ui/tokens';
@@ -18,9 +19,9 @@ export function PressHint({
   const scale = useArtScale();
   const pulseStyle = useKeyframeStyle(PULSE_KEYFRAMES, { durationMs: 1400, isLooping: true });
   return (
-    <Animated.View aria-hidden style={[styles.hint, position, pulseStyle]}>
+    <AnimatedView aria-hidden style={[styles.hint, position, pulseStyle]}>
       <Icon icon={Pointer} size={13 * scale} color={PAINT.ink} />
-    </Animated.View>
+    </AnimatedView>
   );
 }
 

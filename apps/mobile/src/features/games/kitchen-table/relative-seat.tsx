@@ -11,9 +11,10 @@ import {
 import { formatDollars } from '@money-quests/rules/money';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { type CSSAnimationKeyframes } from 'react-native-reanimated';
+import type { CSSAnimationKeyframes } from 'react-native-reanimated';
 import { getCharacterName } from '@/features/cast/character-names';
 import { CharacterPortrait } from '@/features/cast/character-portrait';
+import { AnimatedView } from '@/ui/animated-view';
 import { useKeyframeStyle } from '@/ui/motion';
 import { Text } from '@/ui/text';
 import { SPACING } from '@/ui/tokens';
@@ -132,13 +133,13 @@ export function RelativeSeat({
         style={{ alignItems: 'center', paddingTop: (CLOUD_HEIGHT - SPACING.xs) * scale }}
       >
         <View style={styles.portrait}>
-          <Animated.View style={postureStyle}>
+          <AnimatedView style={postureStyle}>
             <CharacterPortrait
               characterId={relativeId}
               expression={expression}
               size={PORTRAIT_SIZE * scale}
             />
-          </Animated.View>
+          </AnimatedView>
         </View>
         <TableLabel
           isSelected={isSelected}

@@ -9,7 +9,8 @@ import {
 import { formatDollars } from '@money-quests/rules/money';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { type CSSAnimationKeyframes } from 'react-native-reanimated';
+import type { CSSAnimationKeyframes } from 'react-native-reanimated';
+import { AnimatedView } from '@/ui/animated-view';
 import { Appear } from '@/ui/appear';
 import { Illustration } from '@/ui/drawing/illustration';
 import { Row } from '@/ui/layout';
@@ -41,14 +42,14 @@ function Teapot({ observation, size }: TeapotProps): ReactNode {
   const remainingRatio = observation.remainingTurnCount / getCurrentRound(observation).turnCount;
   const color = TEAPOT_COLORS[Math.ceil(remainingRatio * (TEAPOT_COLORS.length - 1))] ?? PAINT.sky;
   return (
-    <Animated.View style={useKeyframeStyle(POUR_KEYFRAMES, { durationMs: 500 })}>
+    <AnimatedView style={useKeyframeStyle(POUR_KEYFRAMES, { durationMs: 500 })}>
       <Illustration drawing={drawTeapot(color)} viewBox={PROP_VIEW_BOX} style={size} />
       <Illustration
         drawing={STEAM}
         viewBox={PROP_VIEW_BOX}
         style={[StyleSheet.absoluteFill, { opacity: remainingRatio }]}
       />
-    </Animated.View>
+    </AnimatedView>
   );
 }
 

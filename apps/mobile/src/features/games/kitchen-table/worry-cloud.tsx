@@ -11,7 +11,8 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import Animated, { type CSSAnimationKeyframes } from 'react-native-reanimated';
+import type { CSSAnimationKeyframes } from 'react-native-reanimated';
+import { AnimatedView } from '@/ui/animated-view';
 import { Appear } from '@/ui/appear';
 import { Coin } from '@/ui/coin';
 import { Illustration } from '@/ui/drawing/illustration';
@@ -41,9 +42,9 @@ const BURST_KEYFRAMES: CSSAnimationKeyframes = {
 export function CloudBurst(): ReactNode {
   const animationStyle = useKeyframeStyle(BURST_KEYFRAMES, { durationMs: DURATION_MS.slow });
   return (
-    <Animated.View style={[styles.burst, animationStyle]}>
+    <AnimatedView style={[styles.burst, animationStyle]}>
       <Illustration drawing={SPARKLES} viewBox={CLOUD_VIEW_BOX} style={StyleSheet.absoluteFill} />
-    </Animated.View>
+    </AnimatedView>
   );
 }
 

@@ -17,7 +17,7 @@ import Ship from 'lucide-react-native/icons/ship';
 import Signal from 'lucide-react-native/icons/signal';
 import Utensils from 'lucide-react-native/icons/utensils';
 import WavesLadder from 'lucide-react-native/icons/waves-ladder';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CharacterPortrait } from '@/features/cast/character-portrait';
 import { Icon } from '@/ui/icon';
@@ -51,7 +51,11 @@ interface AppTileProps {
   expression?: Expression;
 }
 
-export function AppTile({ picture, size, expression }: AppTileProps): ReactNode {
+export const AppTile = memo(function AppTile({
+  picture,
+  size,
+  expression,
+}: AppTileProps): ReactNode {
   const backgroundColor = 'icon' in picture ? TILES[picture.icon].color : ENAMELS.red.tint;
   return (
     <View
@@ -64,7 +68,7 @@ export function AppTile({ picture, size, expression }: AppTileProps): ReactNode 
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tile: {

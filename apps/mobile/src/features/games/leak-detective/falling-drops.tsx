@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { type CSSAnimationKeyframes } from 'react-native-reanimated';
+import type { CSSAnimationKeyframes } from 'react-native-reanimated';
+import { AnimatedView } from '@/ui/animated-view';
 import { Illustration } from '@/ui/drawing/illustration';
 import { useKeyframeStyle } from '@/ui/motion';
 import { DROP, DROP_VIEW_BOX } from './leak-art';
@@ -15,7 +16,7 @@ const FALL_KEYFRAMES: CSSAnimationKeyframes = {
 const PERIOD_MS_TIMES_CENTS = 1_000_000;
 
 /** Fills its parent. The drop rate is proportional to `amountCents`. */
-export function FallingDrops({
+export const FallingDrops = memo(function FallingDrops({
   amountCents,
   size,
 }: {
@@ -28,16 +29,16 @@ export function FallingDrops({
   });
   return (
     <View style={styles.track}>
-      <Animated.View style={[styles.drop, animationStyle]}>
+      <AnimatedView style={[styles.drop, animationStyle]}>
         <Illustration
           drawing={DROP}
           viewBox={DROP_VIEW_BOX}
           style={{ width: size, height: size }}
         />
-      </Animated.View>
+      </AnimatedView>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   track: { flex: 1, overflow: 'hidden' },

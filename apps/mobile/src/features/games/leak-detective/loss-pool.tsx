@@ -2,7 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import { formatDollars } from '@money-quests/rules/money';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated from 'react-native-reanimated';
+import { AnimatedView } from '@/ui/animated-view';
 import { Illustration } from '@/ui/drawing/illustration';
 import { Row } from '@/ui/layout';
 import { useTransitionStyle } from '@/ui/motion';
@@ -24,7 +24,7 @@ export function LossPool({ lostCents }: { lostCents: number }): ReactNode {
     MIN_HEIGHT_PERCENT + lostCents / CENTS_PER_HEIGHT_PERCENT,
   );
   return (
-    <Animated.View style={[styles.pool, { height: `${heightPercent}%` }, transitionStyle]}>
+    <AnimatedView style={[styles.pool, { height: `${heightPercent}%` }, transitionStyle]}>
       <Illustration
         drawing={WAVE}
         viewBox={WAVE_VIEW_BOX}
@@ -32,7 +32,7 @@ export function LossPool({ lostCents }: { lostCents: number }): ReactNode {
         style={styles.wave}
       />
       <View style={styles.liquid} />
-    </Animated.View>
+    </AnimatedView>
   );
 }
 

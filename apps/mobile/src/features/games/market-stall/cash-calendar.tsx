@@ -7,7 +7,8 @@ import {
 import { formatDollars } from '@money-quests/rules/money';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import Animated, { type CSSAnimationKeyframes } from 'react-native-reanimated';
+import type { CSSAnimationKeyframes } from 'react-native-reanimated';
+import { AnimatedView } from '@/ui/animated-view';
 import { Icon } from '@/ui/icon';
 import { Row } from '@/ui/layout';
 import { useKeyframeStyle } from '@/ui/motion';
@@ -67,7 +68,7 @@ function DayColumn({ day, hasCredit, isInCreditTerm }: DayColumnProps): ReactNod
     : t`${dayName}: ${weather}. Bills ${bills}.`;
   const termStatus = isInCreditTerm ? 'warning' : undefined;
   return (
-    <Animated.View accessible role="img" aria-label={label} style={[styles.day, shiftStyle]}>
+    <AnimatedView accessible role="img" aria-label={label} style={[styles.day, shiftStyle]}>
       <Row gap="xs" justify="center">
         <Cell text={getShortDayName(day.dayIndex)} />
         <Icon icon={WEATHER_ICONS[day.weather]} size={isWide ? 22 : 14} />
@@ -79,7 +80,7 @@ function DayColumn({ day, hasCredit, isInCreditTerm }: DayColumnProps): ReactNod
       )}
       {hasCredit && <IouCell day={day} />}
       {hasCredit && <Cell text={spare} status={day.spareCents < 0 ? 'negative' : termStatus} />}
-    </Animated.View>
+    </AnimatedView>
   );
 }
 

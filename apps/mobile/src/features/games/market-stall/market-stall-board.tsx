@@ -8,6 +8,7 @@ import type {
 import { useState, type ReactNode } from 'react';
 import { Button } from '@/ui/button';
 import { Column } from '@/ui/layout';
+import { Prerendered } from '@/ui/prerendered';
 import { useIsWideLayout } from '@/ui/theme';
 import { CoachTip } from '../coach-tip';
 import type { BoardProps } from '../game-view';
@@ -44,23 +45,9 @@ export function MarketStallBoard({
   const report = isReportOpen ? getItemAt(observation.reports, -1) : null;
   const shownObservation = isReportOpen ? lastTurn.observation : observation;
 
-  function renderControls(): ReactNode {
-    if (report) {
-      const dayNumber = observation.dayIndex + 1;
-      return (
-        <>
-          <DayReceipt report={report} />
-          {isFinished ? (
-            <ClosingSign ending={observation} />
-          ) : (
-            <Button
-              label={t`Start day ${dayNumber}`}
-              onPress={() => setDismissedReportCount(observation.reports.length)}
-            />
-          )}
-        </>
-      );
-    }
+  const dayNumber = observation.dayIndex + 1;
+
+  function renderDayControls(): ReactNode {
     const tip = getTip(observation, lastTurn?.move);
     const coachTip = tip && <CoachTip {...tip} />;
     if (pendingOrder) {
@@ -104,7 +91,24 @@ export function MarketStallBoard({
             {!isFinished && <CashCalendar observation={shownObservation} />}
           </SceneFrame>
         }
-        controls={renderControls()}
+        controls={
+          <>
+            {report && <DayReceipt report={report} />}
+            {isFinished ? (
+              <ClosingSign ending={observation} />
+            ) : (
+              <>
+                {report && (
+                  <Button
+                    label={t`Start day ${dayNumber}`}
+                    onPress={() => setDismissedReportCount(observation.reports.length)}
+                  />
+                )}
+                <Prerendered isVisible={!report}>{renderDayControls()}</Prerendered>
+              </>
+            )}
+          </>
+        }
       />
       {isWide && <ProfitHistory observation={observation} />}
     </Column>

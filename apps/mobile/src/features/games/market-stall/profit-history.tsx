@@ -7,7 +7,7 @@ import { clamp } from '@money-quests/rules/math';
 import { formatDollars } from '@money-quests/rules/money';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import Animated from 'react-native-reanimated';
+import { AnimatedView } from '@/ui/animated-view';
 import { Icon } from '@/ui/icon';
 import { Column, Row } from '@/ui/layout';
 import { useTransitionStyle } from '@/ui/motion';
@@ -40,7 +40,7 @@ export function ProfitHistory({ observation }: { observation: MarketStallObserva
               {profitCents !== undefined && (
                 <Text variant="caption">{formatDollars(profitCents)}</Text>
               )}
-              <Animated.View style={[styles.bar, { height }, transitionStyle]} />
+              <AnimatedView style={[styles.bar, { height }, transitionStyle]} />
               <Icon icon={WEATHER_ICONS[weather]} />
             </Column>
           );

@@ -4,7 +4,7 @@ import { JAR_IDS, type JarAmounts, type PaydayObservation } from '@money-quests/
 import { formatDollars } from '@money-quests/rules/money';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
+import { Path, Svg } from '@/platform/svg-elements';
 import { Column, Row } from '@/ui/layout';
 import { RollingNumber } from '@/ui/rolling-number';
 import { Text } from '@/ui/text';

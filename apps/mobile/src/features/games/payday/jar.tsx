@@ -1,10 +1,11 @@
 import type { JarId } from '@money-quests/rules/games/payday';
 import { formatDollars } from '@money-quests/rules/money';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { type CSSAnimationKeyframes } from 'react-native-reanimated';
+import type { CSSAnimationKeyframes } from 'react-native-reanimated';
 import Svg, { Path, Rect } from 'react-native-svg';
 import { createRange } from '@money-quests/rules/collections';
+import { AnimatedView } from '@/ui/animated-view';
 import { useKeyframeStyle } from '@/ui/motion';
 import { ENAMELS, PAINT, type EnamelName } from '@/ui/tokens';
 import { FloatingChange } from '../floating-change';
@@ -25,7 +26,13 @@ const DROP_KEYFRAMES: CSSAnimationKeyframes = {
   from: { opacity: 0, transform: [{ translateY: -56 }, { rotate: '50deg' }] },
 };
 
-function JarCoin({ index, scale }: { index: number; scale: number }): ReactNode {
+const JarCoin = memo(function JarCoin({
+  index,
+  scale,
+}: {
+  index: number;
+  scale: number;
+}): ReactNode {
   const rowIndex = Math.floor(index / COINS_PER_ROW);
   const columnIndex = index % COINS_PER_ROW;
   const animationStyle = useKeyframeStyle(DROP_KEYFRAMES, { delayMs: columnIndex * 40 });
@@ -35,8 +42,8 @@ function JarCoin({ index, scale }: { index: number; scale: number }): ReactNode 
     width: 17.5 * scale,
     height: 8 * scale,
   };
-  return <Animated.View style={[styles.coin, position, animationStyle]} />;
-}
+  return <AnimatedView style={[styles.coin, position, animationStyle]} />;
+});
 
 interface JarProps {
   jarId: JarId;

@@ -5,6 +5,7 @@ import {
   getProtectionCents,
   getRenewedProtection,
   listScenarios,
+  type Protection,
 } from '@money-quests/rules/games/storm-season';
 import { formatDollars } from '@money-quests/rules/money';
 import { useState, type ReactNode } from 'react';
@@ -26,7 +27,8 @@ export function ProtectPhase({ observation, onMove }: PhaseProps): ReactNode {
   const { t } = useLingui();
   const { level, weekIndex } = observation;
   const [tool, setTool] = useState<Tool>(weekIndex === 0 ? 'reinforce' : 'insure');
-  const [protection, setProtection] = useState(() => getRenewedProtection(observation));
+  const [draftProtection, setDraftProtection] = useState<Protection | null>(null);
+  const protection = draftProtection ?? getRenewedProtection(observation);
   const week = getItemAt(level.weeks, weekIndex);
   const tip = getProtectionTip(observation, protection);
   const cost = formatDollars(getProtectionCents(observation, protection));
@@ -44,7 +46,7 @@ export function ProtectPhase({ observation, onMove }: PhaseProps): ReactNode {
                 asset={asset}
                 tool={tool}
                 protection={protection}
-                onChange={setProtection}
+                onChange={setDraftProtection}
               />
             )}
           />

@@ -1,8 +1,9 @@
 import { SCENARIO_COUNT } from '@money-quests/rules/games/storm-season';
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import Animated, { type CSSAnimationKeyframes } from 'react-native-reanimated';
+import type { CSSAnimationKeyframes } from 'react-native-reanimated';
+import { AnimatedView } from '@/ui/animated-view';
 import { Appear } from '@/ui/appear';
 import { Illustration } from '@/ui/drawing/illustration';
 import { getStarPath } from '@/ui/drawing/paths';
@@ -20,29 +21,29 @@ const TILE_COLORS: Record<Status, string> = {
   negative: ENAMELS.red.base,
 };
 const STAR = [drawShape(getStarPath(12, 12.5, 11), PAINT.white)];
-const FLASH_KEYFRAMES: CSSAnimationKeyframes = {
-  from: { opacity: 0 },
-  '20%': { opacity: 1 },
-  to: { opacity: 0 },
-};
-
-function Flash({ delayMs }: { delayMs: number }): ReactNode {
-  return <Animated.View style={[styles.flash, useKeyframeStyle(FLASH_KEYFRAMES, { delayMs })]} />;
-}
+const PULSE_KEYFRAMES: CSSAnimationKeyframes = { '20%': { transform: [{ scale: 1.7 }] } };
 
 interface ScenarioTileProps {
   index: number;
   size: number;
   status: Status;
-  /** When set, a highlight passes over all tiles and then marks the tile at this index. */
+  /** When set, a pulse passes through all tiles and then a star marks the tile at this index. */
   drawnIndex: number | undefined;
 }
 
-export function ScenarioTile({ index, size, status, drawnIndex }: ScenarioTileProps): ReactNode {
+export const ScenarioTile = memo(function ScenarioTile({
+  index,
+  size,
+  status,
+  drawnIndex,
+}: ScenarioTileProps): ReactNode {
   const transitionStyle = useTransitionStyle('backgroundColor', DURATION_MS.medium);
+  const pulseStyle = useKeyframeStyle(PULSE_KEYFRAMES, {
+    delayMs: (index * (DRAW_DURATION_MS - DURATION_MS.fast)) / SCENARIO_COUNT,
+  });
   const isDrawn = index === drawnIndex;
   return (
-    <Animated.View
+    <AnimatedView
       style={[
         styles.tile,
         {
@@ -51,21 +52,18 @@ export function ScenarioTile({ index, size, status, drawnIndex }: ScenarioTilePr
           backgroundColor: TILE_COLORS[status],
           zIndex: isDrawn ? 1 : 0,
         },
-        transitionStyle,
+        drawnIndex === undefined ? transitionStyle : pulseStyle,
       ]}
     >
       {status === 'negative' && <Icon icon={X} size={size - 3} color={PAINT.white} />}
-      {drawnIndex !== undefined && (
-        <Flash delayMs={(index * (DRAW_DURATION_MS - DURATION_MS.fast)) / SCENARIO_COUNT} />
-      )}
       {isDrawn && (
         <Appear effect="pop" delayMs={DRAW_DURATION_MS} style={styles.star}>
           <Illustration drawing={STAR} viewBox="0 0 24 24" style={StyleSheet.absoluteFill} />
         </Appear>
       )}
-    </Animated.View>
+    </AnimatedView>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tile: {
@@ -74,15 +72,6 @@ const styles = StyleSheet.create({
     borderRadius: 3,
     borderWidth: 1,
     borderColor: PAINT.ink,
-  },
-  flash: {
-    position: 'absolute',
-    inset: -3,
-    opacity: 0,
-    borderRadius: 4,
-    borderWidth: 2,
-    borderColor: PAINT.ink,
-    backgroundColor: PAINT.white,
   },
   star: { position: 'absolute', inset: -7 },
 });

@@ -1,56 +1,52 @@
-import { useLingui } from '@lingui/react/macro';
-import { getItemAt } from '@money-quests/rules/collections';
 import type {
   StormSeasonMove,
   StormSeasonObservation,
 } from '@money-quests/rules/games/storm-season';
 import { useState, type ReactNode } from 'react';
-import { Button } from '@/ui/button';
+import { Prerendered } from '@/ui/prerendered';
 import type { BoardProps } from '../game-view';
-import { SceneLayout } from '../scene-layout';
-import { FundChart } from './fund-chart';
 import { ProtectPhase } from './protect-phase';
 import { RecoveryPhase } from './recovery-phase';
-import { ReportScene } from './report-scene';
-import { SeasonSimulation } from './season-simulation';
-import { WeekResult } from './week-result';
+import { ReportView } from './report-view';
 import { WorkPhase } from './work-phase';
 
 const PHASE_VIEWS = { recovery: RecoveryPhase, work: WorkPhase, protect: ProtectPhase };
+type PlanningPhase = keyof typeof PHASE_VIEWS;
+
+/** Each phase, followed by the one that its move leads to. The report after `protect` is unknown. */
+const PHASE_SEQUENCES: Record<StormSeasonObservation['phase'], PlanningPhase[]> = {
+  recovery: ['recovery', 'work'],
+  work: ['work', 'protect'],
+  protect: ['protect'],
+  finished: [],
+};
 
 export function StormSeasonBoard({
   observation,
   moveCount,
   onMove,
 }: BoardProps<StormSeasonObservation, StormSeasonMove>): ReactNode {
-  const { t } = useLingui();
-  const { phase, hasNewReport, reports } = observation;
+  const { hasNewReport, reports } = observation;
   const [dismissedReportCount, setDismissedReportCount] = useState(0);
-  const isReportShown = hasNewReport && dismissedReportCount < reports.length;
+  const isReportShown =
+    observation.phase === 'finished' || (hasNewReport && dismissedReportCount < reports.length);
 
-  if (phase !== 'finished' && !isReportShown) {
-    const PhaseView = PHASE_VIEWS[phase];
-    return <PhaseView key={moveCount} observation={observation} onMove={onMove} />;
-  }
-
-  const report = getItemAt(reports, -1);
   return (
-    <SceneLayout
-      scene={<ReportScene report={report} />}
-      controls={
-        phase === 'finished' ? (
-          <>
-            <WeekResult report={report} />
-            <SeasonSimulation observation={observation} />
-          </>
-        ) : (
-          <>
-            <FundChart scenarios={report.scenarios} drawnIndex={report.drawnIndex} />
-            <WeekResult report={report} />
-            <Button label={t`Next week`} onPress={() => setDismissedReportCount(reports.length)} />
-          </>
-        )
-      }
-    />
+    <>
+      {isReportShown && (
+        <ReportView
+          observation={observation}
+          onDismiss={() => setDismissedReportCount(reports.length)}
+        />
+      )}
+      {PHASE_SEQUENCES[observation.phase].map((phase, index) => {
+        const PhaseView = PHASE_VIEWS[phase];
+        return (
+          <Prerendered key={moveCount + index} isVisible={index === 0 && !isReportShown}>
+            <PhaseView observation={observation} onMove={onMove} />
+          </Prerendered>
+        );
+      })}
+    </>
   );
 }

@@ -1,7 +1,8 @@
 import { WEATHER_ANIMATION_SEC, type WeatherId } from '@money-quests/rules/games/storm-season';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import Animated, { type CSSAnimationKeyframes } from 'react-native-reanimated';
+import type { CSSAnimationKeyframes } from 'react-native-reanimated';
+import { AnimatedView } from '@/ui/animated-view';
 import { Illustration } from '@/ui/drawing/illustration';
 import type { Drawing } from '@/ui/drawing/shapes';
 import { useKeyframeStyle } from '@/ui/motion';
@@ -48,16 +49,16 @@ function WeatherSky({ weatherId }: { weatherId: WeatherId }): ReactNode {
   const fadeStyle = useKeyframeStyle(FADE_KEYFRAMES, ARRIVAL_TIMING);
   const arrivalStyle = useKeyframeStyle(ARRIVAL_KEYFRAMES, ARRIVAL_TIMING);
   return (
-    <Animated.View style={[styles.layer, { backgroundColor: skyColor }, fadeStyle]}>
-      <Animated.View style={[styles.layer, arrivalStyle]}>
+    <AnimatedView style={[styles.layer, { backgroundColor: skyColor }, fadeStyle]}>
+      <AnimatedView style={[styles.layer, arrivalStyle]}>
         <Illustration
           drawing={drawing}
           viewBox={SKY_VIEW_BOX}
           preserveAspectRatio="xMidYMin slice"
           style={styles.layer}
         />
-      </Animated.View>
-    </Animated.View>
+      </AnimatedView>
+    </AnimatedView>
   );
 }
 
@@ -90,16 +91,16 @@ export function Sea({ weatherId, scale }: WeatherProps & { scale: number }): Rea
   const riseStyle = useKeyframeStyle(riseKeyframes, ARRIVAL_TIMING);
   const swellStyle = useKeyframeStyle(SWELL_KEYFRAMES, { durationMs: 3000, isLooping: true });
   return (
-    <Animated.View style={[styles.sea, { height }, riseStyle]}>
-      <Animated.View style={[styles.layer, swellStyle]}>
+    <AnimatedView style={[styles.sea, { height }, riseStyle]}>
+      <AnimatedView style={[styles.layer, swellStyle]}>
         <Illustration
           drawing={SEA}
           viewBox={SEA_VIEW_BOX}
           preserveAspectRatio="xMidYMin slice"
           style={styles.layer}
         />
-      </Animated.View>
-    </Animated.View>
+      </AnimatedView>
+    </AnimatedView>
   );
 }
 

@@ -30,14 +30,17 @@ const JOB_ENAMELS = [ENAMELS.red, ENAMELS.green, ENAMELS.plum];
 export function WorkPhase({ observation, onMove }: PhaseProps): ReactNode {
   const { t } = useLingui();
   const { level, weekIndex, forecast } = observation;
-  const [shiftCounts, setShiftCounts] = useState(observation.shiftCounts);
+  const [draftShiftCounts, setDraftShiftCounts] = useState<number[] | null>(null);
+  const shiftCounts = draftShiftCounts ?? observation.shiftCounts;
   const unassignedCount = level.shiftCount - sumBy(shiftCounts, (count) => count);
   const scenarios = listScenarios({ ...observation, shiftCounts }, NO_PROTECTION);
   const lowPayCount = countLowPayScenarios(scenarios);
   const bills = formatDollars(getItemAt(level.weeks, weekIndex).billsCents);
 
   function changeShiftCount(jobIndex: number, nextCount: number): void {
-    setShiftCounts(shiftCounts.map((count, index) => (index === jobIndex ? nextCount : count)));
+    setDraftShiftCounts(
+      shiftCounts.map((count, index) => (index === jobIndex ? nextCount : count)),
+    );
   }
 
   function getTip(): string {

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import Animated, { type CSSAnimationKeyframes } from 'react-native-reanimated';
+import type { CSSAnimationKeyframes } from 'react-native-reanimated';
+import { AnimatedView } from '@/ui/animated-view';
 import { Row } from '@/ui/layout';
 import { useKeyframeStyle } from '@/ui/motion';
 import { ForegroundContext, INK_FOREGROUND, Text } from '@/ui/text';
@@ -11,9 +12,9 @@ const UNROLL_KEYFRAMES: CSSAnimationKeyframes = { from: { transform: [{ scaleY: 
 /** A document that unrolls on mount. Its colours are the same in both themes. */
 export function Paper({ children }: { children: ReactNode }): ReactNode {
   return (
-    <Animated.View style={[styles.paper, useKeyframeStyle(UNROLL_KEYFRAMES)]}>
+    <AnimatedView style={[styles.paper, useKeyframeStyle(UNROLL_KEYFRAMES)]}>
       <ForegroundContext value={INK_FOREGROUND}>{children}</ForegroundContext>
-    </Animated.View>
+    </AnimatedView>
   );
 }
 

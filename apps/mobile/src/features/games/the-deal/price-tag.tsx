@@ -11,7 +11,8 @@ import {
 import { formatDollars } from '@money-quests/rules/money';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { type CSSAnimationKeyframes } from 'react-native-reanimated';
+import type { CSSAnimationKeyframes } from 'react-native-reanimated';
+import { AnimatedView } from '@/ui/animated-view';
 import { useKeyframeStyle } from '@/ui/motion';
 import { Text } from '@/ui/text';
 import { useIsWideLayout } from '@/ui/theme';
@@ -66,7 +67,7 @@ export function PriceTag({
   const narrowAmountStyle =
     amountCents < FOUR_DIGIT_CENTS ? styles.narrowAmount : styles.narrowLongAmount;
   return (
-    <Animated.View key={amountCents} style={[styles.container, swingStyle]}>
+    <AnimatedView key={amountCents} style={[styles.container, swingStyle]}>
       <View style={styles.string} />
       <View style={[styles.tag, isWide && styles.wideTag, isHighlighted && styles.highlighted]}>
         {history.previousText ? (
@@ -86,7 +87,7 @@ export function PriceTag({
           {caption}
         </Text>
       </View>
-    </Animated.View>
+    </AnimatedView>
   );
 }
 

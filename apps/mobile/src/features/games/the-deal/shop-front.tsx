@@ -60,7 +60,7 @@ export function ShopFront({ observation, offer, isSelected, onPress }: ShopFront
         </Text>
       </View>
       <View style={styles.counterFront}>
-        <PriceTag {...tag} isHighlighted={isSelected} />
+        <PriceTag key={observation.purchaseIndex} {...tag} isHighlighted={isSelected} />
       </View>
     </Touchable>
   );

@@ -7,8 +7,8 @@ import {
 } from '@money-quests/rules/games/the-deal';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated from 'react-native-reanimated';
 import { CharacterPortrait } from '@/features/cast/character-portrait';
+import { AnimatedView } from '@/ui/animated-view';
 import { Appear } from '@/ui/appear';
 import { Illustration } from '@/ui/drawing/illustration';
 import { getRectPath, repeatPath } from '@/ui/drawing/paths';
@@ -64,7 +64,7 @@ export function ShopWindow({ offer, itemId, height }: ShopWindowProps): ReactNod
       <View style={styles.item}>
         <ItemImage itemId={itemId} size={height * 0.4} />
       </View>
-      <Animated.View
+      <AnimatedView
         style={[
           StyleSheet.absoluteFill,
           { transform: [{ translateY: height * (shutterRatio - 1) }] },
@@ -77,7 +77,7 @@ export function ShopWindow({ offer, itemId, height }: ShopWindowProps): ReactNod
           preserveAspectRatio="none"
           style={StyleSheet.absoluteFill}
         />
-      </Animated.View>
+      </AnimatedView>
     </View>
   );
 }

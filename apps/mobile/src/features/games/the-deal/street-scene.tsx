@@ -5,7 +5,7 @@ import Sun from 'lucide-react-native/icons/sun';
 import Sunset from 'lucide-react-native/icons/sunset';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated from 'react-native-reanimated';
+import { AnimatedView } from '@/ui/animated-view';
 import { Illustration } from '@/ui/drawing/illustration';
 import { useFontScale } from '@/ui/font-scale';
 import { Row } from '@/ui/layout';
@@ -50,7 +50,7 @@ export function StreetScene({
   const learnerSize = isWide ? 48 : 28;
 
   return (
-    <Animated.View
+    <AnimatedView
       style={[styles.frame, { backgroundColor: sunsetColor ?? PAINT.sky }, skyTransition]}
     >
       <View>
@@ -85,7 +85,7 @@ export function StreetScene({
         >
           {offers.map((offer) => (
             <View
-              key={`${purchaseIndex}-${offer.id}`}
+              key={offer.id}
               style={[styles.shopSlot, { minWidth: MIN_SHOP_WIDTH * fontScale }]}
             >
               <ShopFront
@@ -100,17 +100,17 @@ export function StreetScene({
       </View>
       <View style={styles.pavement}>
         <View style={isWide && styles.wideInset}>
-          <Animated.View
+          <AnimatedView
             style={[
               { left: `${learnerPercent}%`, width: learnerSize, marginLeft: -learnerSize / 2 },
               learnerTransition,
             ]}
           >
             <LearnerPortrait expression="thinking" size={learnerSize} />
-          </Animated.View>
+          </AnimatedView>
         </View>
       </View>
-    </Animated.View>
+    </AnimatedView>
   );
 }
 

@@ -4,6 +4,7 @@ import type { DealMove, DealObservation, SellerId } from '@money-quests/rules/ga
 import { formatDollars } from '@money-quests/rules/money';
 import { useState, type ReactNode } from 'react';
 import { Column } from '@/ui/layout';
+import { Prerendered } from '@/ui/prerendered';
 import { useIsWideLayout } from '@/ui/theme';
 import { useAnnouncement } from '@/ui/use-announcement';
 import type { BoardProps } from '../game-view';
@@ -42,22 +43,16 @@ export function TheDealBoard({
     setSelection({ purchaseIndex, sellerId });
   }
 
-  if (phase === 'checkout' && purchase.monthlyLimitCents !== null) {
-    return (
-      <FinancedCheckout
-        observation={observation}
-        limitCents={purchase.monthlyLimitCents}
-        onMove={onMove}
-      />
-    );
-  }
+  const limitCents = phase === 'checkout' ? purchase.monthlyLimitCents : null;
   return (
     <Column gap={isWide ? 'lg' : 'sm'}>
-      <StreetScene
-        observation={observation}
-        selectedSellerId={selectedSellerId}
-        onSelect={selectSeller}
-      />
+      <Prerendered isVisible={limitCents === null}>
+        <StreetScene
+          observation={observation}
+          selectedSellerId={selectedSellerId}
+          onSelect={selectSeller}
+        />
+      </Prerendered>
       {phase === 'negotiation' && (
         <NegotiationControls
           observation={observation}
@@ -65,7 +60,12 @@ export function TheDealBoard({
           onMove={onMove}
         />
       )}
-      {phase === 'checkout' && <CashCheckout observation={observation} onMove={onMove} />}
+      {phase === 'checkout' &&
+        (limitCents === null ? (
+          <CashCheckout observation={observation} onMove={onMove} />
+        ) : (
+          <FinancedCheckout observation={observation} limitCents={limitCents} onMove={onMove} />
+        ))}
       {(phase === 'receipt' || phase === 'finished') && (
         <ReceiptPanel observation={observation} onMove={onMove} />
       )}

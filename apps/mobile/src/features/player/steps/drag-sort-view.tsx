@@ -42,8 +42,8 @@ export function DragSortView({
   }
 
   function unsortItem(itemId: string): void {
-    const { [itemId]: removedCategoryId, ...remaining } = categoryIdByItemId;
-    onMove({ categoryIdByItemId: remaining });
+    const remainingEntries = Object.entries(categoryIdByItemId).filter(([id]) => id !== itemId);
+    onMove({ categoryIdByItemId: Object.fromEntries(remainingEntries) });
   }
 
   const { registerTarget, dropAt } = useDropTargets(sortCurrentItem);

@@ -19,22 +19,22 @@ const STEP_VIEWS: { [Kind in StepKind]: ComponentType<StepViewProps<StepOfKind<K
     game: GameStepView,
   };
 
-interface CurrentStepProps extends Omit<StepViewProps<Step, unknown>, 'feedback'> {
+interface AnyStepViewProps extends Omit<StepViewProps<Step, unknown>, 'feedback'> {
   isRevealed: boolean;
   isTimedOut: boolean;
 }
 
 /** Memoized, so that a timer tick does not render the step again. */
-export const CurrentStep = memo(function CurrentStep({
+export const StepView = memo(function StepView({
   isRevealed,
   isTimedOut,
   ...props
-}: CurrentStepProps): ReactNode {
+}: AnyStepViewProps): ReactNode {
   const { step, seed, moves } = props;
   // TypeScript cannot relate the table's key to the step's own kind.
-  const StepView = STEP_VIEWS[step.kind] as ComponentType<StepViewProps<Step, unknown>>;
+  const KindView = STEP_VIEWS[step.kind] as ComponentType<StepViewProps<Step, unknown>>;
   const feedback = isRevealed ? (
     <FeedbackPanel step={step} seed={seed} moves={moves} isTimedOut={isTimedOut} />
   ) : null;
-  return <StepView {...props} feedback={feedback} />;
+  return <KindView {...props} feedback={feedback} />;
 });
