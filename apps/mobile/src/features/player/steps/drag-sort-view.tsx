@@ -54,8 +54,8 @@ export function DragSortView({
         <>
           <View style={styles.cardSlot}>
             {currentItem ? (
-              <Draggable key={currentItem.id} onDrop={dropAt}>
-                <Appear effect="slide">
+              <Draggable itemId={currentItem.id} onDrop={dropAt}>
+                <Appear key={currentItem.id} effect="slide">
                   <Sign testID="sort-card" style={styles.card}>
                     <Icon icon={GripVertical} />
                     <Text variant="bodyStrong">{currentItem.text}</Text>
