@@ -95,3 +95,11 @@ test('a repeated continue finishes the run once', async () => {
   await Promise.all([player.sendEvent('continue'), player.sendEvent('continue')]);
   expect(player.finishRun).toHaveBeenCalledOnce();
 });
+
+test('the first step opens although marking the activity as started fails', async () => {
+  const player = await startPlayer({
+    markStarted: vi.fn().mockRejectedValue(new Error('SQLITE_BUSY')),
+  });
+  expect(player.markStarted).toHaveBeenCalledOnce();
+  expect(player.getSnapshot().matches('answering')).toBe(true);
+});

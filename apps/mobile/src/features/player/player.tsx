@@ -7,12 +7,12 @@ import type { ScrollView } from 'react-native';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { Screen } from '@/ui/screen';
-import { Text } from '@/ui/text';
 import { useIsForeground } from '@/ui/use-is-foreground';
 import { getRemainingTimeMs, playerMachine, type PlayerInput } from './player-machine';
 import { ReadAloud, ReadAloudContext } from './read-aloud';
 import { getStepMoves } from './run';
 import { getSpokenText } from './spoken-text';
+import { StepCounter } from './step-counter';
 import { StepSequence } from './step-sequence';
 import { TimerBar } from './timer-bar';
 import { useStepAction } from './use-step-action';
@@ -41,7 +41,6 @@ function SaveFailure({ onRetry }: { onRetry: () => void }): ReactNode {
 
 /** Plays a list of steps from the intro card to the call of `input.finishRun`. */
 export function Player({ title, intro, startLabel, input }: PlayerProps): ReactNode {
-  const { t } = useLingui();
   const [snapshot, send] = useMachine(playerMachine, { input });
   const { run, steps, stepTimeLimitsMs, showsFeedback } = snapshot.context;
   const step = getItemAt(steps, run.stepIndex);
@@ -87,8 +86,6 @@ export function Player({ title, intro, startLabel, input }: PlayerProps): ReactN
     );
   }
 
-  const stepNumber = run.stepIndex + 1;
-  const stepCount = steps.length;
   return (
     <Screen
       title={title}
@@ -97,7 +94,13 @@ export function Player({ title, intro, startLabel, input }: PlayerProps): ReactN
       scrollRef={scrollRef}
       headerActions={
         !isIntro &&
-        stepCount > 1 && <Text variant="smallStrong">{t`${stepNumber} of ${stepCount}`}</Text>
+        steps.length > 1 && (
+          <StepCounter
+            stepIndex={run.stepIndex}
+            stepStatus={run.stepStatus}
+            stepCount={steps.length}
+          />
+        )
       }
       footer={renderFooter()}
     >

@@ -9,6 +9,8 @@ import { SCENE_FRAME_STYLE } from '@/ui/tokens';
 /** The Quest whose location is drawn behind speakers. */
 export const SceneQuestIdContext = createContext(1);
 
+const MAX_PORTRAIT_SIZE = 330;
+
 interface SpeakerSceneProps {
   speaker: CharacterId | undefined;
   expression: Expression;
@@ -21,7 +23,11 @@ export function SpeakerScene({ speaker, expression, height }: SpeakerSceneProps)
       <QuestScene questId={use(SceneQuestIdContext)} />
       {speaker && (
         <Appear key={speaker}>
-          <CharacterPortrait characterId={speaker} expression={expression} size={height * 0.88} />
+          <CharacterPortrait
+            characterId={speaker}
+            expression={expression}
+            size={Math.min(height * 0.88, MAX_PORTRAIT_SIZE)}
+          />
         </Appear>
       )}
     </View>

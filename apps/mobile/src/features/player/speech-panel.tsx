@@ -6,7 +6,7 @@ import { CharacterPortrait } from '@/features/cast/character-portrait';
 import { AdaptiveRow, Column } from '@/ui/layout';
 import { Panel } from '@/ui/panel';
 import { Text } from '@/ui/text';
-import { useEnamel } from '@/ui/theme';
+import { useEnamel, useIsWideLayout } from '@/ui/theme';
 import { BORDER_WIDTH, PAINT, RADIUS } from '@/ui/tokens';
 
 interface SpeakerTileProps {
@@ -32,6 +32,7 @@ interface SpeechPanelProps {
 }
 
 export function SpeechPanel({ speaker, expression, text }: SpeechPanelProps): ReactNode {
+  const isWide = useIsWideLayout();
   return (
     <Panel>
       <AdaptiveRow gap="md" align="flex-start">
@@ -42,7 +43,7 @@ export function SpeechPanel({ speaker, expression, text }: SpeechPanelProps): Re
               {getCharacterName(speaker)}
             </Text>
           )}
-          <Text>{text}</Text>
+          <Text style={isWide && styles.wideText}>{text}</Text>
         </Column>
       </AdaptiveRow>
     </Panel>
@@ -50,6 +51,7 @@ export function SpeechPanel({ speaker, expression, text }: SpeechPanelProps): Re
 }
 
 const styles = StyleSheet.create({
+  wideText: { fontSize: 20, lineHeight: 28 },
   tile: {
     alignSelf: 'flex-start',
     overflow: 'hidden',

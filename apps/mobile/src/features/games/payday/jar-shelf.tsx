@@ -1,10 +1,9 @@
 import { useLingui } from '@lingui/react/macro';
-import { createRange } from '@money-quests/rules/collections';
 import { JAR_IDS, type JarAmounts, type PaydayObservation } from '@money-quests/rules/games/payday';
 import { formatDollars } from '@money-quests/rules/money';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Path, Svg } from '@/platform/svg-elements';
+import { Illustration } from '@/ui/drawing/illustration';
 import { Column, Row } from '@/ui/layout';
 import { RollingNumber } from '@/ui/rolling-number';
 import { Text } from '@/ui/text';
@@ -14,12 +13,7 @@ import { useAnnouncement } from '@/ui/use-announcement';
 import { Jar } from './jar';
 import { MoodBar } from './mood-bar';
 import { getJarName } from './payday-text';
-
-const TILE_SIZE = 26;
-const WALL_SIZE = 22 * TILE_SIZE;
-const WALL_TILES_PATH = createRange(WALL_SIZE / TILE_SIZE)
-  .map((index) => `M${index * TILE_SIZE} 0v${WALL_SIZE}M0 ${index * TILE_SIZE}h${WALL_SIZE}`)
-  .join('');
+import { drawRoom, ROOM_VIEW_BOX } from './room-art';
 
 interface JarShelfProps {
   observation: PaydayObservation;
@@ -36,7 +30,7 @@ export function JarShelf({
   moveCount,
 }: JarShelfProps): ReactNode {
   const { t } = useLingui();
-  const jarSize = useIsWideLayout() ? 140 : 80;
+  const isWide = useIsWideLayout();
   const { jarsCents, mood } = observation;
   const jarSummary = JAR_IDS.map(
     (jarId) => `${getJarName(jarId)} ${formatDollars(jarsCents[jarId])}`,
@@ -44,13 +38,14 @@ export function JarShelf({
   useAnnouncement(t`${jarSummary}. Mood ${mood}.`);
   return (
     <View style={styles.frame}>
-      <View aria-hidden style={StyleSheet.absoluteFill}>
-        <Svg width="100%" height="100%">
-          <Path d={WALL_TILES_PATH} stroke={PAINT.gold} strokeWidth={1} opacity={0.5} />
-        </Svg>
-      </View>
       <MoodBar observation={observation} moodChange={mood - previous.mood} moveCount={moveCount} />
-      <Row justify="space-around" style={styles.jars}>
+      <Row gap="none" align="flex-end" justify="space-around" style={{ height: isWide ? 372 : 84 }}>
+        <Illustration
+          drawing={drawRoom(observation.weekSummaries.length)}
+          viewBox={ROOM_VIEW_BOX}
+          preserveAspectRatio="xMidYMax slice"
+          style={StyleSheet.absoluteFill}
+        />
         {JAR_IDS.map((jarId) => (
           <Jar
             key={jarId}
@@ -58,7 +53,7 @@ export function JarShelf({
             cents={jarsCents[jarId] + splitCents[jarId]}
             changeCents={jarsCents[jarId] - previous.jarsCents[jarId]}
             moveCount={moveCount}
-            size={jarSize}
+            size={isWide ? 160 : 80}
           />
         ))}
       </Row>
@@ -66,13 +61,13 @@ export function JarShelf({
         {JAR_IDS.map((jarId) => (
           <Column key={jarId} accessible gap="none" align="center" fill>
             <RollingNumber
-              variant="heading"
+              variant={isWide ? 'title' : 'heading'}
               color={PAINT.cream}
               value={jarsCents[jarId] + splitCents[jarId]}
               increment={100}
               format={formatDollars}
             />
-            <Text variant="caption" color={PAINT.cream}>
+            <Text variant={isWide ? 'bodyStrong' : 'caption'} color={PAINT.cream}>
               {getJarName(jarId)}
             </Text>
           </Column>
@@ -83,8 +78,7 @@ export function JarShelf({
 }
 
 const styles = StyleSheet.create({
-  frame: { ...SCENE_FRAME_STYLE, backgroundColor: PAINT.cream },
-  jars: { paddingTop: SPACING.xs },
+  frame: SCENE_FRAME_STYLE,
   shelf: {
     paddingBottom: SPACING.xs,
     borderTopWidth: 5,

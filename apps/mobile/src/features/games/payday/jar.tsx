@@ -1,14 +1,15 @@
+import { createRange } from '@money-quests/rules/collections';
 import type { JarId } from '@money-quests/rules/games/payday';
 import { formatDollars } from '@money-quests/rules/money';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { CSSAnimationKeyframes } from 'react-native-reanimated';
-import Svg, { Path, Rect } from 'react-native-svg';
-import { createRange } from '@money-quests/rules/collections';
 import { AnimatedView } from '@/ui/animated-view';
+import { Illustration } from '@/ui/drawing/illustration';
 import { useKeyframeStyle } from '@/ui/motion';
 import { ENAMELS, PAINT, type EnamelName } from '@/ui/tokens';
 import { FloatingChange } from '../floating-change';
+import { drawJar, JAR_VIEW_SIZE } from './room-art';
 
 export const JAR_ENAMELS: Record<JarId, EnamelName> = {
   needs: 'blue',
@@ -16,8 +17,6 @@ export const JAR_ENAMELS: Record<JarId, EnamelName> = {
   savings: 'green',
 };
 
-const VIEW_BOX_SIZE = 80;
-const GLASS_PATH = 'M22 12v5c-8 3-12 8-12 15v38q0 9 9 9h42q9 0 9-9V32c0-7-4-12-12-15v-5z';
 const CENTS_PER_COIN = 500;
 const COINS_PER_ROW = 3;
 const MAX_COIN_COUNT = 24;
@@ -58,35 +57,13 @@ export function Jar({ jarId, cents, changeCents, moveCount, size }: JarProps): R
   const coinCount = Math.min(MAX_COIN_COUNT, Math.ceil(cents / CENTS_PER_COIN));
   return (
     <View aria-hidden>
-      <Svg width={size} height={size} viewBox={`0 0 ${VIEW_BOX_SIZE} ${VIEW_BOX_SIZE}`}>
-        <Path
-          d={GLASS_PATH}
-          fill={enamel.tint}
-          stroke={PAINT.ink}
-          strokeWidth={2}
-          strokeLinejoin="round"
-        />
-        <Path
-          d="M17 46V33q0-6 6-9"
-          fill="none"
-          stroke={PAINT.white}
-          strokeWidth={3}
-          strokeLinecap="round"
-        />
-        <Rect
-          x={18}
-          y={3}
-          width={44}
-          height={11}
-          rx={3}
-          fill={enamel.base}
-          stroke={PAINT.ink}
-          strokeWidth={2}
-        />
-        <Path d="M26 6v5m7-5v5m7-5v5m7-5v5m7-5v5" stroke={enamel.shade} strokeWidth={1.5} />
-      </Svg>
+      <Illustration
+        drawing={drawJar(enamel)}
+        viewBox={`0 0 ${JAR_VIEW_SIZE} ${JAR_VIEW_SIZE}`}
+        style={{ width: size, height: size }}
+      />
       {createRange(coinCount).map((index) => (
-        <JarCoin key={index} index={index} scale={size / VIEW_BOX_SIZE} />
+        <JarCoin key={index} index={index} scale={size / JAR_VIEW_SIZE} />
       ))}
       <FloatingChange key={`change-${moveCount}`} change={changeCents} format={formatDollars} />
     </View>

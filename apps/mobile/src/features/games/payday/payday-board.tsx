@@ -1,9 +1,9 @@
 import { getItemAt } from '@money-quests/rules/collections';
 import type { JarAmounts, PaydayMove, PaydayObservation } from '@money-quests/rules/games/payday';
 import type { ReactNode } from 'react';
-import { SplitLayout } from '@/ui/layout';
 import { CoachTip } from '../coach-tip';
 import type { BoardProps } from '../game-view';
+import { SceneLayout } from '../scene-layout';
 import { useMoveDraft } from '../use-move-draft';
 import { EventCard } from './event-card';
 import { EventMoves } from './event-moves';
@@ -33,8 +33,8 @@ export function PaydayBoard({
       : getTip(observation);
 
   return (
-    <SplitLayout
-      start={
+    <SceneLayout
+      scene={
         <>
           <JarShelf
             observation={observation}
@@ -45,7 +45,7 @@ export function PaydayBoard({
           {phase === 'split' && <SplitSteppers {...splitProps} />}
         </>
       }
-      end={
+      controls={
         <>
           {phase === 'split' && <SplitActions {...splitProps} onMove={onMove} />}
           {tip ? <CoachTip speaker="nana" text={tip} /> : null}

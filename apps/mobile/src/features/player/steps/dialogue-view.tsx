@@ -11,7 +11,7 @@ import type { ReactNode } from 'react';
 import { Appear } from '@/ui/appear';
 import { FocusTarget } from '@/ui/focus-target';
 import { Icon } from '@/ui/icon';
-import { Column, Row, SplitLayout } from '@/ui/layout';
+import { Column, Row } from '@/ui/layout';
 import { OptionCard } from '@/ui/option-card';
 import { Text } from '@/ui/text';
 import { useIsWideLayout } from '@/ui/theme';
@@ -19,6 +19,7 @@ import { SpeakerScene } from '../speaker-scene';
 import { SpeechPanel } from '../speech-panel';
 import { DialogueMeters } from './dialogue-meters';
 import { ExhibitView } from './exhibit-view';
+import { SpeakerLayout } from './speaker-layout';
 import type { StepViewProps } from './step-view-props';
 
 export function DialogueView({
@@ -33,40 +34,32 @@ export function DialogueView({
   const { node } = state;
   const showsPrompt = isWide || moves.length === 0;
   return (
-    <SplitLayout
-      start={
-        <>
-          <FocusTarget focusKey={node.id}>
-            <Column gap="sm">
-              {showsPrompt && <Text variant="smallStrong">{step.prompt}</Text>}
-              <SpeakerScene
-                speaker={node.speaker}
-                expression={node.expression}
-                height={isWide ? 220 : 112}
-              />
-              <SpeechPanel speaker={node.speaker} text={getNodeText(state)} />
-            </Column>
-          </FocusTarget>
-          <DialogueMeters meters={state.meters} />
-        </>
-      }
-      end={
-        feedback ?? (
-          <Appear key={node.id}>
-            <Column gap="sm">
-              {step.exhibit && <ExhibitView exhibit={step.exhibit} />}
-              {listShuffledReplies(state).map((reply) => (
-                <OptionCard key={reply.id} onPress={() => onMove({ replyId: reply.id })}>
-                  <Row>
-                    <Icon icon={MessageCircle} tone="link" />
-                    <Text>{reply.text}</Text>
-                  </Row>
-                </OptionCard>
-              ))}
-            </Column>
-          </Appear>
-        )
-      }
-    />
+    <SpeakerLayout speaker={node.speaker} expression={node.expression}>
+      <FocusTarget focusKey={node.id}>
+        <Column gap="sm">
+          {showsPrompt && <Text variant={isWide ? 'heading' : 'smallStrong'}>{step.prompt}</Text>}
+          {!isWide && (
+            <SpeakerScene speaker={node.speaker} expression={node.expression} height={112} />
+          )}
+          <SpeechPanel speaker={node.speaker} text={getNodeText(state)} />
+        </Column>
+      </FocusTarget>
+      <DialogueMeters meters={state.meters} />
+      {feedback ?? (
+        <Appear key={node.id}>
+          <Column gap="sm">
+            {step.exhibit && <ExhibitView exhibit={step.exhibit} />}
+            {listShuffledReplies(state).map((reply) => (
+              <OptionCard key={reply.id} onPress={() => onMove({ replyId: reply.id })}>
+                <Row>
+                  <Icon icon={MessageCircle} tone="link" />
+                  <Text>{reply.text}</Text>
+                </Row>
+              </OptionCard>
+            ))}
+          </Column>
+        </Appear>
+      )}
+    </SpeakerLayout>
   );
 }

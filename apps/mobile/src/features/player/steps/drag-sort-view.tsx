@@ -15,6 +15,7 @@ import { Icon } from '@/ui/icon';
 import { Row } from '@/ui/layout';
 import { Sign } from '@/ui/sign';
 import { Text } from '@/ui/text';
+import { SPACING } from '@/ui/tokens';
 import { useAnnouncement } from '@/ui/use-announcement';
 import { useDropTargets } from '@/ui/use-drop-targets';
 import { SortBin } from './sort-bin';
@@ -54,23 +55,25 @@ export function DragSortView({
         <>
           <View style={styles.cardSlot}>
             {currentItem ? (
-              <Draggable itemId={currentItem.id} onDrop={dropAt}>
-                <Appear key={currentItem.id} effect="slide">
-                  <Sign testID="sort-card" style={styles.card}>
-                    <Icon icon={GripVertical} />
-                    <Text variant="bodyStrong">{currentItem.text}</Text>
-                  </Sign>
-                </Appear>
-              </Draggable>
+              <>
+                <Draggable itemId={currentItem.id} onDrop={dropAt}>
+                  <Appear key={currentItem.id} effect="slide">
+                    <Sign testID="sort-card" style={styles.card}>
+                      <Icon icon={GripVertical} />
+                      <Text variant="bodyStrong">{currentItem.text}</Text>
+                    </Sign>
+                  </Appear>
+                </Draggable>
+                <Text variant="caption" tone="textMuted" align="center" style={styles.hint}>
+                  {t`Drag the card to a crate, or tap the crate. ${remainingCount} to go.`}
+                </Text>
+              </>
             ) : (
               <Text tone="textMuted" align="center">
                 {allSortedText}
               </Text>
             )}
           </View>
-          <Text variant="caption" tone="textMuted" align="center">
-            {t`Drag the card to a crate, or tap the crate. ${remainingCount} to go.`}
-          </Text>
           <Row align="stretch" wrap>
             {step.categories.map((category) => (
               <SortBin
@@ -93,6 +96,7 @@ export function DragSortView({
 }
 
 const styles = StyleSheet.create({
-  cardSlot: { minHeight: 92, justifyContent: 'center', zIndex: 1 },
+  hint: { marginTop: SPACING.md, zIndex: -1 },
+  cardSlot: { minHeight: 120, justifyContent: 'center', zIndex: 1 },
   card: { minHeight: 92, flexDirection: 'row', alignItems: 'center' },
 });

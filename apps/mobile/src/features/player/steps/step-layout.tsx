@@ -3,11 +3,10 @@ import { isPassingScore } from '@money-quests/rules/progress';
 import { scoreStep, type Step } from '@money-quests/rules/steps';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { FocusTarget } from '@/ui/focus-target';
-import { SplitLayout } from '@/ui/layout';
 import { useIsWideLayout } from '@/ui/theme';
-import { SpeakerScene } from '../speaker-scene';
 import { SpeechPanel } from '../speech-panel';
 import { ExhibitView } from './exhibit-view';
+import { SpeakerLayout } from './speaker-layout';
 import type { StepViewProps } from './step-view-props';
 
 type StepLayoutProps = Omit<StepViewProps<Step, never>, 'onMove'>;
@@ -23,27 +22,17 @@ export function StepLayout({ children, ...props }: PropsWithChildren<StepLayoutP
   const isWide = useIsWideLayout();
   const expression = getExpression(props);
   return (
-    <SplitLayout
-      start={
-        <>
-          {isWide && <SpeakerScene speaker={step.speaker} expression={expression} height={220} />}
-          <FocusTarget>
-            <SpeechPanel
-              speaker={step.speaker}
-              expression={isWide ? undefined : expression}
-              text={step.prompt}
-            />
-          </FocusTarget>
-          {!isWide && feedback}
-          {step.exhibit && <ExhibitView exhibit={step.exhibit} />}
-        </>
-      }
-      end={
-        <>
-          {isWide && feedback}
-          {children}
-        </>
-      }
-    />
+    <SpeakerLayout speaker={step.speaker} expression={expression}>
+      <FocusTarget>
+        <SpeechPanel
+          speaker={step.speaker}
+          expression={isWide ? undefined : expression}
+          text={step.prompt}
+        />
+      </FocusTarget>
+      {feedback}
+      {step.exhibit && <ExhibitView exhibit={step.exhibit} />}
+      {children}
+    </SpeakerLayout>
   );
 }
