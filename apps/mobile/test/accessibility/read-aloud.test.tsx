@@ -50,6 +50,12 @@ test('the verdict and the feedback replace the question', async () => {
   await waitFor(() => expect(queuedTexts).toEqual(['Spot on!', QUESTION.feedback]));
 });
 
+test('a prerendered game is silent during its intro', async () => {
+  await openActivity(FIRST_GAME, 'Read aloud');
+  await screen.findByTestId('coach-tip', { includeHiddenElements: true });
+  await waitFor(() => expect(queuedTexts).toEqual([FIRST_GAME.intro.text]));
+});
+
 test("a game's coach tip is spoken", async () => {
   await openActivity(FIRST_GAME, 'Read aloud');
   await pressButton('Start');

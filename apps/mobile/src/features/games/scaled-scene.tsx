@@ -30,13 +30,15 @@ interface ScaledSceneProps extends PropsWithChildren {
 
 /** Scales a `width` by `height` coordinate system to the width of its parent. */
 export function ScaledScene({ label, width, height, children }: ScaledSceneProps): ReactNode {
-  const [scale, setScale] = useState(1);
+  const [layoutWidth, setLayoutWidth] = useState(0);
+  // A hidden scene has no width, and Android throws on a font size of 0.
+  const scale = layoutWidth > 0 ? layoutWidth / width : 1;
   return (
     <View accessible role="img" aria-label={label}>
       <View
         aria-hidden
         style={{ aspectRatio: width / height, overflow: 'hidden', pointerEvents: 'none' }}
-        onLayout={(event) => setScale(event.nativeEvent.layout.width / width)}
+        onLayout={(event) => setLayoutWidth(event.nativeEvent.layout.width)}
       >
         <SceneScaleContext value={scale}>{children}</SceneScaleContext>
       </View>
