@@ -1,28 +1,45 @@
-import { getItemById } from '@money-quests/rules/collections';
-import type { Step } from '@money-quests/rules/steps';
-import { createButton, listStepperPresses, type Control } from './control.ts';
+import { getItemAt, getItemById } from '@money-quests/rules/collections';
+import type {
+  AllocateMove,
+  ChoiceMove,
+  DialogueMove,
+  DialogueState,
+  DragSortMove,
+  DragSortState,
+  GameStepState,
+  Step,
+  TrueFalseMove,
+} from '@money-quests/rules/steps';
+import { createButton, listStepperPresses, type Control, type GameDriver } from './control.ts';
 import { GAME_DRIVERS } from './game-driver-table.ts';
 
-/** Lists the presses that make `move` in `state`. */
-export function listMovePresses(step: Step, state, move): Control[] {
+/** Lists the presses that make `move` in `state`. Both come from the rules of `step`. */
+export function listMovePresses(step: Step, state: unknown, move: unknown): Control[] {
   switch (step.kind) {
-    case 'choice':
-      return [{ role: 'radio', name: getItemById(step.options, move.optionId).text }];
+    case 'choice': {
+      const option = getItemById(step.options, (move as ChoiceMove).optionId);
+      return [{ role: 'radio', name: option.text }];
+    }
     case 'truefalse':
-      return [{ role: 'radio', name: move.value ? 'True' : 'False' }];
+      return [{ role: 'radio', name: (move as TrueFalseMove).value ? 'True' : 'False' }];
     case 'dragsort':
-      return state.shuffledItems.map((item) =>
-        createButton(
-          `Put in ${getItemById(step.categories, move.categoryIdByItemId[item.id]).text}`,
-        ),
-      );
+      return (state as DragSortState).shuffledItems.map((item) => {
+        const categoryId = (move as DragSortMove).categoryIdByItemId[item.id]!;
+        return createButton(`Put in ${getItemById(step.categories, categoryId).text}`);
+      });
     case 'allocate':
-      return step.buckets.flatMap((bucket, index) =>
-        listStepperPresses(bucket.text, move.amountsCents[index] / step.incrementCents),
-      );
-    case 'dialogue':
-      return [createButton(getItemById(state.node.replies, move.replyId).text)];
-    case 'game':
-      return GAME_DRIVERS[step.gameId](state.rules.getObservation(state.currentState), move);
+      return step.buckets.flatMap((bucket, index) => {
+        const amountCents = getItemAt((move as AllocateMove).amountsCents, index);
+        return listStepperPresses(bucket.text, amountCents / step.incrementCents);
+      });
+    case 'dialogue': {
+      const { replies } = (state as DialogueState).node;
+      return [createButton(getItemById(replies, (move as DialogueMove).replyId).text)];
+    }
+    case 'game': {
+      const { rules, currentState } = state as GameStepState;
+      const listGamePresses = GAME_DRIVERS[step.gameId] as GameDriver<unknown, unknown>;
+      return listGamePresses(rules.getObservation(currentState), move);
+    }
   }
 }
