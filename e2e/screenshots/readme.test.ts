@@ -32,7 +32,7 @@ test('Home', async ({ page, server }) => {
 for (const gameId of ['the-deal', 'debt-hydra']) {
   test(gameId, async ({ context, page, server }) => {
     const activity = ACTIVITIES.find(({ steps }) => steps[0].gameId === gameId)!;
-    await setFixedSeed(context, 7);
+    await setFixedSeed(context);
     await openActivity(page, server, activity);
     const adapter = createPageAdapter(page);
     const seed = await playUntilStep(adapter, activity.steps, 0);

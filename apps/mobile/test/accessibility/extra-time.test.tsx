@@ -1,15 +1,12 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { findChallenge } from '../drivers/course-lookup';
 import { nativeAdapter } from '../drivers/native-adapter';
 import { playSteps, playUntilStep } from '../drivers/play-steps';
+import { advanceTime } from '../support';
 import { openActivity } from './flows';
 
 const CHALLENGE = findChallenge(2);
 const [STEP_TIME_LIMIT_MS] = CHALLENGE.stepTimeLimitsMs;
-
-function advanceTime(durationMs: number) {
-  return act(() => jest.advanceTimersByTimeAsync(durationMs));
-}
 
 /** Plays CHALLENGE perfectly, using `share` of each step's standard time limit. */
 function playInShareOfStandardTime(share: number) {
