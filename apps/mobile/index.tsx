@@ -14,6 +14,7 @@ import { tokenStore } from '@/platform/token-store';
 import { systemClock } from '@/services/clock';
 import type { DeviceServices } from '@/services/device-services';
 import { ServicesProvider } from '@/services/services-provider';
+import { preloadSession } from '@/session/preload-session';
 import { createDatabase } from '@/storage/database';
 import { messages } from './src/locales/en.po';
 
@@ -29,6 +30,8 @@ const deviceServices: DeviceServices = {
   createId,
   createSeed,
 };
+
+void preloadSession(deviceServices);
 
 function App(): ReactNode {
   return (

@@ -5,3 +5,7 @@ export type StorageAccess = 'pending' | 'granted' | 'locked' | 'insecure' | 'uns
 export function useStorageAccess(): StorageAccess {
   return 'granted';
 }
+
+export function waitForStorageAccess(): Promise<void> {
+  return Promise.resolve();
+}

@@ -28,4 +28,12 @@ async function requestAccess(setAccess: (access: StorageAccess) => void): Promis
 
 export const useStorageAccess = create<StorageAccess>(() => 'pending');
 
+const accessGranted = new Promise<void>((resolve) =>
+  useStorageAccess.subscribe((access) => access === 'granted' && resolve()),
+);
+
+export function waitForStorageAccess(): Promise<void> {
+  return accessGranted;
+}
+
 void requestAccess(useStorageAccess.setState);

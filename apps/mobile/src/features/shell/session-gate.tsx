@@ -12,7 +12,7 @@ import { ErrorScreen } from './error-screen';
  * Without a stored session it does not wait for the deferred chunk or the database.
  */
 export function SessionGate({ children }: PropsWithChildren): ReactNode {
-  const { tokenStore, database } = useDeviceServices();
+  const { tokenStore } = useDeviceServices();
   const sessionManager = use(ServicesContext)?.sessionManager;
   const { isRestored, signOutReason } = useSessionState();
   const [hasStoredSession, setHasStoredSession] = useState<boolean>();
@@ -24,13 +24,9 @@ export function SessionGate({ children }: PropsWithChildren): ReactNode {
     if (!isRestoring) return;
     tokenStore
       .loadSession()
-      .then(async (storedSession) => {
-        setHasStoredSession(storedSession !== null);
-        // The database opens while the deferred chunk loads.
-        if (storedSession !== null) await database.open();
-      })
+      .then((storedSession) => setHasStoredSession(storedSession !== null))
       .catch(setError);
-  }, [tokenStore, database, isRestoring]);
+  }, [tokenStore, isRestoring]);
 
   useEffect(() => {
     if (isRestoring) sessionManager?.restoreSession().catch(setError);

@@ -1,0 +1,13 @@
+import { loadDeferredChunk } from '@/deferred/chunk-loader';
+import { waitForStorageAccess } from '@/platform/storage-access';
+import type { DeviceServices } from '@/services/device-services';
+
+/**
+ * On a return visit, loads the deferred chunk and opens the database while the router mounts and
+ * the fonts load. It never rejects, because SessionGate repeats each step and reports its error.
+ */
+export async function preloadSession({ tokenStore, database }: DeviceServices): Promise<void> {
+  const storedSession = await tokenStore.loadSession().catch(() => null);
+  if (storedSession === null) return;
+  await Promise.allSettled([loadDeferredChunk(), waitForStorageAccess().then(database.open)]);
+}
