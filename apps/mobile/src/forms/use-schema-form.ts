@@ -22,14 +22,14 @@ interface SchemaFormOptions<Values extends FieldValues, Output> {
   onSubmit: (values: NoInfer<Output>) => Promise<void>;
 }
 
-export interface SchemaForm<Values extends FieldValues, Output = Values> extends Pick<
-  UseFormReturn<Values, unknown, Output>,
-  'control' | 'setFocus' | 'setValue'
-> {
+export interface FormSubmission {
   submitForm: () => void;
   isSubmitting: boolean;
   formError: string | undefined;
 }
+
+export type SchemaForm<Values extends FieldValues, Output = Values> = FormSubmission &
+  Pick<UseFormReturn<Values, unknown, Output>, 'control' | 'setFocus' | 'setValue'>;
 
 /** Validates with the schema that the server uses, and shows a rejection of `onSubmit` inline. */
 export function useSchemaForm<Values extends FieldValues, Output = Values>({

@@ -1,7 +1,7 @@
 import type { AvatarChange } from '@money-quests/api';
 import type { Attempt, Review } from '@money-quests/rules/progress';
 import { updateProfile } from '@/storage/accounts';
-import { deleteResult, upsertResult } from '@/storage/progress';
+import { deleteResult, upsertResult } from '@/storage/attempt-results';
 import type { SyncContext } from './sync-context';
 
 /** The payload of each queued entity. A new entity needs a line here and a handler below. */

@@ -1,5 +1,5 @@
 import type { SqlExecutor } from '@/storage/database';
-import { listUnpulledSources, type ResultSource } from '@/storage/progress';
+import { listUnpulledSources, type ResultSource } from '@/storage/attempt-results';
 import { listPendingItems } from './pending-sync';
 
 /**

@@ -11,14 +11,10 @@ import {
   type Progress,
   type Review,
 } from '@money-quests/rules/progress';
+import { insertRecordedResult, listResults } from '@/storage/attempt-results';
 import type { Database } from '@/storage/database';
-import {
-  insertRecordedResult,
-  insertStartedActivity,
-  listResults,
-  listStartedActivityIds,
-} from '@/storage/progress';
 import { deleteRun, findRun, upsertRun } from '@/storage/saved-runs';
+import { insertStartedActivity, listStartedActivityIds } from '@/storage/started-activities';
 import type { SyncEngine } from './sync-engine';
 
 export interface LearnerProgress {

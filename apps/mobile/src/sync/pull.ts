@@ -1,11 +1,7 @@
 import { updateProfile } from '@/storage/accounts';
-import {
-  findProgressCursor,
-  insertStartedActivity,
-  markResultsUnpulled,
-  saveProgressCursor,
-  upsertPulledResult,
-} from '@/storage/progress';
+import { markResultsUnpulled, upsertPulledResult } from '@/storage/attempt-results';
+import { findProgressCursor, saveProgressCursor } from '@/storage/progress-cursor';
+import { insertStartedActivity } from '@/storage/started-activities';
 import type { SyncContext } from './sync-context';
 
 /** Results merge by id into a grow-only set, so a pull never lowers a best score. */

@@ -1,7 +1,7 @@
 import { COURSE } from '@money-quests/course';
 import { simulateAttempt } from '@money-quests/server/test/attempts';
 import { screen, within } from '@testing-library/react-native';
-import { updateSettings } from '@/features/budget/storage/settings';
+import { updateBudgetSettings } from '@/features/budget/storage/settings';
 import {
   createLearner,
   createMemoryServer,
@@ -39,7 +39,7 @@ test('an earned badge shows the local date of the attempt that earned it', async
 
 test('the Saver badge comes from the budget on the device', async () => {
   const { device, learner } = await createSignedInLearner();
-  await updateSettings(device.database, learner.id, { saverBadgeEarnedOn: '2026-05-02' });
+  await updateBudgetSettings(device.database, learner.id, { saverBadgeEarnedOn: '2026-05-02' });
   await renderApp(device, '/badges');
   const tile = within(await screen.findByTestId('badge-saver'));
   expect(await tile.findByText('Earned on May 2, 2026')).toBeOnTheScreen();

@@ -1,11 +1,11 @@
 import { useLingui } from '@lingui/react/macro';
 import { getMonth, type BudgetEntry, type SavingsGoal } from '@money-quests/rules/budget';
 import type { CurrencyCode } from '@money-quests/rules/money';
+import { useCategoryLabel } from './category-appearances';
 import { formatMoney } from './format';
-import { useCategoryLabel } from './labels';
 import { deleteEntry, upsertEntry } from './storage/entries';
 import { deleteGoal, upsertGoal } from './storage/goals';
-import { updateSettings } from './storage/settings';
+import { updateBudgetSettings } from './storage/settings';
 import { useBudgetMutation, type BudgetMutation } from './use-budget-mutation';
 
 export function useSaveEntry(): BudgetMutation<BudgetEntry> {
@@ -45,7 +45,7 @@ export function useDeleteGoal(): BudgetMutation<string> {
 export function useChangeCurrency(): BudgetMutation<CurrencyCode> {
   return useBudgetMutation({
     writeChange: (transaction, accountId, currency) =>
-      updateSettings(transaction, accountId, { currency }),
+      updateBudgetSettings(transaction, accountId, { currency }),
     getViewChanges: () => ({ currency: null }),
   });
 }

@@ -21,7 +21,7 @@ import type { SqlExecutor } from '@/storage/database';
 import { SAVER_BADGE } from './saver-badge';
 import { listMonthEntries, type EntryCursor, type EntryPage } from './storage/entries';
 import { listGoals } from './storage/goals';
-import { loadSettings } from './storage/settings';
+import { loadBudgetSettings } from './storage/settings';
 import {
   getCarriedOverCents,
   listMonthSubtotals,
@@ -55,7 +55,7 @@ export async function loadOverview(
   executor: SqlExecutor,
   accountId: string,
 ): Promise<BudgetOverview> {
-  const { currency, saverBadgeEarnedOn } = await loadSettings(executor, accountId);
+  const { currency, saverBadgeEarnedOn } = await loadBudgetSettings(executor, accountId);
   return {
     currency: currency ?? getProposedCurrency(),
     usedCurrencies: await listUsedCurrencies(executor, accountId),

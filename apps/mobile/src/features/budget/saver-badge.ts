@@ -1,6 +1,6 @@
 import { COURSE } from '@money-quests/course';
 import type { SqlExecutor } from '@/storage/database';
-import { loadSettings, updateSettings } from './storage/settings';
+import { loadBudgetSettings, updateBudgetSettings } from './storage/settings';
 import { countSavingsEntries } from './storage/totals';
 
 export const SAVER_BADGE = COURSE.badges.find((badge) => badge.rule.type === 'savingsEntries');
@@ -12,9 +12,9 @@ export async function awardSaverBadge(
   today: string,
 ): Promise<boolean> {
   if (SAVER_BADGE?.rule.type !== 'savingsEntries') return false;
-  const { saverBadgeEarnedOn } = await loadSettings(transaction, accountId);
+  const { saverBadgeEarnedOn } = await loadBudgetSettings(transaction, accountId);
   if (saverBadgeEarnedOn !== null) return false;
   if ((await countSavingsEntries(transaction, accountId)) < SAVER_BADGE.rule.count) return false;
-  await updateSettings(transaction, accountId, { saverBadgeEarnedOn: today });
+  await updateBudgetSettings(transaction, accountId, { saverBadgeEarnedOn: today });
   return true;
 }

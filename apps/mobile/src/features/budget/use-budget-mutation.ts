@@ -5,7 +5,7 @@ import { useSession } from '@/session/use-session';
 import type { SqlExecutor } from '@/storage/database';
 import { BUDGET_QUERY_KEY, getProposedCurrency } from './queries';
 import { awardSaverBadge } from './saver-badge';
-import { loadSettings, updateSettings } from './storage/settings';
+import { loadBudgetSettings, updateBudgetSettings } from './storage/settings';
 import { useUpdateViewState, type ViewState } from './view-state';
 
 export type BudgetMutation<Input> = UseMutationResult<void, Error, Input>;
@@ -17,9 +17,9 @@ interface BudgetMutationOptions<Input> {
 
 /** Once the budget is in use, a change of the device's region must not change its currency. */
 async function storeProposedCurrency(transaction: SqlExecutor, accountId: string): Promise<void> {
-  const { currency } = await loadSettings(transaction, accountId);
+  const { currency } = await loadBudgetSettings(transaction, accountId);
   if (currency === null)
-    await updateSettings(transaction, accountId, { currency: getProposedCurrency() });
+    await updateBudgetSettings(transaction, accountId, { currency: getProposedCurrency() });
 }
 
 /** Runs `writeChange` in one transaction and resolves when the budget's queries reflect it. */

@@ -1,9 +1,8 @@
 import type { CharacterId } from '@money-quests/rules/curriculum';
 import { router, type Href } from 'expo-router';
 import type { PropsWithChildren, ReactNode } from 'react';
-import type { FieldValues } from 'react-hook-form';
 import { CharacterPortrait } from '@/features/cast/character-portrait';
-import type { SchemaForm } from '@/forms/use-schema-form';
+import type { FormSubmission } from '@/forms/use-schema-form';
 import { Button } from '@/ui/button';
 import { Column, Row } from '@/ui/layout';
 import { Panel } from '@/ui/panel';
@@ -16,7 +15,7 @@ interface AuthScreenProps extends PropsWithChildren {
   title: string;
   speaker: CharacterId;
   greeting: string;
-  form: Pick<SchemaForm<FieldValues>, 'submitForm' | 'isSubmitting' | 'formError'>;
+  form: FormSubmission;
   submitLabel: string;
   links?: { label: string; href: Href }[];
 }

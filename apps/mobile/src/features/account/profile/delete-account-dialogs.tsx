@@ -1,10 +1,30 @@
 import { useLingui } from '@lingui/react/macro';
 import { passwordConfirmationSchema, pinConfirmationSchema } from '@money-quests/api';
-import type { ReactNode } from 'react';
-import { useSchemaForm } from '@/forms/use-schema-form';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { useSchemaForm, type FormSubmission } from '@/forms/use-schema-form';
 import { useServices } from '@/services';
 import { ConfirmDialog } from '@/ui/confirm-dialog';
 import { PasswordField, PinField } from '../credential-fields';
+
+interface DeleteAccountDialogProps extends PropsWithChildren {
+  message: string;
+  form: FormSubmission;
+  onClose: () => void;
+}
+
+function DeleteAccountDialog({ form, ...props }: DeleteAccountDialogProps): ReactNode {
+  const { t } = useLingui();
+  return (
+    <ConfirmDialog
+      {...props}
+      title={t`Delete your account?`}
+      confirmLabel={t`Delete forever`}
+      isPending={form.isSubmitting}
+      error={form.formError}
+      onConfirm={form.submitForm}
+    />
+  );
+}
 
 export function DeleteLearnerDialog({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useLingui();
@@ -16,17 +36,13 @@ export function DeleteLearnerDialog({ onClose }: { onClose: () => void }): React
     onSubmit: (confirmation) => sessionManager.deleteAccount(confirmation),
   });
   return (
-    <ConfirmDialog
-      title={t`Delete your account?`}
+    <DeleteAccountDialog
       message={t`Your points, badges and budget will be erased, and any groups you lead will close. You can't undo this.`}
-      confirmLabel={t`Delete forever`}
-      isPending={form.isSubmitting}
-      error={form.formError}
-      onConfirm={form.submitForm}
+      form={form}
       onClose={onClose}
     >
       <PinField control={form.control} name="pin" enterKeyHint="done" />
-    </ConfirmDialog>
+    </DeleteAccountDialog>
   );
 }
 
@@ -40,16 +56,12 @@ export function DeleteLeaderDialog({ onClose }: { onClose: () => void }): ReactN
     onSubmit: (confirmation) => sessionManager.deleteAccount(confirmation),
   });
   return (
-    <ConfirmDialog
-      title={t`Delete your account?`}
+    <DeleteAccountDialog
       message={t`Your groups will close. Their members keep their own progress. You can't undo this.`}
-      confirmLabel={t`Delete forever`}
-      isPending={form.isSubmitting}
-      error={form.formError}
-      onConfirm={form.submitForm}
+      form={form}
       onClose={onClose}
     >
       <PasswordField control={form.control} name="password" enterKeyHint="done" />
-    </ConfirmDialog>
+    </DeleteAccountDialog>
   );
 }

@@ -10,7 +10,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { Chip } from '@/ui/chip';
 import { Row } from '@/ui/layout';
-import { getCategoryIcon, useCategoryLabel } from '../labels';
+import { getCategoryIcon, useCategoryLabel } from '../category-appearances';
 import { NewCategoryDialog } from './new-category-dialog';
 
 const COLLAPSED_CATEGORY_COUNT = 7;

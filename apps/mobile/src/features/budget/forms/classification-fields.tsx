@@ -14,7 +14,7 @@ import { useController, useWatch, type Control } from 'react-hook-form';
 import { Chip } from '@/ui/chip';
 import { Row } from '@/ui/layout';
 import { SegmentedControl } from '@/ui/segmented-control';
-import { BUCKET_APPEARANCES } from '../labels';
+import { BUCKET_APPEARANCES } from '../bucket-appearances';
 import { CategoryPicker } from './category-picker';
 import { FieldGroup } from './field-group';
 

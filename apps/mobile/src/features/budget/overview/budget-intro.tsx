@@ -11,7 +11,7 @@ import { Panel } from '@/ui/panel';
 import { Sign } from '@/ui/sign';
 import { Text } from '@/ui/text';
 import { CONTENT_WIDTHS, SPACING } from '@/ui/tokens';
-import { BUCKET_APPEARANCES } from '../labels';
+import { BUCKET_APPEARANCES } from '../bucket-appearances';
 import { getEntryHref } from '../routes';
 import { CurrencyLink, ImportLink } from '../settings/settings-links';
 import { SCROLL_PROPS } from './scroll-props';

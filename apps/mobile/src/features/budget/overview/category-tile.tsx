@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon } from '@/ui/icon';
 import { RADIUS, SPACING } from '@/ui/tokens';
-import { getCategoryIcon } from '../labels';
+import { getCategoryIcon } from '../category-appearances';
 
 interface CategoryTileProps {
   category: string;

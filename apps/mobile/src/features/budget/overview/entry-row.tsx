@@ -7,8 +7,9 @@ import { Text } from '@/ui/text';
 import { createThemedStyles } from '@/ui/theme';
 import { BORDER_WIDTH, ENAMELS, PAINT, RADIUS, SPACING } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
+import { BUCKET_APPEARANCES } from '../bucket-appearances';
+import { useCategoryLabel } from '../category-appearances';
 import { formatSignedMoney } from '../format';
-import { BUCKET_APPEARANCES, useCategoryLabel } from '../labels';
 import { getEntryHref } from '../routes';
 import { CategoryTile } from './category-tile';
 

@@ -4,7 +4,7 @@ import { useMemo, type ReactNode } from 'react';
 import { Chart, type ChartOption } from '@/platform/chart';
 import { useColors, useIsWideLayout } from '@/ui/theme';
 import { BORDER_WIDTH, ENAMELS, SPACING, TEXT_VARIANTS } from '@/ui/tokens';
-import { BUCKET_APPEARANCES } from '../labels';
+import { BUCKET_APPEARANCES } from '../bucket-appearances';
 
 const HEIGHTS = { narrow: 84, wide: 180 };
 const LABEL_HEIGHT = TEXT_VARIANTS.caption.lineHeight + SPACING.xs;

@@ -1,7 +1,7 @@
 import type { BudgetSettings } from '@money-quests/rules/budget';
 import type { SqlExecutor } from '@/storage/database';
 
-export async function loadSettings(
+export async function loadBudgetSettings(
   executor: SqlExecutor,
   accountId: string,
 ): Promise<BudgetSettings> {
@@ -14,7 +14,7 @@ export async function loadSettings(
 }
 
 /** A null or absent value leaves the stored one unchanged. */
-export async function updateSettings(
+export async function updateBudgetSettings(
   executor: SqlExecutor,
   accountId: string,
   { currency = null, saverBadgeEarnedOn = null }: Partial<BudgetSettings>,

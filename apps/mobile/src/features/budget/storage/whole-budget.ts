@@ -8,7 +8,7 @@ import {
 import type { SqlExecutor } from '@/storage/database';
 import { insertEntries, listAllEntries, type EntryCursor } from './entries';
 import { listGoals, upsertGoal } from './goals';
-import { loadSettings, updateSettings } from './settings';
+import { loadBudgetSettings, updateBudgetSettings } from './settings';
 import { countEntries } from './totals';
 
 export async function loadBudget(
@@ -27,7 +27,7 @@ export async function loadBudget(
   } while (cursor !== null);
 
   const goals = (await listGoals(executor, accountId)).map(({ savedCents, ...goal }) => goal);
-  return { settings: await loadSettings(executor, accountId), goals, entries };
+  return { settings: await loadBudgetSettings(executor, accountId), goals, entries };
 }
 
 export async function insertBudget(
@@ -36,7 +36,7 @@ export async function insertBudget(
   { settings, goals, entries }: Budget,
   reportProgress: ReportProgress,
 ): Promise<void> {
-  await updateSettings(transaction, accountId, settings);
+  await updateBudgetSettings(transaction, accountId, settings);
   for (const goal of goals) await upsertGoal(transaction, accountId, goal);
   await processInBatches(entries, reportProgress, (batch) =>
     insertEntries(transaction, accountId, batch),

@@ -8,8 +8,8 @@ import { formatDate } from '@/ui/format';
 import { Column, Row } from '@/ui/layout';
 import { Section } from '@/ui/section';
 import { Text } from '@/ui/text';
+import { useCategoryLabel } from '../category-appearances';
 import { formatSignedMoney } from '../format';
-import { useCategoryLabel } from '../labels';
 
 const SAMPLE_ENTRY_COUNT = 5;
 

@@ -19,28 +19,30 @@ import { useImport } from './use-import';
 
 export function ImportScreen(): ReactNode {
   const { t } = useLingui();
-  const { review, commit, percent } = useImport();
+  const { previewMutation, importMutation, percent } = useImport();
   const pickMutation = useMutation({
     mutationFn: pickFile,
     onSuccess(file) {
-      commit.reset();
-      if (file) review.mutate({ file });
+      importMutation.reset();
+      if (file) previewMutation.mutate({ file });
     },
   });
-  const isBusy = review.isPending || commit.isPending || commit.isSuccess;
+  const isBusy = previewMutation.isPending || importMutation.isPending || importMutation.isSuccess;
   const plan =
-    review.data?.status === 'valid' && !isBudgetEmpty(review.data.plan) ? review.data.plan : null;
+    previewMutation.data?.status === 'valid' && !isBudgetEmpty(previewMutation.data.plan)
+      ? previewMutation.data.plan
+      : null;
 
   function renderContent(): ReactNode {
     if (isBusy) {
-      const title = review.isPending ? t`Reading the file` : t`Importing`;
+      const title = previewMutation.isPending ? t`Reading the file` : t`Importing`;
       return (
         <Section title={title}>
           <ProgressBar label={title} value={percent} />
         </Section>
       );
     }
-    if (!review.isSuccess) {
+    if (!previewMutation.isSuccess) {
       return (
         <EmptyState
           icon={FileUp}
@@ -49,30 +51,32 @@ export function ImportScreen(): ReactNode {
         />
       );
     }
-    const { data: result, variables: request } = review;
+    const { data: result, variables: request } = previewMutation;
     if (result.status === 'invalid') return <ProblemList problems={result.problems} />;
     if (result.status === 'valid')
       return <ImportPreview fileName={request.file.name} plan={result.plan} />;
     return (
       <ImportQuestion
         question={result.question}
-        onAnswer={(answer) => review.mutate({ ...request, ...answer })}
+        onAnswer={(answer) => previewMutation.mutate({ ...request, ...answer })}
       />
     );
   }
 
   const footer = (
     <>
-      <ErrorText error={pickMutation.error ?? review.error ?? commit.error} />
+      <ErrorText error={pickMutation.error ?? previewMutation.error ?? importMutation.error} />
       {plan && (
         <Button
           label={t`Import`}
-          onPress={() => commit.mutate(plan, { onSuccess: () => router.dismissTo(BUDGET_HREF) })}
+          onPress={() =>
+            importMutation.mutate(plan, { onSuccess: () => router.dismissTo(BUDGET_HREF) })
+          }
         />
       )}
       <Button
-        variant={review.isSuccess ? 'secondary' : 'primary'}
-        label={review.isSuccess ? t`Choose another file` : t`Choose a file`}
+        variant={previewMutation.isSuccess ? 'secondary' : 'primary'}
+        label={previewMutation.isSuccess ? t`Choose another file` : t`Choose a file`}
         onPress={() => pickMutation.mutate()}
       />
     </>
@@ -82,7 +86,7 @@ export function ImportScreen(): ReactNode {
     <Screen
       title={t`Import a budget`}
       backHref={BUDGET_HREF}
-      isScrollable={review.data?.status !== 'invalid'}
+      isScrollable={previewMutation.data?.status !== 'invalid'}
       footer={!isBusy && footer}
     >
       {renderContent()}

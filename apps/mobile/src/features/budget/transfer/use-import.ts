@@ -18,30 +18,30 @@ import { useBudgetMutation, type BudgetMutation } from '../use-budget-mutation';
 import { useToday } from '../use-today';
 import { useTransferProgress } from './use-transfer-progress';
 
-interface ReviewRequest extends FileAnswers {
+interface PreviewRequest extends FileAnswers {
   file: PickedFile;
 }
 
-type Review =
+type PreviewResult =
   | { status: 'valid'; plan: ImportPlan }
   | { status: 'ambiguous'; question: FileQuestion }
   | InvalidResult;
 
-interface Import {
+interface BudgetImport {
   /** Reads a file and compares it with the stored budget. It writes nothing. */
-  review: UseMutationResult<Review, Error, ReviewRequest>;
-  commit: BudgetMutation<ImportPlan>;
+  previewMutation: UseMutationResult<PreviewResult, Error, PreviewRequest>;
+  importMutation: BudgetMutation<ImportPlan>;
   percent: number;
 }
 
-export function useImport(): Import {
+export function useImport(): BudgetImport {
   const { t } = useLingui();
   const { database, createId } = useServices();
   const { accountId } = useSession();
   const today = useToday();
   const { percent, startPhase } = useTransferProgress();
 
-  async function reviewFile({ file, ...answers }: ReviewRequest): Promise<Review> {
+  async function previewFile({ file, ...answers }: PreviewRequest): Promise<PreviewResult> {
     if (file.sizeBytes > MAX_BUDGET_FILE_BYTES) {
       return { status: 'invalid', problems: [{ code: 'file_too_large' }] };
     }
@@ -57,8 +57,8 @@ export function useImport(): Import {
     return { status: 'valid', plan: planImport(result.value, storedBudget) };
   }
 
-  const review = useMutation({ mutationFn: reviewFile, gcTime: 0 });
-  const commit = useBudgetMutation<ImportPlan>({
+  const previewMutation = useMutation({ mutationFn: previewFile, gcTime: 0 });
+  const importMutation = useBudgetMutation<ImportPlan>({
     writeChange: (transaction, id, plan) => insertBudget(transaction, id, plan, startPhase(0, 100)),
     getViewChanges: () => ({
       month: null,
@@ -66,5 +66,5 @@ export function useImport(): Import {
       notice: { message: t`Budget imported` },
     }),
   });
-  return { review, commit, percent };
+  return { previewMutation, importMutation, percent };
 }

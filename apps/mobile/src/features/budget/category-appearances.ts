@@ -1,7 +1,7 @@
 import type { MessageDescriptor } from '@lingui/core';
 import { msg } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
-import type { Bucket, BuiltInCategoryName } from '@money-quests/rules/budget';
+import type { BuiltInCategoryName } from '@money-quests/rules/budget';
 import type { LucideIcon } from 'lucide-react-native';
 import Bike from 'lucide-react-native/icons/bike';
 import Briefcase from 'lucide-react-native/icons/briefcase';
@@ -13,37 +13,23 @@ import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
-import House from 'lucide-react-native/icons/house';
 import PiggyBank from 'lucide-react-native/icons/piggy-bank';
 import Shapes from 'lucide-react-native/icons/shapes';
 import Shirt from 'lucide-react-native/icons/shirt';
 import Smartphone from 'lucide-react-native/icons/smartphone';
-import Sparkles from 'lucide-react-native/icons/sparkles';
 import Store from 'lucide-react-native/icons/store';
 import Tag from 'lucide-react-native/icons/tag';
 import Ticket from 'lucide-react-native/icons/ticket';
 import Tv from 'lucide-react-native/icons/tv';
 import Utensils from 'lucide-react-native/icons/utensils';
 import Wallet from 'lucide-react-native/icons/wallet';
-import type { EnamelName } from '@/ui/tokens';
 
-interface Appearance {
+interface CategoryAppearance {
   label: MessageDescriptor;
   icon: LucideIcon;
 }
 
-interface BucketAppearance extends Appearance {
-  pluralLabel: MessageDescriptor;
-  enamel: EnamelName;
-}
-
-export const BUCKET_APPEARANCES: Record<Bucket, BucketAppearance> = {
-  need: { label: msg`Need`, pluralLabel: msg`Needs`, icon: House, enamel: 'blue' },
-  want: { label: msg`Want`, pluralLabel: msg`Wants`, icon: Sparkles, enamel: 'red' },
-  savings: { label: msg`Savings`, pluralLabel: msg`Savings`, icon: PiggyBank, enamel: 'green' },
-};
-
-const BUILT_IN_APPEARANCES: Record<BuiltInCategoryName, Appearance> = {
+const BUILT_IN_APPEARANCES: Record<BuiltInCategoryName, CategoryAppearance> = {
   Snacks: { label: msg`Snacks`, icon: Cookie },
   Transport: { label: msg`Transport`, icon: Bus },
   Data: { label: msg`Data`, icon: Smartphone },
