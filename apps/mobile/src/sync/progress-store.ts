@@ -4,12 +4,12 @@ import { listActivities, type Course } from '@money-quests/rules/content';
 import {
   convertReviewToResult,
   getTotalPoints,
-  scoreAttempt,
+  replayAttempt,
   summarizeProgress,
-  type Attempt,
   type AttemptResult,
   type Progress,
   type Review,
+  type UnscoredAttempt,
 } from '@money-quests/rules/progress';
 import { insertRecordedResult, listResults } from '@/storage/attempt-results';
 import type { Database } from '@/storage/database';
@@ -33,8 +33,8 @@ export interface ProgressStore {
   saveRun(runKey: string, run: unknown): Promise<void>;
   deleteRun(runKey: string): Promise<void>;
   markActivityStarted(activityId: string): Promise<void>;
-  /** In one transaction: stores the result, queues the attempt and deletes the activity's run. */
-  recordAttempt(attempt: Attempt): Promise<AttemptResult>;
+  /** Scores `attempt`. One transaction stores the result, queues it and deletes the saved run. */
+  recordAttempt(attempt: UnscoredAttempt): Promise<AttemptResult>;
   /** Like recordAttempt. The key of a review's run is its kind. */
   recordReview(review: Review): Promise<void>;
 }
@@ -75,8 +75,9 @@ export function createProgressStore({
       );
     },
     async recordAttempt(attempt) {
-      const result = scoreAttempt(getItemById(listActivities(course), attempt.activityId), attempt);
-      const payload = { ...attempt, achievementIds: result.achievementIds };
+      const activity = getItemById(listActivities(course), attempt.activityId);
+      const result = replayAttempt(activity, attempt);
+      const payload = { ...attempt, score: result.score, achievementIds: result.achievementIds };
       await syncEngine.enqueueWrite('attempt', payload, async (transaction) => {
         await insertRecordedResult(transaction, accountId, result, { entity: 'attempt', payload });
         await deleteRun(transaction, accountId, attempt.activityId);

@@ -6,6 +6,7 @@ import { InvalidMovesError, scoreStep, type Step } from '../steps/index.ts';
 import type { Attempt, AttemptResult } from './attempt.ts';
 import { calculatePoints, isPassingScore } from './points.ts';
 
+export type UnscoredAttempt = Omit<Attempt, 'score' | 'achievementIds'>;
 export type RunScore = Pick<AttemptResult, 'score' | 'misconceptionIds' | 'achievementIds'>;
 
 /** Throws InvalidMovesError when `moves` cannot have been played on `steps` with `seed`. */
@@ -33,15 +34,11 @@ export function scoreRun(
   };
 }
 
-/**
- * Replays the attempt. For an earlier revision no scorer exists, so the device's score and
- * achievements are used. The caller defers attempts whose revision is later than the activity's.
- */
-export function scoreAttempt(activity: Activity, attempt: Attempt): AttemptResult {
-  const runScore =
-    attempt.revision < activity.revision
-      ? { score: attempt.score, misconceptionIds: [], achievementIds: attempt.achievementIds ?? [] }
-      : scoreRun(activity.steps, attempt.seed, attempt.moves);
+function createAttemptResult(
+  activity: Activity,
+  attempt: UnscoredAttempt,
+  runScore: RunScore,
+): AttemptResult {
   const { basePoints, timeBonus } = calculatePoints(activity, runScore.score, attempt.timeUsedMs);
   return {
     id: attempt.id,
@@ -51,4 +48,19 @@ export function scoreAttempt(activity: Activity, attempt: Attempt): AttemptResul
     points: basePoints + timeBonus,
     ...runScore,
   };
+}
+
+export function replayAttempt(activity: Activity, attempt: UnscoredAttempt): AttemptResult {
+  const runScore = scoreRun(activity.steps, attempt.seed, attempt.moves);
+  return createAttemptResult(activity, attempt, runScore);
+}
+
+/**
+ * Replays the attempt. For an earlier revision no scorer exists, so the device's score and
+ * achievements are used. The caller defers attempts whose revision is later than the activity's.
+ */
+export function scoreAttempt(activity: Activity, attempt: Attempt): AttemptResult {
+  if (attempt.revision >= activity.revision) return replayAttempt(activity, attempt);
+  const { score, achievementIds = [] } = attempt;
+  return createAttemptResult(activity, attempt, { score, misconceptionIds: [], achievementIds });
 }

@@ -7,7 +7,6 @@ import { router } from 'expo-router';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactNode } from 'react';
-import { BadgeReveal } from '@/features/badges/badge-reveal';
 import { ResultAnimation } from '@/features/badges/result-animation';
 import { RealTaskCard } from '@/features/quests/map/real-task-card';
 import { WorkedExampleOffer } from '@/features/review/worked-example-offer';
@@ -16,6 +15,7 @@ import { Button } from '@/ui/button';
 import { Row } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
 import { useLearnerProgress } from '@/sync';
+import { NewBadges } from './new-badges';
 import { ScoreSign } from './score-sign';
 import type { RunOutcome } from './use-record-run';
 
@@ -60,13 +60,7 @@ export function ResultsScreen({ activity, outcome, onReplay }: ResultsScreenProp
           />
         )}
         <WorkedExampleOffer activity={activity} />
-        {outcome.newBadgeIds.length > 0 && (
-          <Row justify="center" align="flex-start" wrap>
-            {outcome.newBadgeIds.map((badgeId) => (
-              <BadgeReveal key={badgeId} badgeId={badgeId} />
-            ))}
-          </Row>
-        )}
+        <NewBadges previousBadges={outcome.previousProgress.earnedBadges} />
         <Banner
           status="warning"
           icon={Lightbulb}

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useAccount } from '@/features/account';
 import { AvatarImage } from '@/features/avatar/avatar-image';
+import { useLearnerProgress } from '@/sync';
 import { Appear } from '@/ui/appear';
 import { Coin } from '@/ui/coin';
 import { FocusTarget } from '@/ui/focus-target';
@@ -17,8 +18,8 @@ import type { RunOutcome } from './use-record-run';
 export function ScoreSign({ outcome }: { outcome: RunOutcome }): ReactNode {
   const { t } = useLingui();
   const { avatar } = useAccount();
-  const { score, addedPoints, timeBonus, totalPoints } = outcome;
-  const total = formatPoints(totalPoints);
+  const { score, addedPoints, timeBonus } = outcome;
+  const total = formatPoints(useLearnerProgress().totalPoints);
   const isPassed = isPassingScore(score);
 
   function getHeadline(): string {

@@ -1,18 +1,9 @@
 import type { ReviewAnswer, ReviewKind } from '@money-quests/rules/progress';
-import { getLocalDate, useServices } from '@/services';
-import { useProgressStore } from '@/sync';
+import { useServices } from '@/services';
+import { createResultMetadata, useProgressStore } from '@/sync';
 
 export function useRecordReview(): (kind: ReviewKind, answers: ReviewAnswer[]) => Promise<void> {
-  const { clock, createId } = useServices();
+  const services = useServices();
   const { recordReview } = useProgressStore();
-  return (kind, answers) => {
-    const finishedAt = clock.getCurrentTime();
-    return recordReview({
-      id: createId(),
-      kind,
-      answers,
-      finishedAt: finishedAt.toISOString(),
-      localDate: getLocalDate(finishedAt),
-    });
-  };
+  return (kind, answers) => recordReview({ ...createResultMetadata(services), kind, answers });
 }
