@@ -11,10 +11,3 @@ export function isCurrencyCode(text: string): text is CurrencyCode {
 export function getCurrency(code: CurrencyCode): Currency {
   return CURRENCIES[code];
 }
-
-export function searchCurrencies(query: string): CurrencyCode[] {
-  const normalizedQuery = query.trim().toLowerCase();
-  return CURRENCY_CODES.filter((code) =>
-    `${code} ${CURRENCIES[code].name}`.toLowerCase().includes(normalizedQuery),
-  );
-}

@@ -1,7 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import {
   formatPlainAmount,
-  getCurrency,
   MAX_AMOUNT_CENTS,
   parseAmount,
   type AmountFormat,
@@ -10,6 +9,7 @@ import type { ReactNode } from 'react';
 import { useWatch, type FieldValues } from 'react-hook-form';
 import { FormField, type FormFieldProps } from '@/forms/form-field';
 import { TEXT_VARIANTS } from '@/ui/tokens';
+import { CURRENCY_NAMES } from '../currency-names';
 import { formatMoney } from '../format';
 
 const INPUT_STYLE = {
@@ -31,7 +31,7 @@ export function AmountField<Values extends FieldValues, Output>({
       const amount = formatMoney(result.cents, format.currency);
       return t`That's ${amount}`;
     }
-    if (result.reason !== 'amount_too_large') return getCurrency(format.currency).name;
+    if (result.reason !== 'amount_too_large') return t(CURRENCY_NAMES[format.currency]);
     const maxAmount = formatMoney(MAX_AMOUNT_CENTS, format.currency);
     return t`The most is ${maxAmount}.`;
   }

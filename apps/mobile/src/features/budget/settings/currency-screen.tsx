@@ -1,6 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import { removeDuplicates } from '@money-quests/rules/collections';
-import { getCurrency, searchCurrencies, type CurrencyCode } from '@money-quests/rules/money';
+import type { CurrencyCode } from '@money-quests/rules/money';
 import Check from 'lucide-react-native/icons/check';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { FlatList } from 'react-native';
@@ -13,21 +13,23 @@ import { goBack } from '@/ui/screen-header';
 import { Text } from '@/ui/text';
 import { TextField } from '@/ui/text-field';
 import { SPACING } from '@/ui/tokens';
+import { CURRENCY_NAMES } from '../currency-names';
 import { useChangeCurrency } from '../mutations';
 import { getProposedCurrency, useOverviewQuery } from '../queries';
 import { BUDGET_HREF } from '../routes';
+import { useCurrencySearch } from './use-currency-search';
 
 export function CurrencyScreen(): ReactNode {
   const { t } = useLingui();
   const overview = useOverviewQuery().data;
   const changeCurrency = useChangeCurrency();
   const [searchText, setSearchText] = useState('');
-  const matches = searchCurrencies(searchText);
-  const likelyCodes = overview
+  const matches = useCurrencySearch(searchText);
+  const suggestedCodes = overview
     ? [overview.currency, getProposedCurrency(), ...overview.usedCurrencies]
     : [];
   const codes = removeDuplicates([
-    ...likelyCodes.filter((code) => matches.includes(code)),
+    ...suggestedCodes.filter((code) => matches.includes(code)),
     ...matches,
   ]);
 
@@ -42,7 +44,7 @@ export function CurrencyScreen(): ReactNode {
         onPress={() => changeCurrency.mutate(code, { onSuccess: () => goBack(BUDGET_HREF) })}
       >
         <Row>
-          <Text style={{ flex: 1 }}>{getCurrency(code).name}</Text>
+          <Text style={{ flex: 1 }}>{t(CURRENCY_NAMES[code])}</Text>
           {isSelected && <Icon icon={Check} tone="positive" />}
           <Text variant="bodyStrong">{code}</Text>
         </Row>

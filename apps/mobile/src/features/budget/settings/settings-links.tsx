@@ -1,10 +1,11 @@
 import { useLingui } from '@lingui/react/macro';
-import { getCurrency, type CurrencyCode } from '@money-quests/rules/money';
+import type { CurrencyCode } from '@money-quests/rules/money';
 import { router } from 'expo-router';
 import Coins from 'lucide-react-native/icons/coins';
 import FileUp from 'lucide-react-native/icons/file-up';
 import type { ReactNode } from 'react';
 import { LinkRow } from '@/ui/link-row';
+import { CURRENCY_NAMES } from '../currency-names';
 
 export function CurrencyLink({ currency }: { currency: CurrencyCode }): ReactNode {
   const { t } = useLingui();
@@ -12,7 +13,7 @@ export function CurrencyLink({ currency }: { currency: CurrencyCode }): ReactNod
     <LinkRow
       icon={Coins}
       label={t`Currency`}
-      description={`${getCurrency(currency).name} (${currency})`}
+      description={`${t(CURRENCY_NAMES[currency])} (${currency})`}
       onPress={() => router.navigate('/budget/currency')}
     />
   );
