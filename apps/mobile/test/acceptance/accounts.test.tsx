@@ -43,5 +43,5 @@ test('acceptance check 12: a deleted account cannot sign in and is not on the le
   expect(
     await screen.findByRole('group', { name: 'Place 1: Neon_Lynx, 0 points' }),
   ).toBeOnTheScreen();
-  expect(screen.queryByText('Maple_Fox')).toBeNull();
+  expect(screen.queryByRole('group', { name: /Maple_Fox/ })).toBeNull();
 });

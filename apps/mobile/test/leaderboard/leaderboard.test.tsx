@@ -1,5 +1,5 @@
 import { LEADERBOARD_SIZE } from '@money-quests/api';
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import {
   createLeader,
   createLearner,
@@ -85,8 +85,30 @@ test('a member of a group that has closed is offered "Join a group"', async () =
   await store.closeGroup({ params: { groupId: group.id } });
 
   await openTab('Leaderboard');
+  await openTab('My group');
 
   expect(await screen.findByText('Better with friends')).toBeOnTheScreen();
+});
+
+test('the leaderboard switches to "My group" after the learner joins one', async () => {
+  const { server, learner } = await renderLeaderboard();
+  const { store } = await createLeader(server);
+  const group = await store.createGroup({ body: { name: 'Tuesday club' } });
+  await learner.store.joinGroup({ body: { code: group.joinCode } });
+  await openTab('Profile');
+
+  await openTab('Leaderboard');
+
+  expect(await screen.findByRole('tab', { name: 'My group', selected: true })).toBeOnTheScreen();
+});
+
+test('pulling down fetches the leaderboard again', async () => {
+  const { addRival } = await renderLeaderboard();
+  await addRival('Neon_Lynx');
+
+  await fireEvent(await findEntry('Place 1: Maple_Fox, 0 points'), 'refresh');
+
+  expect(await findEntry('Place 1: Neon_Lynx, 80 points')).toBeOnTheScreen();
 });
 
 test('a learner who opts out is not on the global leaderboard', async () => {

@@ -6,6 +6,7 @@ import { FlatList } from 'react-native';
 import { useAccount } from '@/features/account';
 import { OfflineBanner, useCachedQuery, useSyncOnFocus } from '@/sync';
 import { IconButton } from '@/ui/button';
+import { useIsLargeText } from '@/ui/font-scale';
 import { Column } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
 import { SegmentedControl } from '@/ui/segmented-control';
@@ -18,7 +19,9 @@ import { Podium, PODIUM_SIZE } from './podium';
 export function LeaderboardScreen(): ReactNode {
   const { t } = useLingui();
   const { group, nickname } = useAccount();
-  const [scope, setScope] = useState<LeaderboardScope>(group ? 'group' : 'global');
+  const hasPodium = !useIsLargeText();
+  const [selectedScope, setSelectedScope] = useState<LeaderboardScope>();
+  const scope = selectedScope ?? (group ? 'group' : 'global');
   const { data, error, isOffline, refresh } = useCachedQuery({
     cacheKey:
       scope === 'global' ? 'leaderboard/global' : `leaderboard/group/${group?.id ?? 'none'}`,
@@ -38,7 +41,7 @@ export function LeaderboardScreen(): ReactNode {
       footer={data && hasEntries && <PinnedRow entry={data.ownEntry} />}
     >
       <FlatList
-        data={entries.slice(PODIUM_SIZE)}
+        data={hasPodium ? entries.slice(PODIUM_SIZE) : entries}
         keyExtractor={(entry) => entry.nickname}
         renderItem={({ item }) => (
           <LeaderboardRow entry={item} isOwn={item.nickname === nickname} />
@@ -52,16 +55,15 @@ export function LeaderboardScreen(): ReactNode {
               role="tab"
               label={t`Leaderboard`}
               value={scope}
-              onChange={setScope}
+              onChange={setSelectedScope}
               options={[
                 { value: 'group', label: t`My group` },
                 { value: 'global', label: t`Global` },
               ]}
             />
             {isOffline && hasEntries && <OfflineBanner />}
-            {hasEntries ? (
-              <Podium key={scope} entries={entries.slice(0, PODIUM_SIZE)} />
-            ) : (
+            {hasEntries && hasPodium && <Podium key={scope} entries={entries} />}
+            {!hasEntries && (
               <LeaderboardPlaceholder
                 isGroupMissing={scope === 'group' && group === null}
                 isLoading={data === undefined && error === null}
