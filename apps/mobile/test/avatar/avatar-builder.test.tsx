@@ -20,6 +20,12 @@ test.each([
   expect(await findPreviewLabel()).toContain(optionName);
 });
 
+test('the selected option is named with its part', async () => {
+  await renderAsLearner('/avatar');
+  await pressControl({ role: 'radio', name: 'Bob' });
+  expect(screen.getByText('Hair: Bob')).toBeOnTheScreen();
+});
+
 test('Shuffle changes the preview', async () => {
   await renderAsLearner('/avatar');
   const initialLabel = await findPreviewLabel();

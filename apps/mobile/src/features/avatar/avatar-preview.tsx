@@ -12,7 +12,7 @@ import { Text } from '@/ui/text';
 import { useIsWideLayout } from '@/ui/theme';
 import { useAnnouncement } from '@/ui/use-announcement';
 import { AvatarImage } from './avatar-image';
-import { AVATAR_PARTS, getOptionLabel, type AvatarPart } from './avatar-options';
+import { AVATAR_PARTS, getOptionLabel, PART_LABELS, type AvatarPart } from './avatar-options';
 
 /** At a font scale of 1. Larger text moves the details under the avatar. */
 const MIN_DETAILS_WIDTH = 116;
@@ -30,6 +30,8 @@ export function AvatarPreview({ avatar, part, onShuffle }: AvatarPreviewProps): 
   const fontScale = useFontScale();
   const optionNames = AVATAR_PARTS.map((part) => t(getOptionLabel(avatar[part]))).join(', ');
   const description = t`Preview: ${optionNames}`;
+  const partName = t(PART_LABELS[part]);
+  const optionName = t(getOptionLabel(avatar[part]));
   useAnnouncement(description);
   return (
     <Sign gap="md" align="center" justify="center" style={!isWide && styles.row}>
@@ -44,7 +46,7 @@ export function AvatarPreview({ avatar, part, onShuffle }: AvatarPreviewProps): 
             {t`Pick your look`}
           </Text>
           <Text variant="small" align="center">
-            {t(getOptionLabel(avatar[part]))}
+            {t`${partName}: ${optionName}`}
           </Text>
         </View>
         <Button variant="secondary" icon={Shuffle} label={t`Shuffle`} onPress={onShuffle} />
