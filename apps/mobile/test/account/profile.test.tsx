@@ -114,14 +114,23 @@ test('sign-out leaves no screen for the Back button to return to', async () => {
   expect(router.canGoBack()).toBe(false);
 });
 
-test('a revoked session returns to Welcome with an explanation', async () => {
+async function renderRevokedSession() {
   const { device, learner } = await renderAsLearner('/profile');
   const { nickname, recoveryCode } = learner;
   await learner.store.recoverLearner({ body: { nickname, recoveryCode, newPin: '730914' } });
 
   await setOnline(device, true);
+}
 
+test('a revoked session returns to Welcome with an explanation', async () => {
+  await renderRevokedSession();
   expect(await screen.findByText('Please sign in again')).toBeOnTheScreen();
+});
+
+test('after a revoked session, Welcome leads to sign-in instead of sign-up', async () => {
+  await renderRevokedSession();
+  await pressButton("I'm a learner");
+  expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
 });
 
 test('an account that the host removed is offered the budget export', async () => {

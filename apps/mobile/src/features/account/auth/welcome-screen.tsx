@@ -32,6 +32,7 @@ export function WelcomeScreen(): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isWide = useIsWideLayout();
+  const formName = useSessionState().signOutReason === 'expired' ? 'sign-in' : 'sign-up';
   return (
     <ScrollView role="main" contentContainerStyle={[styles.content, isWide && styles.wideContent]}>
       <WelcomeHero />
@@ -57,11 +58,14 @@ export function WelcomeScreen(): ReactNode {
           </Text>
         </Column>
         <Column gap="sm">
-          <Button label={t`I'm a learner`} onPress={() => router.navigate('/learner-sign-up')} />
+          <Button
+            label={t`I'm a learner`}
+            onPress={() => router.navigate(`/learner-${formName}`)}
+          />
           <Button
             variant="secondary"
             label={t`I'm a Quest Leader`}
-            onPress={() => router.navigate('/leader-sign-up')}
+            onPress={() => router.navigate(`/leader-${formName}`)}
           />
           <Button
             variant="plain"

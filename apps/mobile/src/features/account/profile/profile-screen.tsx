@@ -2,8 +2,8 @@ import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import Award from 'lucide-react-native/icons/award';
 import Megaphone from 'lucide-react-native/icons/megaphone';
-import ScrollText from 'lucide-react-native/icons/scroll-text';
 import Shirt from 'lucide-react-native/icons/shirt';
+import Signpost from 'lucide-react-native/icons/signpost';
 import type { ReactNode } from 'react';
 import { MembershipRow } from '@/features/groups/join/membership-row';
 import { SettingsSection } from '@/features/settings/settings-section';
@@ -38,7 +38,7 @@ export function ProfileScreen(): ReactNode {
               />
               <LinkRow icon={Award} label={t`Badges`} onPress={() => router.navigate('/badges')} />
               <LinkRow
-                icon={ScrollText}
+                icon={Signpost}
                 label={t`My money rules`}
                 onPress={() => router.navigate('/money-rules')}
               />

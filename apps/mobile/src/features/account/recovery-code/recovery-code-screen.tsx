@@ -6,9 +6,9 @@ import { useServices } from '@/services';
 import { useSessionState } from '@/session/use-session';
 import { Button } from '@/ui/button';
 import { Panel } from '@/ui/panel';
-import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { ToggleRow } from '@/ui/toggle-row';
+import { GreetingScreen } from '../greeting-screen';
 import { RecoveryCodeSign } from './recovery-code-sign';
 
 export function RecoveryCodeScreen(): ReactNode {
@@ -22,8 +22,10 @@ export function RecoveryCodeScreen(): ReactNode {
 
   if (unconfirmedRecoveryCode === undefined) return null;
   return (
-    <Screen
+    <GreetingScreen
       title={t`Your recovery code`}
+      speaker="nana"
+      greeting={t`If you forget your PIN, this code is the only way back in.`}
       footer={
         <Button
           label={t`Continue`}
@@ -32,11 +34,9 @@ export function RecoveryCodeScreen(): ReactNode {
         />
       }
     >
-      <Text>
-        {t`If you forget your PIN, this code is the only way back in. Write it down or take a photo, and keep it secret.`}
-      </Text>
       <RecoveryCodeSign recoveryCode={unconfirmedRecoveryCode} />
-      <Panel>
+      <Panel gap="xs">
+        <Text>{t`Write it down or take a photo, and keep it secret.`}</Text>
         <ToggleRow
           role="checkbox"
           label={t`I have saved my code`}
@@ -45,6 +45,6 @@ export function RecoveryCodeScreen(): ReactNode {
         />
         <ErrorText error={confirmationMutation.error} />
       </Panel>
-    </Screen>
+    </GreetingScreen>
   );
 }
