@@ -92,6 +92,12 @@ test('practice', async ({ page, server, openSecondDevice }) => {
     await expect(getVisibleText(page, /Once more on another day/)).toBeVisible();
   });
 
+  await test.step('the results correct the misconception that they quote', async () => {
+    await expect(page.getByTestId(`myth-${MISCONCEPTION.id}`)).toContainText(
+      MISCONCEPTION.explanation,
+    );
+  });
+
   await test.step('one correct day does not clear it for the leader', async () => {
     await leaderPage.waitForResponse('**/members');
     await expect(nextMeeting).toContainText(MISCONCEPTION.belief);

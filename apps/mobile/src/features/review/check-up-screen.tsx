@@ -1,27 +1,23 @@
 import { useLingui } from '@lingui/react/macro';
 import { COURSE } from '@money-quests/course';
 import { QUESTION_BANK } from '@money-quests/course/questions';
-import {
-  convertQuestionToStep,
-  findOfferedCheckUp,
-  getCheckUpForm,
-  scoreAnswers,
-} from '@money-quests/rules/review';
+import { convertQuestionToStep, getCheckUpForm, scoreAnswers } from '@money-quests/rules/review';
 import type { ReactNode } from 'react';
 import { useAccount } from '@/features/account';
 import { IntroCard } from '@/features/player/intro-card';
 import { ResumablePlayer } from '@/features/player/resumable-player';
 import { useLearnerProgress } from '@/sync';
 import { CheckUpResults } from './check-up-results';
+import { useOfferedCheckUp } from './use-offered-check-up';
 import { useRecordReview } from './use-record-review';
 
 export function CheckUpScreen(): ReactNode {
   const { t } = useLingui();
   const account = useAccount();
-  const { results, progress } = useLearnerProgress();
+  const { progress } = useLearnerProgress();
   const recordReview = useRecordReview();
 
-  const stage = findOfferedCheckUp(COURSE, progress, results);
+  const stage = useOfferedCheckUp();
   if (stage === null) return <CheckUpResults checkUps={progress.checkUps} />;
 
   const kind = `check-up-${stage}` as const;
