@@ -56,7 +56,7 @@ test('acceptance check 9: Member detail shows progress and no budget data', asyn
     entries: [createEntry({ amountCents: 7319, category: 'Kite string', note: 'Secret gift' })],
   });
   const learnerApp = await renderApp(device, '/badges');
-  await screen.findByText(/Earned on .*March/);
+  await screen.findByText(/Earned on .*Mar/);
   await learnerApp.unmount();
   await signInDevice(device, leader);
   await renderApp(device, dashboardUrl);

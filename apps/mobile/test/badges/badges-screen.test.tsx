@@ -34,7 +34,7 @@ test('an earned badge shows the local date of the attempt that earned it', async
   });
   await renderApp(device, '/badges');
   const tile = within(await screen.findByTestId('badge-first-steps'));
-  expect(await tile.findByText('Earned on March 31, 2026')).toBeOnTheScreen();
+  expect(await tile.findByText('Earned on Mar 31, 2026')).toBeOnTheScreen();
 });
 
 test('the Saver badge comes from the budget on the device', async () => {

@@ -1,28 +1,26 @@
 import { useLingui } from '@lingui/react/macro';
 import { COURSE } from '@money-quests/course';
 import { getItemById } from '@money-quests/rules/collections';
-import type { Activity } from '@money-quests/rules/content';
-import { isActivityCompleted, isPassingScore, PASSING_SCORE } from '@money-quests/rules/progress';
+import { listActivities, type Activity } from '@money-quests/rules/content';
+import { isActivityCompleted, PASSING_SCORE } from '@money-quests/rules/progress';
 import { router } from 'expo-router';
-import Lightbulb from 'lucide-react-native/icons/lightbulb';
-import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactNode } from 'react';
-import { ResultAnimation } from '@/features/badges/result-animation';
 import { RealTaskCard } from '@/features/quests/map/real-task-card';
+import { RuleSign } from '@/features/quests/money-rules/rule-sign';
+import { CheckUpOffer } from '@/features/review/check-up-offer';
+import { useOfferedCheckUp } from '@/features/review/use-offered-check-up';
 import { WorkedExampleOffer } from '@/features/review/worked-example-offer';
-import { Banner } from '@/ui/banner';
-import { Button } from '@/ui/button';
-import { Row } from '@/ui/layout';
-import { Screen } from '@/ui/screen';
 import { useLearnerProgress } from '@/sync';
+import { Banner } from '@/ui/banner';
+import { SplitLayout } from '@/ui/layout';
+import { Screen } from '@/ui/screen';
+import { useIsWideLayout } from '@/ui/theme';
 import { NewBadges } from './new-badges';
+import { NextActivityPanel } from './next-activity-panel';
+import { ResultAnimation } from './result-animation';
+import { ResultsActions } from './results-actions';
 import { ScoreSign } from './score-sign';
 import type { RunOutcome } from './use-record-run';
-
-function getAnimationOutcome(score: number): 'perfect' | 'passed' | 'failed' {
-  if (score === 100) return 'perfect';
-  return isPassingScore(score) ? 'passed' : 'failed';
-}
 
 interface ResultsScreenProps {
   activity: Activity;
@@ -32,44 +30,47 @@ interface ResultsScreenProps {
 
 export function ResultsScreen({ activity, outcome, onReplay }: ResultsScreenProps): ReactNode {
   const { t } = useLingui();
+  const isWide = useIsWideLayout();
   const isCompleted = isActivityCompleted(useLearnerProgress().progress, activity.id);
+  const isFirstActivity = activity.id === listActivities(COURSE)[0]?.id;
+  const checkUpStage = useOfferedCheckUp();
   const quest = getItemById(COURSE.quests, activity.questId);
   const nextActivity = quest.activities.find(({ order }) => order === activity.order + 1);
 
-  function openNext(): void {
+  function openNextScreen(): void {
     if (nextActivity) router.replace(`/activity/${nextActivity.id}`);
     else router.dismissTo('/home');
   }
 
-  const footer = isCompleted ? (
-    <Row wrap>
-      <Button variant="secondary" icon={RotateCcw} label={t`Play again`} onPress={onReplay} />
-      <Button label={t`Next`} onPress={openNext} style={{ flexGrow: 1 }} />
-    </Row>
-  ) : (
-    <Button icon={RotateCcw} label={t`Try again`} onPress={onReplay} />
+  const details = (
+    <>
+      {!isCompleted && (
+        <Banner
+          message={t`Score ${PASSING_SCORE} to open what comes next. You never lose points by trying.`}
+        />
+      )}
+      <WorkedExampleOffer activity={activity} />
+      <NewBadges previousBadges={outcome.previousBadges} />
+      <RuleSign activity={activity} caption={t`Money rule`} />
+      {isCompleted && isFirstActivity && checkUpStage && <CheckUpOffer stage={checkUpStage} />}
+      {isCompleted && nextActivity && <NextActivityPanel quest={quest} activity={nextActivity} />}
+      {isCompleted && !nextActivity && <RealTaskCard realTask={quest.realTask} isUnlocked />}
+    </>
   );
 
   return (
     <>
-      <Screen title={t`Results`} backHref="/home" footer={footer}>
-        <ScoreSign outcome={outcome} />
-        {!isCompleted && (
-          <Banner
-            message={t`Score ${PASSING_SCORE} to open what comes next. You keep the points you just earned.`}
-          />
-        )}
-        <WorkedExampleOffer activity={activity} />
-        <NewBadges previousBadges={outcome.previousProgress.earnedBadges} />
-        <Banner
-          status="warning"
-          icon={Lightbulb}
-          title={t`Money rule`}
-          message={activity.ruleOfThumb}
-        />
-        {isCompleted && !nextActivity && <RealTaskCard realTask={quest.realTask} isUnlocked />}
+      <Screen
+        title={t`Results`}
+        backHref="/home"
+        width={isWide ? 'medium' : 'narrow'}
+        footer={
+          <ResultsActions isCompleted={isCompleted} onReplay={onReplay} onNext={openNextScreen} />
+        }
+      >
+        <SplitLayout start={<ScoreSign questId={quest.id} outcome={outcome} />} end={details} />
       </Screen>
-      <ResultAnimation outcome={getAnimationOutcome(outcome.score)} />
+      <ResultAnimation score={outcome.score} />
     </>
   );
 }

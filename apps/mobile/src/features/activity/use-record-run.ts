@@ -1,10 +1,11 @@
+import type { EarnedBadge } from '@money-quests/rules/badges';
 import type { Activity } from '@money-quests/rules/content';
 import { sumBy } from '@money-quests/rules/math';
 import { calculatePoints } from '@money-quests/rules/progress';
 import { useQueryClient } from '@tanstack/react-query';
 import type { Run } from '@/features/player/run';
 import { useServices } from '@/services';
-import { createResultMetadata, useProgressStore, type LearnerProgress } from '@/sync';
+import { createResultMetadata, useProgressStore } from '@/sync';
 import { useProgressQueryOptions } from '@/sync/use-progress';
 
 export interface RunOutcome {
@@ -12,8 +13,8 @@ export interface RunOutcome {
   timeBonus: number;
   /** The increase in total points, which on a replay is only the part above the previous best. */
   addedPoints: number;
-  /** Excludes this run. */
-  previousProgress: LearnerProgress;
+  /** The badges that were earned before this run. */
+  previousBadges: EarnedBadge[];
 }
 
 export function useRecordRun(): (activity: Activity, run: Run) => Promise<RunOutcome> {
@@ -24,8 +25,8 @@ export function useRecordRun(): (activity: Activity, run: Run) => Promise<RunOut
 
   return async (activity, { seed, moves, stepTimesUsedMs }) => {
     const timeUsedMs = sumBy(stepTimesUsedMs, (usedMs) => usedMs);
-    const previousProgress = await queryClient.ensureQueryData(progressQueryOptions);
-    const previousPoints = previousProgress.progress.activities[activity.id]?.pointsAwarded ?? 0;
+    const { progress, earnedBadges } = await queryClient.ensureQueryData(progressQueryOptions);
+    const previousPoints = progress.activities[activity.id]?.pointsAwarded ?? 0;
     const { score, points } = await recordAttempt({
       ...createResultMetadata(services),
       activityId: activity.id,
@@ -38,7 +39,7 @@ export function useRecordRun(): (activity: Activity, run: Run) => Promise<RunOut
       score,
       timeBonus: calculatePoints(activity, score, timeUsedMs).timeBonus,
       addedPoints: Math.max(0, points - previousPoints),
-      previousProgress,
+      previousBadges: earnedBadges,
     };
   };
 }

@@ -18,7 +18,7 @@ interface BadgeTileProps {
 
 function EarnedDate({ earnedOn }: { earnedOn: string }): ReactNode {
   const { t } = useLingui();
-  const date = formatDate(earnedOn, 'full');
+  const date = formatDate(earnedOn, 'short');
   return <Text variant="caption" tone="positive" align="center">{t`Earned on ${date}`}</Text>;
 }
 

@@ -41,6 +41,7 @@ export function RealTaskCard({ realTask, isUnlocked }: RealTaskCardProps): React
       </Row>
       <Text>{realTask.text}</Text>
       <Button
+        variant="secondary"
         label={realTask.actionLabel}
         onPress={() => router.navigate(getRealTaskHref(realTask.destination))}
       />

@@ -43,7 +43,9 @@ export function QuestRules({ quest }: { quest: Quest }): ReactNode {
       </Row>
       <Row role="list" gap="lg" align="stretch" wrap style={styles.list}>
         {completedActivities.map((activity) => (
-          <RuleSign key={activity.id} activity={activity} />
+          <Row key={activity.id} role="listitem" align="stretch" style={styles.item}>
+            <RuleSign activity={activity} caption={activity.title} />
+          </Row>
         ))}
       </Row>
     </EnamelContext>
@@ -52,4 +54,5 @@ export function QuestRules({ quest }: { quest: Quest }): ReactNode {
 
 const styles = StyleSheet.create({
   list: { marginBottom: SPACING.lg },
+  item: { flexGrow: 1, flexBasis: 280 },
 });

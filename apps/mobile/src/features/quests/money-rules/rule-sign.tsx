@@ -27,13 +27,17 @@ function getSignVariant(enamel: Enamel, activityOrder: number): SignVariant {
   return getItemAt(variants, (activityOrder - 1) % variants.length);
 }
 
-export function RuleSign({ activity }: { activity: Activity }): ReactNode {
+interface RuleSignProps {
+  activity: Activity;
+  caption: string;
+}
+
+export function RuleSign({ activity, caption }: RuleSignProps): ReactNode {
   const enamel = useEnamel();
   const minWidth = useTextWidth(150);
   const { background, text, pinstripe, rotate } = getSignVariant(enamel, activity.order);
   return (
     <View
-      role="listitem"
       style={[
         styles.board,
         { backgroundColor: background, borderColor: enamel.shade, transform: [{ rotate }] },
@@ -51,7 +55,7 @@ export function RuleSign({ activity }: { activity: Activity }): ReactNode {
             {activity.ruleOfThumb}
           </Text>
           <Text variant="caption" color={text}>
-            {activity.title}
+            {caption}
           </Text>
         </Column>
         <CharacterPortrait characterId={activity.intro.speaker} size={64} />
@@ -62,8 +66,7 @@ export function RuleSign({ activity }: { activity: Activity }): ReactNode {
 
 const styles = StyleSheet.create({
   board: {
-    flexGrow: 1,
-    flexBasis: 280,
+    width: '100%',
     padding: SPACING.xs,
     borderRadius: RADIUS.large,
     borderWidth: BORDER_WIDTH,
