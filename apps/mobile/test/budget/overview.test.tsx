@@ -22,6 +22,17 @@ test('the empty state opens the form for an income', async () => {
   expect(await screen.findByRole('radio', { name: 'Income' })).toBeChecked();
 });
 
+test('entries are grouped by day, with a total for each day', async () => {
+  const entries = [
+    createEntry({ date: '2027-03-14', amountCents: 700 }),
+    createEntry({ date: TODAY, amountCents: 100 }),
+    createEntry({ date: TODAY, amountCents: 250 }),
+  ];
+  await renderBudget({ entries });
+  expect((await screen.findByText('Today')).parent).toHaveTextContent('Today−$3.50');
+  expect(screen.getByText('Yesterday').parent).toHaveTextContent('Yesterday−$7.00');
+});
+
 test('a month without income asks for one instead of showing a plan', async () => {
   await renderBudget({ entries: [createEntry()] });
   expect(await screen.findByText('Add income to see your plan')).toBeOnTheScreen();

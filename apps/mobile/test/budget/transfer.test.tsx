@@ -58,8 +58,16 @@ test('an export restores the whole budget on another device', async () => {
 test('the preview stores nothing', async () => {
   const { readBudget } = await renderBudget({}, '/budget/import');
   await chooseFile(`${HEADER}\n${BUS_FARE}`);
-  await screen.findByText('Ready to add 1 entry and 0 goals');
+  await screen.findByText('Ready to add 1 entry');
   expect((await readBudget()).entries).toEqual([]);
+});
+
+test("an import opens the month of the file's latest entry", async () => {
+  await renderBudget({}, '/budget/import');
+  const rows = ['2026-11-05', '2026-09-01'].map((date) => BUS_FARE.replace('2027-03-01', date));
+  await chooseFile([HEADER, ...rows].join('\n'));
+  await pressButton('Import');
+  expect(await screen.findByText('November 2026')).toBeOnTheScreen();
 });
 
 test('one invalid row is named and blocks the whole import', async () => {

@@ -6,7 +6,7 @@ import { useColors, useIsWideLayout } from '@/ui/theme';
 import { BORDER_WIDTH, ENAMELS, SPACING, TEXT_VARIANTS } from '@/ui/tokens';
 import { BUCKET_APPEARANCES } from '../bucket-appearances';
 
-const HEIGHTS = { narrow: 84, wide: 180 };
+const HEIGHTS = { narrow: 76, wide: 180 };
 const LABEL_HEIGHT = TEXT_VARIANTS.caption.lineHeight + SPACING.xs;
 
 export function PlanChart({ plan }: { plan: BucketPlan[] }): ReactNode {

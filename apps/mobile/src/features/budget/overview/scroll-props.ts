@@ -3,7 +3,7 @@ import { getFocusInsetStyle, SCROLL_REGION_PROPS } from '@/platform/accessibilit
 import { SCREEN_TOP_PADDING } from '@/ui/screen';
 import { SPACING } from '@/ui/tokens';
 
-export const ADD_BUTTON_SIZE = 60;
+export const ADD_BUTTON_SIZE = 56;
 const BOTTOM_PADDING = ADD_BUTTON_SIZE + SPACING.xxl;
 
 /** Lets content scroll under the awning and end clear of the ActionBar. */

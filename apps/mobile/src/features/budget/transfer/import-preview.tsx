@@ -1,4 +1,5 @@
-import { plural } from '@lingui/core/macro';
+import type { MessageDescriptor } from '@lingui/core';
+import { msg, plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { getSignedCents, isBudgetEmpty, type ImportPlan } from '@money-quests/rules/budget';
 import type { ReactNode } from 'react';
@@ -13,6 +14,17 @@ import { formatSignedMoney } from '../format';
 
 const SAMPLE_ENTRY_COUNT = 5;
 
+function getTitleMessage(plan: ImportPlan): MessageDescriptor {
+  if (isBudgetEmpty(plan)) return msg`Nothing new to add`;
+  const entryCount = plan.entries.length;
+  const goalCount = plan.goals.length;
+  const entries = plural(entryCount, { one: '# entry', other: '# entries' });
+  const goals = plural(goalCount, { one: '# goal', other: '# goals' });
+  if (entryCount > 0 && goalCount > 0) return msg`Ready to add ${entries} and ${goals}`;
+  if (entryCount > 0) return msg`Ready to add ${entries}`;
+  return goalCount > 0 ? msg`Ready to add ${goals}` : msg`Ready to add your settings`;
+}
+
 export function ImportPreview({
   fileName,
   plan,
@@ -25,15 +37,10 @@ export function ImportPreview({
   const { duplicateCount, conflictCount } = plan;
   const { currency } = plan.settings;
   const entryCount = plan.entries.length;
-  const goalCount = plan.goals.length;
-  const title = isBudgetEmpty(plan)
-    ? t`Nothing new to add`
-    : t`Ready to add ${plural(entryCount, { one: '# entry', other: '# entries' })} and ${plural(goalCount, { one: '# goal', other: '# goals' })}`;
-
   return (
     <>
       <FocusTarget>
-        <Banner status="positive" title={title} message={fileName} />
+        <Banner status="positive" title={t(getTitleMessage(plan))} message={fileName} />
       </FocusTarget>
       {duplicateCount > 0 && (
         <Text>

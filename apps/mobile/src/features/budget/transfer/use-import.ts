@@ -1,13 +1,16 @@
 import { useLingui } from '@lingui/react/macro';
 import {
+  getMonth,
   MAX_BUDGET_FILE_BYTES,
   planImport,
   readBudgetFile,
+  type BudgetEntry,
   type FileAnswers,
   type FileQuestion,
   type ImportPlan,
   type InvalidResult,
 } from '@money-quests/rules/budget';
+import { removeDuplicates } from '@money-quests/rules/collections';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import type { PickedFile } from '@/platform/file-types';
 import { getDeviceLocale } from '@/platform/locale';
@@ -32,6 +35,11 @@ interface BudgetImport {
   previewMutation: UseMutationResult<PreviewResult, Error, PreviewRequest>;
   importMutation: BudgetMutation<ImportPlan>;
   percent: number;
+}
+
+function findLatestMonth(entries: BudgetEntry[]): string | null {
+  const months = removeDuplicates(entries.map(({ date }) => getMonth(date)));
+  return months.sort().at(-1) ?? null;
 }
 
 export function useImport(): BudgetImport {
@@ -60,8 +68,8 @@ export function useImport(): BudgetImport {
   const previewMutation = useMutation({ mutationFn: previewFile, gcTime: 0 });
   const importMutation = useBudgetMutation<ImportPlan>({
     writeChange: (transaction, id, plan) => insertBudget(transaction, id, plan, startPhase(0, 100)),
-    getViewChanges: () => ({
-      month: null,
+    getViewChanges: ({ entries }) => ({
+      month: findLatestMonth(entries),
       currency: null,
       notice: { message: t`Budget imported` },
     }),
