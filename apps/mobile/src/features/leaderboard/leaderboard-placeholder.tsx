@@ -1,12 +1,13 @@
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import Trophy from 'lucide-react-native/icons/trophy';
-import UsersRound from 'lucide-react-native/icons/users-round';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
+import { SpeakerSign } from '@/features/quests/speaker-sign';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { LoadingState } from '@/ui/loading-state';
+import { Text } from '@/ui/text';
 
 interface LeaderboardPlaceholderProps {
   isGroupMissing: boolean;
@@ -25,13 +26,13 @@ export function LeaderboardPlaceholder({
   const { t } = useLingui();
   if (isGroupMissing) {
     return (
-      <EmptyState
-        icon={UsersRound}
-        title={t`Better with friends`}
-        message={t`Ask your Quest Leader for a join code to see your club or class here.`}
-      >
+      <>
+        <SpeakerSign speaker="nia" expression="excited">
+          <Text variant="title" headingLevel={2} align="center">{t`Better with friends`}</Text>
+          <Text align="center">{t`Ask your Quest Leader for a join code to see your club or class here.`}</Text>
+        </SpeakerSign>
         <Button label={t`Join a group`} onPress={() => router.navigate('/join')} />
-      </EmptyState>
+      </>
     );
   }
   if (isLoading) return <LoadingState />;

@@ -4,13 +4,30 @@ import { getItemAt } from '@money-quests/rules/collections';
 import { listActivities } from '@money-quests/rules/content';
 import { countCompletedActivities } from '@money-quests/rules/progress';
 import { router } from 'expo-router';
-import Signpost from 'lucide-react-native/icons/signpost';
 import type { ReactNode } from 'react';
 import { useLearnerProgress } from '@/sync';
 import { Button } from '@/ui/button';
-import { EmptyState } from '@/ui/empty-state';
 import { Screen } from '@/ui/screen';
+import { Text } from '@/ui/text';
+import { SpeakerSign } from '../speaker-sign';
 import { QuestRules } from './quest-rules';
+
+function EmptyRulesScreen(): ReactNode {
+  const { t } = useLingui();
+  const firstActivity = getItemAt(listActivities(COURSE), 0);
+  return (
+    <Screen title={t`My money rules`} backHref="/home">
+      <SpeakerSign speaker="nana" expression="happy">
+        <Text variant="title" headingLevel={2} align="center">{t`Your wall is bare`}</Text>
+        <Text align="center">{t`Every activity you complete paints one money rule here, for you to keep.`}</Text>
+      </SpeakerSign>
+      <Button
+        label={t`Earn your first rule`}
+        onPress={() => router.navigate(`/activity/${firstActivity.id}`)}
+      />
+    </Screen>
+  );
+}
 
 export function MoneyRulesScreen(): ReactNode {
   const { t } = useLingui();
@@ -18,24 +35,12 @@ export function MoneyRulesScreen(): ReactNode {
   const questsWithRules = COURSE.quests.filter(
     (quest) => countCompletedActivities(progress, quest.activities) > 0,
   );
-  const firstActivity = getItemAt(listActivities(COURSE), 0);
+  if (questsWithRules.length === 0) return <EmptyRulesScreen />;
   return (
     <Screen title={t`My money rules`} backHref="/home" width="medium">
       {questsWithRules.map((quest) => (
         <QuestRules key={quest.id} quest={quest} />
       ))}
-      {questsWithRules.length === 0 && (
-        <EmptyState
-          icon={Signpost}
-          title={t`Your wall is bare`}
-          message={t`Every activity you complete paints one money rule here, for you to keep.`}
-        >
-          <Button
-            label={t`Earn your first rule`}
-            onPress={() => router.navigate(`/activity/${firstActivity.id}`)}
-          />
-        </EmptyState>
-      )}
     </Screen>
   );
 }
