@@ -1,6 +1,8 @@
-import type { GameStep } from '@money-quests/rules/steps';
+import { gameStepRules, type GameStep } from '@money-quests/rules/steps';
 import { useState, type ReactNode } from 'react';
 import type { StepViewProps } from '@/features/player/steps/step-view-props';
+import { useStepState } from '@/features/player/use-step-state';
+import { Prerendered } from '@/ui/prerendered';
 import { GameBoard } from './game-board';
 import { GameDebrief } from './game-debrief';
 import { GameRewind } from './game-rewind';
@@ -11,11 +13,20 @@ export function GameStepView({
   ...game
 }: StepViewProps<GameStep, unknown>): ReactNode {
   const [rewindMoveIndex, setRewindMoveIndex] = useState<number | null>(null);
-  if (!feedback) return <GameBoard {...game} onMove={onMove} />;
+  const { state } = useStepState(gameStepRules, game.step, game.seed, game.moves);
   if (rewindMoveIndex !== null) {
     return (
       <GameRewind {...game} moveIndex={rewindMoveIndex} onClose={() => setRewindMoveIndex(null)} />
     );
   }
-  return <GameDebrief {...game} feedback={feedback} onRewind={setRewindMoveIndex} />;
+  return (
+    <>
+      {!feedback && <GameBoard {...game} onMove={onMove} />}
+      {gameStepRules.isComplete(state) || feedback ? (
+        <Prerendered isVisible={Boolean(feedback)}>
+          <GameDebrief {...game} feedback={feedback} onRewind={setRewindMoveIndex} />
+        </Prerendered>
+      ) : null}
+    </>
+  );
 }

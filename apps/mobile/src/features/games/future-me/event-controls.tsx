@@ -77,6 +77,7 @@ export function EventControls(props: EventControlsProps): ReactNode {
   return (
     <>
       <OfferCard
+        key={event.id}
         speaker={event.speaker}
         expression={EXPRESSIONS[event.kind]}
         title={event.title}

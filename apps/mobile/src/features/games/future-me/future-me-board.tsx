@@ -91,12 +91,7 @@ export function FutureMeBoard({
       }
       controls={
         pendingEvent ? (
-          <EventControls
-            key={pendingEvent.id}
-            observation={observation}
-            event={pendingEvent}
-            onMove={onMove}
-          />
+          <EventControls observation={observation} event={pendingEvent} onMove={onMove} />
         ) : (
           <RuleControls
             key={moveCount}
