@@ -103,3 +103,10 @@ test('the first step opens although marking the activity as started fails', asyn
   expect(player.markStarted).toHaveBeenCalledOnce();
   expect(player.getSnapshot().matches('answering')).toBe(true);
 });
+
+test('continuing saves the next step index', async () => {
+  const player = await startPlayer();
+  await player.sendEvent('submit');
+  await player.sendEvent('continue');
+  expect(player.saveRun).toHaveBeenLastCalledWith(expect.objectContaining({ stepIndex: 1 }));
+});

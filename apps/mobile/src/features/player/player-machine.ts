@@ -150,9 +150,10 @@ export const playerMachine = setup({
     advancing: {
       always: [
         { guard: 'isLastStep', target: 'finishing' },
+        // Opening a step reveals no outcome, so it does not wait for the save.
         {
-          target: 'saving',
-          actions: assign({ unsavedRun: ({ context }) => advanceRun(context.run) }),
+          target: 'answering',
+          actions: [assign({ run: ({ context }) => advanceRun(context.run) }), 'saveCheckpoint'],
         },
       ],
     },
