@@ -11,3 +11,33 @@ export function findChromium(): string | undefined {
   );
   return process.env.CHROMIUM_PATH || candidates.find(existsSync);
 }
+
+/** Each new browser context would render the address bar's hidden pop-ups, in a second of CPU. */
+const UNUSED_FEATURES = [
+  'SpareRendererForSitePerProcess',
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxPopup',
+];
+
+/** Repeated here because Chromium reads only the last `--disable-features` argument. */
+const FEATURES_DISABLED_BY_PLAYWRIGHT = [
+  'AimEnabled',
+  'AvoidCorsURLLoaderRestartOnRedirect',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsFirstBalancedModeAutoEnable',
+  'HttpsUpgrades',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+  'SuppressFullscreenFromUnfocusedView',
+  'TcpPortRandomizationWin',
+  'ThirdPartyStoragePartitioning',
+];
+
+export const CHROMIUM_ARGUMENTS = [
+  `--disable-features=${[...UNUSED_FEATURES, ...FEATURES_DISABLED_BY_PLAYWRIGHT].join(',')}`,
+];
