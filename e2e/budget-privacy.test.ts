@@ -81,26 +81,33 @@ test.describe('with the app cached', () => {
   });
 });
 
-test('another learner on the device neither sees a budget nor erases it', async ({
-  page,
-  server,
-}) => {
-  const owner = await openNewBudget(page, server);
-  await addFirstIncome(page, '25');
-  await openTab(page, 'Profile');
-  await pressButton(page, 'Sign out');
-  await page.waitForURL('/welcome');
+test.describe('on a shared device', () => {
+  let owner: { nickname: string };
 
-  await openNewBudget(page, server);
-  await expect(getButton(page, 'Add your first income')).toBeVisible();
-  await addFirstIncome(page, '40');
-  await openTab(page, 'Profile');
-  await pressButton(page, 'Delete account');
-  await fillField(page, 'PIN', PIN);
-  await pressButton(page, 'Delete forever');
-  await page.waitForURL('/welcome');
+  test.beforeEach(async ({ page, server }) => {
+    owner = await openNewBudget(page, server);
+    await addFirstIncome(page, '25');
+    await openTab(page, 'Profile');
+    await pressButton(page, 'Sign out');
+    await page.waitForURL('/welcome');
+  });
 
-  await signInLearner(page, owner);
-  await openTab(page, 'Budget');
-  await expect(getFigure(page, 'Income: $25.00')).toBeVisible();
+  test("the next learner does not see the owner's budget", async ({ page, server }) => {
+    await openNewBudget(page, server);
+    await expect(getButton(page, 'Add your first income')).toBeVisible();
+  });
+
+  test("deleting another account keeps the owner's budget", async ({ page, server }) => {
+    await openNewBudget(page, server);
+    await addFirstIncome(page, '40');
+    await openTab(page, 'Profile');
+    await pressButton(page, 'Delete account');
+    await fillField(page, 'PIN', PIN);
+    await pressButton(page, 'Delete forever');
+    await page.waitForURL('/welcome');
+
+    await signInLearner(page, owner);
+    await openTab(page, 'Budget');
+    await expect(getFigure(page, 'Income: $25.00')).toBeVisible();
+  });
 });

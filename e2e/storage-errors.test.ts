@@ -1,6 +1,8 @@
+import type { CDPSession, Locator } from '@playwright/test';
 import {
   createLearner,
   expect,
+  getButton,
   getVisibleText,
   openTab,
   pressButton,
@@ -24,26 +26,34 @@ test('a second tab shows a message until the first is closed', async ({
   await waitForHome(secondTab);
 });
 
-test('a full disk shows a message, and writes succeed again once space is free', async ({
-  page,
-  context,
-  server,
-}) => {
-  await signInLearner(page, await createLearner(server));
-  await openTab(page, 'Profile');
-  await expect(getVisibleText(page, 'All your work is sent')).toBeVisible();
-  const extraTimeSwitch = page.getByRole('switch', { name: 'Extra time' });
-  const devTools = await context.newCDPSession(page);
+test.describe('when a write meets a full disk', () => {
+  let devTools: CDPSession;
+  let extraTimeSwitch: Locator;
 
-  await devTools.send('Storage.overrideQuotaForOrigin', { origin: server.url, quotaSize: 1 });
-  await extraTimeSwitch.click();
-  await expect(getVisibleText(page, 'This device is out of space')).toBeVisible();
+  test.beforeEach(async ({ page, context, server }) => {
+    await signInLearner(page, await createLearner(server));
+    await openTab(page, 'Profile');
+    await expect(getVisibleText(page, 'All your work is sent')).toBeVisible();
+    devTools = await context.newCDPSession(page);
+    await devTools.send('Storage.overrideQuotaForOrigin', { origin: server.url, quotaSize: 1 });
+    extraTimeSwitch = page.getByRole('switch', { name: 'Extra time' });
+    await extraTimeSwitch.click();
+  });
 
-  await devTools.send('Storage.overrideQuotaForOrigin', { origin: server.url });
-  await pressButton(page, 'OK');
-  await expect(extraTimeSwitch).not.toBeChecked();
-  await extraTimeSwitch.click();
-  await expect(extraTimeSwitch).toBeChecked();
+  test('a message is shown', async ({ page }) => {
+    await expect(getVisibleText(page, 'This device is out of space')).toBeVisible();
+  });
+
+  test('it can be repeated once space is free', async ({ page, server }) => {
+    await getButton(page, 'OK').waitFor();
+    await devTools.send('Storage.overrideQuotaForOrigin', { origin: server.url });
+    await pressButton(page, 'OK');
+    await expect(extraTimeSwitch).not.toBeChecked();
+
+    await extraTimeSwitch.click();
+
+    await expect(extraTimeSwitch).toBeChecked();
+  });
 });
 
 test('a page served without HTTPS shows a message', async ({ page, server }) => {
