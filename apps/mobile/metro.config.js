@@ -7,6 +7,9 @@ config.transformer.babelTransformerPath = require.resolve('@lingui/metro-transfo
 config.resolver.sourceExts.push('po');
 config.resolver.assetExts.push('wasm', 'woff2');
 
+// The default is a single worker on two cores.
+config.maxWorkers = Math.max(config.maxWorkers, 2);
+
 // Evaluates each module at its first use, so that start-up runs only the code of the first screen.
 config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
