@@ -62,9 +62,11 @@ test('a failed download of the deferred chunk does not sign the learner out', as
   server,
 }) => {
   await signInLearner(page, await createLearner(server));
-  await page.route(DEFERRED_CHUNK_PATTERN, (route) => route.abort(), { times: 1 });
+  await page.route(DEFERRED_CHUNK_PATTERN, (route) => route.abort());
   await page.reload();
+  await expect(getVisibleText(page, "The game didn't finish loading")).toBeVisible();
 
+  await page.unroute(DEFERRED_CHUNK_PATTERN);
   await pressButton(page, 'Try again');
 
   await waitForHome(page);
