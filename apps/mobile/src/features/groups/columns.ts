@@ -21,7 +21,7 @@ export interface NumberColumn extends MemberColumn {
   shortLabel?: string;
   /** Set when the value is the percent complete of this Quest. */
   questId?: number;
-  /** The relative width. Defaults to 1. */
+  /** The relative width in a narrow table. Defaults to 1. */
   flex?: number;
 }
 

@@ -8,7 +8,7 @@ import { SegmentedControl } from '@/ui/segmented-control';
 import { Text } from '@/ui/text';
 import { RADIUS, SPACING } from '@/ui/tokens';
 import type { ScoreKind } from '../columns';
-import { useScoreLevelStyles } from './table-styles';
+import { useTableColorStyles } from './table-styles';
 
 interface HeatMapControlsProps {
   scoreKind: ScoreKind;
@@ -17,7 +17,7 @@ interface HeatMapControlsProps {
 
 export function HeatMapControls({ scoreKind, onChange }: HeatMapControlsProps): ReactNode {
   const { t } = useLingui();
-  const levelStyles = useScoreLevelStyles();
+  const colorStyles = useTableColorStyles();
   const legendItems: { level: ScoreLevel; label: string }[] = [
     { level: 'low', label: t`Under ${PASSING_SCORE}: needs help` },
     { level: 'medium', label: t`${PASSING_SCORE}+: getting there` },
@@ -39,7 +39,7 @@ export function HeatMapControls({ scoreKind, onChange }: HeatMapControlsProps): 
       </View>
       <Row gap="xs" wrap style={styles.legend}>
         {legendItems.map(({ level, label }) => (
-          <Text key={level} variant="caption" style={[styles.legendItem, levelStyles[level]]}>
+          <Text key={level} variant="caption" style={[styles.legendItem, colorStyles[level]]}>
             {label}
           </Text>
         ))}

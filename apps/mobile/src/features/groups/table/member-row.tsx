@@ -2,15 +2,15 @@ import { useLingui } from '@lingui/react/macro';
 import type { GroupMember } from '@money-quests/rules/groups';
 import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
-import { Tag } from '@/ui/tag';
-import { Text } from '@/ui/text';
+import { StyleSheet, View } from 'react-native';
+import { RADIUS, SPACING, TEXT_VARIANTS } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
-import { formatCellLabel, formatLastActive } from '../format';
+import { formatLastActive } from '../format';
 import { getMemberHref } from '../routes';
 import { NumberCells } from './number-cells';
 import type { TableModel } from './table-model';
-import { useTableStyles } from './table-styles';
+import { TABLE_STYLES, useTableColorStyles } from './table-styles';
+import { TextCell } from './text-cell';
 
 interface MemberRowProps {
   groupId: string;
@@ -25,36 +25,43 @@ export const MemberRow = memo(function MemberRow({
   table,
 }: MemberRowProps): ReactNode {
   const { t } = useLingui();
-  const styles = useTableStyles();
+  const colorStyles = useTableColorStyles();
+  const tableStyles = TABLE_STYLES[table.layout];
   const isWide = table.layout === 'wide';
-  const lastActive = formatLastActive(member);
   const dateCell = table.lastActiveColumn && (
-    <Text
-      aria-label={formatCellLabel(table.lastActiveColumn.label, lastActive)}
-      variant="small"
-      tone="textMuted"
-      align="center"
-      style={isWide ? styles.wideDateCell : { marginLeft: 'auto' }}
-    >
-      {lastActive}
-    </Text>
+    <TextCell
+      text={formatLastActive(member)}
+      columnLabel={table.lastActiveColumn.label}
+      style={tableStyles.dateCell}
+      colorStyle={colorStyles.none}
+    />
   );
 
   return (
     <Touchable
       testID={`member-row-${member.nickname}`}
       onPress={() => router.navigate(getMemberHref(groupId, member.id))}
-      style={[styles.row, isWide && styles.wideRow, { outlineOffset: -2 }]}
+      style={[tableStyles.row, colorStyles.row]}
     >
-      <View style={[styles.nicknameCell, isWide && styles.wideNicknameCell]}>
-        <Text variant="smallStrong" tone="link">
-          {member.nickname}
-        </Text>
-        {member.stuckActivity && <Tag status="warning" label={t`Stuck`} />}
+      <View style={tableStyles.nicknameCell}>
+        <TextCell text={member.nickname} style={styles.nickname} colorStyle={colorStyles.link} />
+        {member.stuckActivity && (
+          <TextCell text={t`Stuck`} style={styles.tag} colorStyle={colorStyles.medium} />
+        )}
         {!isWide && dateCell}
       </View>
       <NumberCells table={table} getValue={(column) => column.getValue(member)} />
       {isWide && dateCell}
     </Touchable>
   );
+});
+
+const styles = StyleSheet.create({
+  nickname: TEXT_VARIANTS.smallStrong,
+  tag: {
+    ...TEXT_VARIANTS.caption,
+    paddingVertical: 1.5,
+    paddingHorizontal: SPACING.sm,
+    borderRadius: RADIUS.small,
+  },
 });

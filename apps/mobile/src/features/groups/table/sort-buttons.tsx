@@ -1,53 +1,76 @@
 import { useLingui } from '@lingui/react/macro';
-import type { ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import type { SortDirection } from '@money-quests/rules/groups';
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, type ViewStyle } from 'react-native';
 import { Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
 import { PAINT, SPACING } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
 import type { MemberColumn } from '../columns';
+import { getNextSortOrder, useMemberSort, type SortOrder } from './member-sort';
 import { SORT_DIRECTIONS } from './sort-directions';
 import type { TableModel } from './table-model';
-import { useTableStyles } from './table-styles';
-import type { MemberSort } from './use-member-sort';
+import { TABLE_STYLES } from './table-styles';
+
+interface SortButtonProps {
+  column: MemberColumn;
+  /** Null while the table is sorted by another column. */
+  sortDirection: SortDirection | null;
+  onSort: (sortOrder: SortOrder) => void;
+  style: ViewStyle;
+}
+
+const SortButton = memo(function SortButton({
+  column: { id, label },
+  sortDirection,
+  onSort,
+  style,
+}: SortButtonProps): ReactNode {
+  const { t } = useLingui();
+  const direction = sortDirection && t(SORT_DIRECTIONS[sortDirection].label);
+  return (
+    <Touchable
+      aria-label={direction ? t`Sorted by ${label}, ${direction}` : t`Sort by ${label}`}
+      onPress={() => onSort(getNextSortOrder(id, sortDirection))}
+      style={[styles.button, style]}
+    >
+      <Text variant="caption" align="center" color={sortDirection ? PAINT.gold : undefined}>
+        {label}
+      </Text>
+      {sortDirection && (
+        <Icon icon={SORT_DIRECTIONS[sortDirection].icon} size={14} color={PAINT.gold} />
+      )}
+    </Touchable>
+  );
+});
 
 /** The column labels of the wide layout. */
-export function SortButtons({ table, sort }: { table: TableModel; sort: MemberSort }): ReactNode {
-  const { t } = useLingui();
-  const tableStyles = useTableStyles();
-  const { icon, label: directionMessage } = SORT_DIRECTIONS[sort.direction];
-  const direction = t(directionMessage);
+export function SortButtons({ table }: { table: TableModel }): ReactNode {
+  const { columns, sortColumn, direction, setSortOrder } = useMemberSort();
 
-  function renderButton(column: MemberColumn, style: StyleProp<ViewStyle>): ReactNode {
-    const { id, label } = column;
-    const isSorted = id === sort.column.id;
-    return (
-      <Touchable
-        key={id}
-        aria-label={isSorted ? t`Sorted by ${label}, ${direction}` : t`Sort by ${label}`}
-        onPress={() => sort.selectColumn(column)}
-        style={[styles.button, style]}
-      >
-        <Text variant="caption" align="center" color={isSorted ? PAINT.gold : undefined}>
-          {label}
-        </Text>
-        {isSorted && <Icon icon={icon} size={14} color={PAINT.gold} />}
-      </Touchable>
-    );
+  function getColumnStyle(column: MemberColumn): ViewStyle {
+    if (column === table.nicknameColumn) return styles.nickname;
+    return column === table.lastActiveColumn ? styles.date : styles.number;
   }
 
-  return (
-    <>
-      {renderButton(table.nicknameColumn, [tableStyles.wideNicknameCell, styles.nicknameButton])}
-      <View style={[tableStyles.numberCells, tableStyles.wideNumberCells]}>
-        {table.numberColumns.map((column) => renderButton(column, { flex: column.flex ?? 1 }))}
-      </View>
-      {table.lastActiveColumn && renderButton(table.lastActiveColumn, tableStyles.wideDateCell)}
-    </>
-  );
+  return columns.map((column) => (
+    <SortButton
+      key={column.id}
+      column={column}
+      sortDirection={column === sortColumn ? direction : null}
+      onSort={setSortOrder}
+      style={getColumnStyle(column)}
+    />
+  ));
 }
 
 const styles = StyleSheet.create({
   button: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
-  nicknameButton: { justifyContent: 'flex-start', paddingHorizontal: SPACING.xs },
+  nickname: {
+    width: TABLE_STYLES.wide.nicknameCell.width,
+    justifyContent: 'flex-start',
+    paddingHorizontal: SPACING.xs,
+  },
+  number: { flex: 1, flexWrap: 'wrap', alignContent: 'center' },
+  date: { width: TABLE_STYLES.wide.dateCell.width },
 });

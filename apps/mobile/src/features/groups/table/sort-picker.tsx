@@ -6,19 +6,20 @@ import { Chip } from '@/ui/chip';
 import { Dialog } from '@/ui/dialog';
 import { Row } from '@/ui/layout';
 import type { MemberColumn } from '../columns';
+import { getNextSortOrder, useMemberSort } from './member-sort';
 import { SORT_DIRECTIONS } from './sort-directions';
-import type { MemberSort } from './use-member-sort';
 
 /** Replaces SortButtons where a column is narrower than the minimum touch target. */
-export function SortPicker({ sort }: { sort: MemberSort }): ReactNode {
+export function SortPicker(): ReactNode {
   const { t } = useLingui();
+  const sort = useMemberSort();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const { icon, label: directionMessage } = SORT_DIRECTIONS[sort.direction];
   const direction = t(directionMessage);
-  const { label } = sort.column;
+  const { id: sortColumnId, label } = sort.sortColumn;
 
   function selectColumn(column: MemberColumn): void {
-    if (column.id !== sort.column.id) sort.selectColumn(column);
+    if (column.id !== sortColumnId) sort.setSortOrder(getNextSortOrder(column.id, null));
     setIsDialogOpen(false);
   }
 
@@ -34,7 +35,7 @@ export function SortPicker({ sort }: { sort: MemberSort }): ReactNode {
         variant="secondary"
         icon={icon}
         label={t`Reverse the order. Now ${direction}`}
-        onPress={() => sort.selectColumn(sort.column)}
+        onPress={() => sort.setSortOrder(getNextSortOrder(sortColumnId, sort.direction))}
       />
       {isDialogOpen && (
         <Dialog title={t`Sort by`} onClose={() => setIsDialogOpen(false)}>
@@ -44,7 +45,7 @@ export function SortPicker({ sort }: { sort: MemberSort }): ReactNode {
                 key={column.id}
                 icon={ArrowUpDown}
                 label={column.label}
-                isSelected={column.id === sort.column.id}
+                isSelected={column.id === sortColumnId}
                 onPress={() => selectColumn(column)}
               />
             ))}

@@ -10,62 +10,44 @@ import { CompactColumnLabels } from './compact-column-labels';
 import { NumberCells } from './number-cells';
 import { SortButtons } from './sort-buttons';
 import type { TableModel } from './table-model';
-import { useTableStyles } from './table-styles';
-import type { MemberSort } from './use-member-sort';
+import { TABLE_STYLES } from './table-styles';
 
-interface AverageRowProps {
+interface TableHeaderProps {
   table: TableModel;
   members: GroupMember[];
 }
 
-const AverageRow = memo(function AverageRow({ table, members }: AverageRowProps): ReactNode {
-  const { t } = useLingui();
-  const styles = useStyles();
-  const tableStyles = useTableStyles();
-  const isWide = table.layout === 'wide';
-  return (
-    <View
-      testID="average-row"
-      style={[tableStyles.row, isWide && tableStyles.wideRow, styles.averageRow]}
-    >
-      <View style={[tableStyles.nicknameCell, isWide && tableStyles.wideNicknameCell]}>
-        <Text variant="smallStrong">{t`Group average`}</Text>
-      </View>
-      <NumberCells
-        table={table}
-        getValue={(column) => calculateGroupAverage(members, column.getValue)}
-      />
-      {isWide && table.lastActiveColumn && <View style={tableStyles.wideDateCell} />}
-    </View>
-  );
-});
-
 /** Renders nothing in the stacked layout, where each value has its own label. */
-export function TableHeader({
+export const TableHeader = memo(function TableHeader({
   table,
   members,
-  sort,
-}: AverageRowProps & { sort: MemberSort }): ReactNode {
+}: TableHeaderProps): ReactNode {
+  const { t } = useLingui();
   const styles = useStyles();
-  const tableStyles = useTableStyles();
   if (table.layout === 'stacked') return null;
 
+  const tableStyles = TABLE_STYLES[table.layout];
   const isWide = table.layout === 'wide';
   return (
-    <View>
-      <View style={[tableStyles.row, isWide && tableStyles.wideRow, styles.labelRow]}>
+    <>
+      <View style={[tableStyles.row, styles.labelRow]}>
         <EnamelForeground>
-          {isWide ? (
-            <SortButtons table={table} sort={sort} />
-          ) : (
-            <CompactColumnLabels table={table} />
-          )}
+          {isWide ? <SortButtons table={table} /> : <CompactColumnLabels table={table} />}
         </EnamelForeground>
       </View>
-      <AverageRow table={table} members={members} />
-    </View>
+      <View testID="average-row" style={[tableStyles.row, styles.averageRow]}>
+        <View style={tableStyles.nicknameCell}>
+          <Text variant="smallStrong">{t`Group average`}</Text>
+        </View>
+        <NumberCells
+          table={table}
+          getValue={(column) => calculateGroupAverage(members, column.getValue)}
+        />
+        {isWide && table.lastActiveColumn && <View style={styles.emptyDateCell} />}
+      </View>
+    </>
   );
-}
+});
 
 const useStyles = createThemedStyles((colors) => ({
   // The top padding keeps the labels clear of the awning while the header is pinned.
@@ -74,5 +56,7 @@ const useStyles = createThemedStyles((colors) => ({
     minHeight: MIN_TARGET_SIZE,
     borderBottomWidth: BORDER_WIDTH,
     borderColor: colors.border,
+    backgroundColor: colors.surface,
   },
+  emptyDateCell: { width: TABLE_STYLES.wide.dateCell.width },
 }));
