@@ -1,10 +1,7 @@
-import { useMutation } from '@tanstack/react-query';
 import Printer from 'lucide-react-native/icons/printer';
 import type { ReactNode } from 'react';
-import { ErrorText } from '@/forms/error-text';
 import { printHtml } from '@/platform/print';
-import { Button } from '@/ui/button';
-import { Column } from '@/ui/layout';
+import { AsyncButton } from './async-button';
 
 interface PrintButtonProps {
   label: string;
@@ -12,18 +9,17 @@ interface PrintButtonProps {
   createHtml: () => string;
 }
 
-export function PrintButton({ label, variant, createHtml }: PrintButtonProps): ReactNode {
-  const { mutate, isPending, error } = useMutation({ mutationFn: () => printHtml(createHtml()) });
+export function PrintButton({
+  label,
+  variant = 'primary',
+  createHtml,
+}: PrintButtonProps): ReactNode {
   return (
-    <Column gap="xs">
-      <Button
-        variant={variant}
-        icon={Printer}
-        label={label}
-        isLoading={isPending}
-        onPress={() => mutate()}
-      />
-      <ErrorText error={error} />
-    </Column>
+    <AsyncButton
+      variant={variant}
+      icon={Printer}
+      label={label}
+      onPress={() => printHtml(createHtml())}
+    />
   );
 }

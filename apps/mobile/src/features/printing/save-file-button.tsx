@@ -1,11 +1,8 @@
-import { useMutation } from '@tanstack/react-query';
 import FileDown from 'lucide-react-native/icons/file-down';
 import type { ReactNode } from 'react';
-import { ErrorText } from '@/forms/error-text';
 import type { TextFile } from '@/platform/file-types';
 import { saveTextFile } from '@/platform/files';
-import { Button } from '@/ui/button';
-import { Column } from '@/ui/layout';
+import { AsyncButton } from './async-button';
 
 interface SaveFileButtonProps {
   label: string;
@@ -13,19 +10,5 @@ interface SaveFileButtonProps {
 }
 
 export function SaveFileButton({ label, createFile }: SaveFileButtonProps): ReactNode {
-  const { mutate, isPending, error } = useMutation({
-    mutationFn: () => saveTextFile(createFile()),
-  });
-  return (
-    <Column gap="xs">
-      <Button
-        variant="secondary"
-        icon={FileDown}
-        label={label}
-        isLoading={isPending}
-        onPress={() => mutate()}
-      />
-      <ErrorText error={error} />
-    </Column>
-  );
+  return <AsyncButton icon={FileDown} label={label} onPress={() => saveTextFile(createFile())} />;
 }
