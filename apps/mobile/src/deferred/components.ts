@@ -26,7 +26,7 @@ export { LeaderHomeScreen } from '@/features/groups/home/leader-home-screen';
 export { InvitationScreen } from '@/features/groups/join/invitation-screen';
 export { JoinScreen } from '@/features/groups/join/join-screen';
 export { MemberScreen } from '@/features/groups/member/member-screen';
-export { ProjectorScreen } from '@/features/groups/projector/projector-screen';
+export { ProjectorScreen } from '@/features/groups/invitation/projector-screen';
 export { LeaderboardScreen } from '@/features/leaderboard/leaderboard-screen';
 export { CertificateScreen } from '@/features/printing/certificate-screen';
 export { HomeScreen } from '@/features/quests/home/home-screen';

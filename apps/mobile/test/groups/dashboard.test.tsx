@@ -3,7 +3,7 @@ import { createRange } from '@money-quests/rules/collections';
 import { MAX_GROUP_MEMBERS } from '@money-quests/rules/groups';
 import { createCheckUpReview } from '@money-quests/server/test/simulated-group';
 import { screen, within } from '@testing-library/react-native';
-import { openTab, pressButton, pressControl } from '../support';
+import { openTab, pressButton, pressControl, setOnline } from '../support';
 import { FIRST_GAME } from '../drivers/course-lookup';
 import { createGroupFixture, findMemberRow, listRowNicknames, openMemberDetail } from './fixtures';
 
@@ -68,6 +68,18 @@ describe('reports', () => {
     await openMemberDetail('Maple_Fox');
     const expectedLabel = 'Tracking spending. Best: 100. First try: 30';
     expect(await screen.findByLabelText(expectedLabel)).toBeOnTheScreen();
+  });
+
+  test("offline, Member detail shows the figures in the dashboard's cached copy", async () => {
+    const { addMember, renderDashboard } = await createGroupFixture();
+    await addMember('Maple_Fox', [30, 40]);
+    const { device } = await renderDashboard();
+    await findMemberRow('Maple_Fox');
+    await setOnline(device, false);
+
+    await openMemberDetail('Maple_Fox');
+
+    expect(await screen.findByText(/^Stuck on Help Wanted/)).toBeOnTheScreen();
   });
 
   test('the heat map switches from best scores to first tries', async () => {

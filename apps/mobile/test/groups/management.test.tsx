@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import * as Clipboard from 'expo-clipboard';
 import { fillField, pressButton, renderApp, renderAsLearner, setOnline } from '../support';
 import { createGroupFixture, JOIN_CODE, openMemberDetail } from './fixtures';
 
@@ -111,4 +112,33 @@ test('the projector view has a QR code for the invitation link', async () => {
   await pressButton('Projector view');
   const expectedLabel = `QR code for ${process.env.EXPO_PUBLIC_SERVER_URL}/join/${JOIN_CODE}`;
   expect(await screen.findByLabelText(expectedLabel)).toBeOnTheScreen();
+});
+
+describe('Copy link', () => {
+  async function copyLink({ isWritten }: { isWritten: boolean }) {
+    const setString = jest.spyOn(Clipboard, 'setStringAsync').mockResolvedValue(isWritten);
+    const { renderDashboard } = await createGroupFixture();
+    await renderDashboard();
+    await pressButton('Copy link');
+    return setString;
+  }
+
+  test('writes the invitation link to the clipboard', async () => {
+    const setString = await copyLink({ isWritten: true });
+    await screen.findByText('Copied');
+    expect(setString).toHaveBeenCalledWith(
+      `${process.env.EXPO_PUBLIC_SERVER_URL}/join/${JOIN_CODE}`,
+    );
+  });
+
+  test('shows an error when the clipboard refuses the link', async () => {
+    await copyLink({ isWritten: false });
+    expect(await screen.findByText(/went wrong/)).toBeOnTheScreen();
+  });
+});
+
+test('Group settings names the group that its actions apply to', async () => {
+  const { leader, dashboardUrl, renderAs } = await createGroupFixture('Lunch club');
+  await renderAs(leader, `${dashboardUrl}/settings`);
+  expect(await screen.findByText('Lunch club')).toBeOnTheScreen();
 });

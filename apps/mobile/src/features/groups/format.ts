@@ -1,6 +1,6 @@
 import { plural, t } from '@lingui/core/macro';
 import { COURSE } from '@money-quests/course';
-import { findActivity } from '@money-quests/rules/content';
+import { findActivity, type Quest } from '@money-quests/rules/content';
 import type { ActivityReport, GroupMember, StuckActivity } from '@money-quests/rules/groups';
 import { getLocalDate } from '@/services';
 import { formatDate } from '@/ui/format';
@@ -31,6 +31,10 @@ export function getLastActiveDate(member: GroupMember): string {
 
 export function formatLastActive(member: GroupMember): string {
   return formatDate(getLastActiveDate(member), 'short');
+}
+
+export function formatQuestTitle({ id: questId, title }: Quest): string {
+  return t`Quest ${questId}: ${title}`;
 }
 
 export function getActivityTitle(activityId: string): string {

@@ -1,3 +1,5 @@
+import { getWebAppOrigin } from '@/platform/web-app-origin';
+
 export function getGroupHref(groupId: string): string {
   return `/groups/${groupId}`;
 }
@@ -18,6 +20,7 @@ export function getGuideHref(questId: number): string {
   return `/guides/${questId}`;
 }
 
-export function getInvitationHref(joinCode: string): string {
-  return `/join/${joinCode}`;
+/** Absolute, because other devices open it. */
+export function getInvitationUrl(joinCode: string): string {
+  return `${getWebAppOrigin()}/join/${joinCode}`;
 }

@@ -46,7 +46,7 @@ function StageComparison({ label, before, after }: CheckUpRow): ReactNode {
       style={styles.comparison}
     >
       <Text variant="bodyStrong">{label}</Text>
-      <StageBar text={t`Before ${before}%`} percent={before} color={PAINT.stone} />
+      <StageBar text={t`Before ${before}%`} percent={before} color={PAINT.wood} />
       <StageBar text={t`After ${after}%`} percent={after} color={PAINT.sea} />
     </Column>
   );

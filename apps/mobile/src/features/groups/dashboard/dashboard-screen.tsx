@@ -43,7 +43,7 @@ export function DashboardScreen(): ReactNode {
     <Screen
       title={dashboard?.group.name ?? t`Group`}
       backHref="/groups"
-      width={hasMembers ? 'wide' : 'narrow'}
+      width="wide"
       isScrollable={!hasMembers}
       refresh={refresh}
       headerActions={

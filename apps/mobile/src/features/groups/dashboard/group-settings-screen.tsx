@@ -9,8 +9,11 @@ import { deleteCachedResponse } from '@/storage/cached-responses';
 import { Panel } from '@/ui/panel';
 import { Screen } from '@/ui/screen';
 import { goBack } from '@/ui/screen-header';
+import { Sign } from '@/ui/sign';
+import { Text } from '@/ui/text';
 import { ConfirmedActionRow } from '../confirmed-action-row';
-import { getDashboardCacheKey } from '../queries';
+import { GroupStatistics } from '../group-statistics';
+import { getDashboardCacheKey, useGroupListQuery } from '../queries';
 import { getGroupHref } from '../routes';
 
 export function GroupSettingsScreen(): ReactNode {
@@ -18,6 +21,7 @@ export function GroupSettingsScreen(): ReactNode {
   const { groupId } = useLocalSearchParams<{ groupId: string }>();
   const { sharedStore, database } = useServices();
   const { accountId } = useSession();
+  const group = useGroupListQuery().data?.groups.find(({ id }) => id === groupId);
 
   async function regenerateCode(): Promise<void> {
     await sharedStore.regenerateJoinCode({ params: { groupId } });
@@ -32,6 +36,14 @@ export function GroupSettingsScreen(): ReactNode {
 
   return (
     <Screen title={t`Group settings`} backHref={getGroupHref(groupId)}>
+      {group && (
+        <Sign gap="sm">
+          <Text variant="heading" headingLevel={2}>
+            {group.name}
+          </Text>
+          <GroupStatistics {...group} />
+        </Sign>
+      )}
       <Panel gap="md">
         <ConfirmedActionRow
           icon={KeyRound}

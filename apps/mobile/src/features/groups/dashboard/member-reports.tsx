@@ -55,7 +55,7 @@ export function MemberReports({
       />
       {tab === 'members' && (
         <Text variant="small" tone="textMuted">
-          {t`Quiz scores are averages. A best score can be memorised, so check the first try too. A dash means not tried yet.`}
+          {t`Open a member for details. Quiz scores are averages. A best score can be memorised, so check the first try too. A dash means not tried yet.`}
         </Text>
       )}
       {tab === 'concepts' && <HeatMapControls scoreKind={scoreKind} onChange={setScoreKind} />}

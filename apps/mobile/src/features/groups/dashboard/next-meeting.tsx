@@ -1,45 +1,20 @@
 import { useLingui } from '@lingui/react/macro';
 import type { GroupDashboard } from '@money-quests/api';
 import { COURSE } from '@money-quests/course';
-import {
-  findMostCommonQuest,
-  planNextMeeting,
-  type CommonMisconception,
-  type GroupMember,
-} from '@money-quests/rules/groups';
+import { findMostCommonQuest, planNextMeeting, type GroupMember } from '@money-quests/rules/groups';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
-import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import { useState, type ReactNode } from 'react';
 import { useServices } from '@/services';
 import { Button } from '@/ui/button';
 import { Column, Row, SplitLayout } from '@/ui/layout';
-import { Panel } from '@/ui/panel';
 import { Text } from '@/ui/text';
 import { formatLastActive, formatStuckActivity } from '../format';
 import { GuideCard } from '../guides/guide-card';
 import { MemberListPanel } from './member-list-panel';
-import { MisconceptionItem } from './misconception-item';
-import { PanelHeading } from './panel-heading';
-
-function MisconceptionPanel({ items }: { items: CommonMisconception[] }): ReactNode {
-  const { t } = useLingui();
-  return (
-    <Panel style={{ flexGrow: 1 }}>
-      <PanelHeading icon={Lightbulb} title={t`Money myths to talk about`} />
-      {items.length === 0 && (
-        <Text variant="small" tone="textMuted">
-          {t`None right now. Wrong ideas show here until learners clear them in Practice.`}
-        </Text>
-      )}
-      {items.map((item) => (
-        <MisconceptionItem key={item.misconception.id} {...item} />
-      ))}
-    </Panel>
-  );
-}
+import { MisconceptionPanel } from './misconception-panel';
 
 function MeetingAgenda({ group, members }: GroupDashboard): ReactNode {
   const { t } = useLingui();

@@ -1,4 +1,3 @@
-import { useLingui } from '@lingui/react/macro';
 import type { Quest } from '@money-quests/rules/content';
 import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
@@ -10,6 +9,7 @@ import { Column, Row } from '@/ui/layout';
 import { OptionCard } from '@/ui/option-card';
 import { Text } from '@/ui/text';
 import { BORDER_WIDTH, PAINT, RADIUS } from '@/ui/tokens';
+import { formatQuestTitle } from '../format';
 import { getGuideHref } from '../routes';
 
 interface GuideCardProps {
@@ -17,19 +17,15 @@ interface GuideCardProps {
   description: string;
 }
 
-export function GuideCard({
-  quest: { id: questId, title },
-  description,
-}: GuideCardProps): ReactNode {
-  const { t } = useLingui();
+export function GuideCard({ quest, description }: GuideCardProps): ReactNode {
   return (
-    <OptionCard onPress={() => router.navigate(getGuideHref(questId))}>
+    <OptionCard onPress={() => router.navigate(getGuideHref(quest.id))}>
       <Row gap="md">
         <View style={styles.thumbnail}>
-          <QuestScene questId={questId} />
+          <QuestScene questId={quest.id} />
         </View>
         <Column gap="none" fill>
-          <Text variant="bodyStrong">{t`Quest ${questId}: ${title}`}</Text>
+          <Text variant="bodyStrong">{formatQuestTitle(quest)}</Text>
           <Text variant="small" tone="textMuted">
             {description}
           </Text>

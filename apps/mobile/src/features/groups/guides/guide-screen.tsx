@@ -14,22 +14,7 @@ import { Section } from '@/ui/section';
 import { Tag } from '@/ui/tag';
 import { Text } from '@/ui/text';
 import { EnamelContext, getQuestEnamelName } from '@/ui/theme';
-import { SPACING } from '@/ui/tokens';
-
-function NumberedList({ items }: { items: string[] }): ReactNode {
-  return (
-    <Column role="list" gap="sm">
-      {items.map((item, index) => (
-        <Row key={item} role="listitem" align="flex-start">
-          <Text variant="bodyStrong" tone="textMuted" style={{ minWidth: SPACING.lg }}>
-            {index + 1}
-          </Text>
-          <Text style={{ flex: 1 }}>{item}</Text>
-        </Row>
-      ))}
-    </Column>
-  );
-}
+import { NumberedList } from '../numbered-list';
 
 function MeetingPlan({ plan }: Pick<Quest['guide'], 'plan'>): ReactNode {
   const { t } = useLingui();

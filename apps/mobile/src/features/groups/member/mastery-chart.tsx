@@ -7,19 +7,22 @@ import { Chart, type ChartOption } from '@/platform/chart';
 import { useColors } from '@/ui/theme';
 import { BORDER_WIDTH } from '@/ui/tokens';
 
-const AXIS_LABEL_WIDTH = 130;
+const CONCEPT_LABEL_WIDTH = 130;
+const SCALE_HEIGHT = 22;
+/** Half the width of the label "100", which is centred on the right edge. */
+const SCALE_OVERHANG = 12;
 const BAR_WIDTH = 10;
 
 interface MasteryChartProps extends Pick<GroupMember, 'conceptMastery'> {
   rowHeight: number;
-  hasAxisLabels: boolean;
+  hasConceptLabels: boolean;
 }
 
 /** One pair of horizontal bars per concept: solid for the best score, outlined for the first try. */
 export function MasteryChart({
   conceptMastery,
   rowHeight,
-  hasAxisLabels,
+  hasConceptLabels,
 }: MasteryChartProps): ReactNode {
   const { t } = useLingui();
   const colors = useColors();
@@ -29,23 +32,24 @@ export function MasteryChart({
     const outline = { borderColor: colors.link, borderWidth: 1.5 };
     return {
       grid: {
-        left: hasAxisLabels ? AXIS_LABEL_WIDTH : BORDER_WIDTH,
-        right: BORDER_WIDTH,
-        top: 0,
+        left: hasConceptLabels ? CONCEPT_LABEL_WIDTH : BORDER_WIDTH,
+        right: SCALE_OVERHANG,
+        top: SCALE_HEIGHT,
         bottom: 0,
       },
       xAxis: {
         min: 0,
         max: 100,
-        interval: 20,
-        axisLabel: { show: false },
+        interval: 50,
+        position: 'top',
+        axisLabel: { color: colors.textMuted, showMinLabel: false },
         splitLine: { lineStyle: { color: colors.divider } },
       },
       yAxis: {
         type: 'category',
         inverse: true,
         data: CONCEPT_IDS.map((conceptId) => t(CONCEPT_NAMES[conceptId])),
-        axisLabel: { show: hasAxisLabels, color: colors.text },
+        axisLabel: { show: hasConceptLabels, color: colors.text },
         axisLine: { lineStyle: { color: colors.border, width: BORDER_WIDTH } },
       },
       series: [
@@ -64,13 +68,13 @@ export function MasteryChart({
         },
       ],
     };
-  }, [conceptMastery, hasAxisLabels, colors, t]);
+  }, [conceptMastery, hasConceptLabels, colors, t]);
 
   return (
     <Chart
       label={t`Bar chart of best and first-try scores by concept`}
       option={option}
-      height={rowHeight * CONCEPT_IDS.length}
+      height={SCALE_HEIGHT + rowHeight * CONCEPT_IDS.length}
     />
   );
 }

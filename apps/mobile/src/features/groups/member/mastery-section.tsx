@@ -57,7 +57,7 @@ export function MasterySection({ conceptMastery }: Pick<GroupMember, 'conceptMas
           <MasteryChart
             conceptMastery={conceptMastery}
             rowHeight={rowHeight}
-            hasAxisLabels={isStacked}
+            hasConceptLabels={isStacked}
           />
         </View>
       </View>

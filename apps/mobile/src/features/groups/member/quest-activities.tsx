@@ -13,7 +13,7 @@ import { Text } from '@/ui/text';
 import { createThemedStyles, getQuestEnamelName } from '@/ui/theme';
 import { SPACING } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
-import { formatNumber, formatPercent, formatScoresLabel } from '../format';
+import { formatNumber, formatPercent, formatQuestTitle, formatScoresLabel } from '../format';
 import { ScoreCells } from './score-cells';
 
 function ActivityRow({
@@ -63,7 +63,6 @@ interface QuestActivitiesProps {
 /** Starts collapsed if every activity of `quest` is locked. */
 export function QuestActivities({ quest, percent, reports }: QuestActivitiesProps): ReactNode {
   const { t } = useLingui();
-  const { id: questId, title } = quest;
   const rows = quest.activities.flatMap((activity) => {
     const report = reports.find(({ activityId }) => activityId === activity.id);
     return report ? { activity, report } : [];
@@ -72,9 +71,11 @@ export function QuestActivities({ quest, percent, reports }: QuestActivitiesProp
   return (
     <Column gap="xs">
       <Touchable aria-expanded={isExpanded} onPress={() => setIsExpanded(!isExpanded)}>
-        <Sign enamel={getQuestEnamelName(questId)} style={{ paddingVertical: SPACING.md }}>
+        <Sign enamel={getQuestEnamelName(quest.id)} style={{ paddingVertical: SPACING.md }}>
           <Row>
-            <Text variant="bodyStrong" style={{ flex: 1 }}>{t`Quest ${questId}: ${title}`}</Text>
+            <Text variant="bodyStrong" style={{ flex: 1 }}>
+              {formatQuestTitle(quest)}
+            </Text>
             <Text variant="heading">{formatPercent(percent)}</Text>
             <Icon icon={isExpanded ? ChevronUp : ChevronDown} />
           </Row>

@@ -2,6 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import type { SortDirection } from '@money-quests/rules/groups';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, type ViewStyle } from 'react-native';
+import { useFontScale } from '@/ui/font-scale';
 import { Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
 import { PAINT, SPACING } from '@/ui/tokens';
@@ -11,6 +12,9 @@ import { getNextSortOrder, useMemberSort, type SortOrder } from './member-sort';
 import { SORT_DIRECTIONS } from './sort-directions';
 import type { TableModel } from './table-model';
 import { TABLE_STYLES } from './table-styles';
+
+/** Wraps a long label before it touches the next column's. */
+const MAX_LABEL_WIDTH = 82;
 
 interface SortButtonProps {
   column: MemberColumn;
@@ -27,6 +31,7 @@ const SortButton = memo(function SortButton({
   style,
 }: SortButtonProps): ReactNode {
   const { t } = useLingui();
+  const fontScale = useFontScale();
   const direction = sortDirection && t(SORT_DIRECTIONS[sortDirection].label);
   return (
     <Touchable
@@ -34,7 +39,12 @@ const SortButton = memo(function SortButton({
       onPress={() => onSort(getNextSortOrder(id, sortDirection))}
       style={[styles.button, style]}
     >
-      <Text variant="caption" align="center" color={sortDirection ? PAINT.gold : undefined}>
+      <Text
+        variant="caption"
+        align="center"
+        color={sortDirection ? PAINT.gold : undefined}
+        style={{ maxWidth: MAX_LABEL_WIDTH * fontScale }}
+      >
         {label}
       </Text>
       {sortDirection && (

@@ -1,5 +1,6 @@
 import { t } from '@lingui/core/macro';
 import type { Quest } from '@money-quests/rules/content';
+import { formatQuestTitle } from '@/features/groups/format';
 import { getQuestEnamelName } from '@/ui/theme';
 import { html, type Markup } from '../html';
 import { createDocumentHtml } from './document';
@@ -33,9 +34,10 @@ function renderPlanRow({ minutes, title, text }: Quest['guide']['plan'][number])
   </tr>`;
 }
 
-export function createGuideHtml({ id: questId, title, theme, guide, activities }: Quest): string {
+export function createGuideHtml(quest: Quest): string {
+  const { theme, guide, activities } = quest;
   const { title: activityTitle, materials, steps } = guide.offlineActivity;
-  const heading = t`Quest ${questId}: ${title}`;
+  const heading = formatQuestTitle(quest);
   const body = html`
     <header class="sign">
       <strong>${t`Money Quests guide for leaders`}</strong>
@@ -64,7 +66,7 @@ export function createGuideHtml({ id: questId, title, theme, guide, activities }
   `;
   return createDocumentHtml({
     title: heading,
-    enamel: getQuestEnamelName(questId),
+    enamel: getQuestEnamelName(quest.id),
     styles: STYLES,
     body,
   });

@@ -4,7 +4,6 @@ import { JOIN_CODE_LENGTH } from '@money-quests/rules/groups';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { getWebAppOrigin } from '@/platform/web-app-origin';
 import { OfflineBanner } from '@/sync';
 import { Column } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
@@ -15,11 +14,11 @@ import { CONTENT_WIDTHS, PAINT, SPACING } from '@/ui/tokens';
 import { formatMemberCount } from '../format';
 import { useDashboardQuery } from '../queries';
 import { QueryPlaceholder } from '../query-placeholder';
-import { getGroupHref, getInvitationHref } from '../routes';
+import { getGroupHref, getInvitationUrl } from '../routes';
 import { QrCode } from './qr-code';
 
-/** The width of the slab font's widest letters, as a multiple of the font size. */
-const MAX_LETTER_WIDTH = 1.25;
+/** The width of the slab font's widest letters with their spacing, as a multiple of the font size. */
+const MAX_LETTER_WIDTH = 1.32;
 /** The padding of Screen and Sign, on both sides. */
 const HORIZONTAL_PADDING = 5 * SPACING.lg;
 
@@ -28,9 +27,9 @@ function JoinCodeSign({ group: { joinCode }, members }: GroupDashboard): ReactNo
   const { width, height } = useWindowDimensions();
   const isWide = useIsWideLayout();
   const contentWidth = Math.min(width, CONTENT_WIDTHS.wide) - HORIZONTAL_PADDING;
-  const qrSize = Math.min(contentWidth, height * (isWide ? 0.5 : 0.42));
+  const qrSize = Math.min(contentWidth, height * (isWide ? 0.5 : 0.4));
   const fontSize = Math.min(contentWidth / (JOIN_CODE_LENGTH * MAX_LETTER_WIDTH), height * 0.22);
-  const invitationUrl = getWebAppOrigin() + getInvitationHref(joinCode);
+  const invitationUrl = getInvitationUrl(joinCode);
   const titleVariant = isWide ? 'display' : 'heading';
 
   return (
@@ -43,7 +42,7 @@ function JoinCodeSign({ group: { joinCode }, members }: GroupDashboard): ReactNo
         headingLevel={2}
         align="center"
         color={PAINT.gold}
-        style={{ fontSize, lineHeight: fontSize * 1.25 }}
+        style={{ fontSize, lineHeight: fontSize * 1.25, letterSpacing: fontSize * 0.07 }}
       >
         {joinCode}
       </Text>
@@ -51,10 +50,13 @@ function JoinCodeSign({ group: { joinCode }, members }: GroupDashboard): ReactNo
         <QrCode label={t`QR code for ${invitationUrl}`} text={invitationUrl} size={qrSize} />
         <Column gap={isWide ? 'xl' : 'sm'} style={styles.instructions}>
           <Text variant={isWide ? 'display' : 'body'} align="center">
-            {t`Scan to join, or type the code in your Profile.`}
+            {t`Scan to join, or go to`}
           </Text>
-          <Text selectable variant="smallStrong" align="center" style={isWide && styles.wideUrl}>
+          <Text selectable variant="smallStrong" align="center" style={isWide && styles.wideText}>
             {invitationUrl}
+          </Text>
+          <Text variant="small" align="center" style={isWide && styles.wideText}>
+            {t`Already playing? Type the code in Profile.`}
           </Text>
           <Text role="status" variant={titleVariant} align="center">
             {formatMemberCount(members.length)}
@@ -83,5 +85,5 @@ const styles = StyleSheet.create({
   sign: { flexGrow: 1 },
   wideDetails: { flexDirection: 'row', gap: SPACING.xxl },
   instructions: { flexShrink: 1, width: '100%', maxWidth: 620 },
-  wideUrl: { fontSize: 28, lineHeight: 36 },
+  wideText: { fontSize: 28, lineHeight: 36 },
 });
