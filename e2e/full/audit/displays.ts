@@ -33,9 +33,11 @@ export async function applyDisplay(
   devTools: CDPSession,
   { viewport, colorScheme = 'light', fontScale = 1 }: Display,
 ): Promise<void> {
+  // Chromium drops the change event of a media query that a resize handler reads in the same frame.
+  await page.emulateMedia({ colorScheme });
+  await page.evaluate(() => new Promise(requestAnimationFrame));
   await Promise.all([
     page.setViewportSize(viewport),
-    page.emulateMedia({ colorScheme }),
     devTools.send('Page.setFontSizes', { fontSizes: { standard: DEFAULT_FONT_SIZE * fontScale } }),
   ]);
   await page.evaluate(waitForStableDocument);
