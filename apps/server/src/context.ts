@@ -5,6 +5,7 @@ import { connectDatabase, type DatabaseClients } from './db/database.ts';
 import { createDashboardCache, type DashboardCache } from './groups/dashboard.ts';
 import { deriveKeys, type Keys } from './keys.ts';
 import { createLeaderboardCache, type LeaderboardCache } from './leaderboard/global-leaderboard.ts';
+import { createProgressQueries, type ProgressQueries } from './progress/progress-queries.ts';
 import type { Services } from './services.ts';
 import { createTokenService, type TokenService } from './sessions/token-service.ts';
 import type { Settings } from './settings.ts';
@@ -16,6 +17,7 @@ export interface Context extends Services, DatabaseClients {
   courseHash: string;
   keys: Keys;
   tokenService: TokenService;
+  progressQueries: ProgressQueries;
   dashboardCache: DashboardCache;
   leaderboardCache: LeaderboardCache;
   backgroundTasks: BackgroundTasks;
@@ -25,15 +27,21 @@ export function hashCourse(course: Course): string {
   return hash('sha256', JSON.stringify(course), 'base64url');
 }
 
-export function createContext(settings: Settings, services: Services): Context {
+export function createContext(
+  settings: Settings,
+  services: Services,
+  clients = connectDatabase(settings, services.logger),
+): Context {
   const keys = deriveKeys(settings.APP_SECRET);
+  const courseHash = hashCourse(services.course);
   return {
     ...services,
-    ...connectDatabase(settings, services.logger),
+    ...clients,
     settings,
-    courseHash: hashCourse(services.course),
+    courseHash,
     keys,
     tokenService: createTokenService(keys, services.clock),
+    progressQueries: createProgressQueries(clients.pool, courseHash),
     dashboardCache: createDashboardCache(),
     leaderboardCache: createLeaderboardCache(),
     backgroundTasks: createBackgroundTasks(services.logger),

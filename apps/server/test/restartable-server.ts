@@ -38,7 +38,7 @@ async function createInstance(
 ) {
   const mailer = { sendMail: () => Promise.reject(new Error('unexpected mail')) };
   const services = { clock, course, codeGenerator: randomCodeGenerator, logger, mailer };
-  const context = { ...createContext(settings, services), ...clients };
+  const context = createContext(settings, services, clients);
   const app = await buildApp(context);
   // A sign-in without the PIN check, whose hash costs more than hundreds of other requests.
   app.post<{ Params: { userId: string } }>('/test/sessions/:userId', (request, reply) =>

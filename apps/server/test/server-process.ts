@@ -6,7 +6,6 @@ import rootManifest from '../../../package.json' with { type: 'json' };
 import { TEST_ENVIRONMENT } from './services.ts';
 
 const ROOT_DIRECTORY = path.join(import.meta.dirname, '../../..');
-const TEST_ENTRY_POINT = path.join(import.meta.dirname, 'serve.ts');
 
 export interface ServerProcess {
   url: string;
@@ -17,8 +16,12 @@ export interface ServerProcess {
   stop(signal?: NodeJS.Signals): Promise<number | null>;
 }
 
-async function spawnServer(args: string[], env: NodeJS.ProcessEnv): Promise<ServerProcess> {
-  const child = spawn(process.execPath, args, { cwd: ROOT_DIRECTORY, env });
+/** Runs the command of `npm start`. `environment` must include DATABASE_URL. */
+export async function startProductionProcess(
+  environment: Record<string, string>,
+): Promise<ServerProcess> {
+  const env = { ...process.env, ...TEST_ENVIRONMENT, ...environment };
+  const child = spawn(rootManifest.scripts.start, { cwd: ROOT_DIRECTORY, env, shell: true });
   const exit = once(child, 'close');
   const outputLines: string[] = [];
   const url = await new Promise<string>((resolve, reject) => {
@@ -43,25 +46,4 @@ async function spawnServer(args: string[], env: NodeJS.ProcessEnv): Promise<Serv
       return child.exitCode;
     },
   };
-}
-
-/** Runs the command of `npm start`. `environment` must include DATABASE_URL. */
-export function startProductionProcess(
-  environment: Record<string, string>,
-): Promise<ServerProcess> {
-  const env = { ...process.env, ...TEST_ENVIRONMENT, ...environment };
-  const nodeArguments = rootManifest.scripts.start.replace('exec node ', '').split(' ');
-  return spawnServer(nodeArguments, env);
-}
-
-/** Runs serve.ts. The first groups that it creates get `joinCodes`. */
-export function startTestProcess(
-  options: { environment?: Record<string, string>; joinCodes?: string[] } = {},
-): Promise<ServerProcess> {
-  const settings = Object.entries({ ...TEST_ENVIRONMENT, ...options.environment });
-  const args = [
-    ...settings.map(([name, value]) => `--set=${name}=${value}`),
-    ...(options.joinCodes ?? []).map((joinCode) => `--join-code=${joinCode}`),
-  ];
-  return spawnServer([TEST_ENTRY_POINT, ...args], process.env);
 }

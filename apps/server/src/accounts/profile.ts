@@ -1,6 +1,6 @@
 import type { Profile } from '@money-quests/api';
 import type { Context } from '../context.ts';
-import { querySessionRow, type SessionStatement } from '../sessions/session-check.ts';
+import { querySessionRow } from '../sessions/session-check.ts';
 import type { Caller } from '../sessions/token-service.ts';
 
 interface DateColumns {
@@ -10,19 +10,16 @@ interface DateColumns {
 }
 type ProfileRow = Omit<Profile, keyof DateColumns> & DateColumns;
 
-const PROFILE_STATEMENT: SessionStatement = {
-  name: 'profile',
-  text: `
+const PROFILE_SQL = `
     select users.id, role, nickname, email, avatar, avatar_changed_at as "avatarChangedAt",
       total_points as "totalPoints", is_on_global_leaderboard as "isOnGlobalLeaderboard",
       recovery_code_expires_at as "recoveryCodeExpiresAt", created_at as "createdAt",
       (select json_build_object('id', id, 'name', name) from groups where id = group_id) as group
     from sessions join users on users.id = sessions.user_id
-    where sessions.id = $1`,
-};
+    where sessions.id = $1`;
 
 export async function loadProfile(context: Context, caller: Caller): Promise<Profile> {
-  const row = await querySessionRow<ProfileRow>(context, caller, PROFILE_STATEMENT);
+  const row = await querySessionRow<ProfileRow>(context, caller, PROFILE_SQL);
   return {
     ...row,
     avatarChangedAt: row.avatarChangedAt?.toISOString() ?? null,

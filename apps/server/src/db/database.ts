@@ -4,6 +4,7 @@ import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import { parseIntoClientConfig } from 'pg-connection-string';
 import type { Settings } from '../settings.ts';
+import { createPreparingPool } from './prepared-statements.ts';
 import type { Tables } from './tables.ts';
 
 const CONNECTION_TIMEOUT_MS = 15_000;
@@ -13,7 +14,7 @@ export type Database = Kysely<Tables>;
 
 export interface DatabaseClients {
   db: Database;
-  /** The pool under `db`. Hot paths use it for prepared statements, which Kysely cannot name. */
+  /** The pool under `db`. Hot paths pass it to `queryPrepared`, and skip building the query. */
   pool: pg.Pool;
 }
 
@@ -43,7 +44,7 @@ export function connectDatabase(
     client.on('error', (error) => logger.warn({ err: error }, 'database connection lost'));
   });
   const db = new Kysely<Tables>({
-    dialect: new PostgresDialect({ pool }),
+    dialect: new PostgresDialect({ pool: createPreparingPool(pool) }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
   return { db, pool };

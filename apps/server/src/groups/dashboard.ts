@@ -1,5 +1,5 @@
 /*
- * Leaders poll the dashboard every five seconds, and most polls find no change. The serialized
+ * Leaders poll the dashboard every five seconds, and most polls find no change. The compressed
  * body is cached per group and revalidated on each request against the members' row versions.
  * All users draw versions from one ascending sequence, so any update, join or departure changes
  * their count or their sum, whichever process made it.
@@ -10,18 +10,17 @@ import type { GroupDashboard } from '@money-quests/api';
 import { sumBy } from '@money-quests/rules/math';
 import { LRUCache } from 'lru-cache';
 import type { Context } from '../context.ts';
-import { querySessionRow, type SessionStatement } from '../sessions/session-check.ts';
+import { querySessionRow } from '../sessions/session-check.ts';
 import type { Caller } from '../sessions/token-service.ts';
 import { convertToGroup, createOwnershipError, type GroupRow } from './groups.ts';
 import { convertToGroupMember, listMemberRows } from './members.ts';
 
-const MAX_CACHE_BYTES = 16 * 1024 * 1024;
+const MAX_CACHE_BYTES = 8 * 1024 * 1024;
 
 const compressWithGzip = promisify(gzip);
 
 interface SerializedDashboard {
   version: string;
-  json: Buffer;
   gzippedJson: Buffer;
 }
 
@@ -30,9 +29,7 @@ export type DashboardCache = LRUCache<string, SerializedDashboard>;
 /** `id` is null when the caller does not own the group. */
 type VersionRow = { id: null } | (GroupRow & { memberCount: number; rowVersionSum: number });
 
-const VERSION_STATEMENT: SessionStatement = {
-  name: 'dashboard-version',
-  text: `
+const VERSION_SQL = `
     select groups.id, name, join_code as "joinCode", created_at as "createdAt", members.*
     from sessions
     left join groups on groups.id = $2 and leader_id = sessions.user_id and status = 'open'
@@ -41,13 +38,12 @@ const VERSION_STATEMENT: SessionStatement = {
         coalesce(sum(row_version), 0)::double precision as "rowVersionSum"
       from users where group_id = groups.id
     ) as members
-    where sessions.id = $1`,
-};
+    where sessions.id = $1`;
 
 export function createDashboardCache(): DashboardCache {
   return new LRUCache({
     maxSize: MAX_CACHE_BYTES,
-    sizeCalculation: ({ json, gzippedJson }) => json.length + gzippedJson.length,
+    sizeCalculation: ({ gzippedJson }) => gzippedJson.length,
   });
 }
 
@@ -61,11 +57,10 @@ async function buildDashboard({ db }: Context, group: GroupRow): Promise<Seriali
     group: convertToGroup(group),
     members: rows.map(convertToGroupMember),
   };
-  const json = Buffer.from(JSON.stringify(dashboard));
   // The version comes from these rows, which can be newer than the caller's version query.
   const rowVersionSum = sumBy(rows, (row) => Number(row.rowVersion));
   const version = formatVersion(group.joinCode, rows.length, rowVersionSum);
-  return { version, json, gzippedJson: await compressWithGzip(json) };
+  return { version, gzippedJson: await compressWithGzip(JSON.stringify(dashboard)) };
 }
 
 export async function loadDashboard(
@@ -73,7 +68,7 @@ export async function loadDashboard(
   caller: Caller,
   groupId: string,
 ): Promise<SerializedDashboard> {
-  const group = await querySessionRow<VersionRow>(context, caller, VERSION_STATEMENT, [groupId]);
+  const group = await querySessionRow<VersionRow>(context, caller, VERSION_SQL, [groupId]);
   if (group.id === null) throw createOwnershipError();
 
   const version = formatVersion(group.joinCode, group.memberCount, group.rowVersionSum);

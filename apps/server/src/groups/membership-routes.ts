@@ -11,7 +11,7 @@ export const previewGroup: Handler<'previewGroup'> = async (context, { caller, a
 export const joinGroup: Handler<'joinGroup'> = async (context, { caller, address, body }) => {
   const limits = getJoinCodeGuessLimits(address, caller.userId);
   const group = await checkJoinCode(context, limits, body.code);
-  await addMember(context, group.id, caller.userId);
+  await addMember(context, group.id, caller);
   return group;
 };
 

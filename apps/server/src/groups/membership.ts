@@ -1,12 +1,18 @@
 import { ApiError, type JoinedGroup } from '@money-quests/api';
 import { MAX_GROUP_MEMBERS } from '@money-quests/rules/groups';
+import { sql, type SqlBool } from 'kysely';
+import { loadProfile } from '../accounts/profile.ts';
 import type { Context } from '../context.ts';
 import type { Database } from '../db/database.ts';
 import { recordGuess } from '../limits/counters.ts';
 import type { RateLimit } from '../limits/limits.ts';
 import { rebuildSummary } from '../progress/summaries.ts';
+import type { Caller } from '../sessions/token-service.ts';
 
 export const NO_MEMBERSHIP = { groupId: null, joinedAt: null };
+
+/** A literal instead of a parameter, so that a cached plan can use the partial index of codes. */
+const IS_GROUP_OPEN = sql<SqlBool>`status = 'open'`;
 
 function createInactiveCodeError(): ApiError {
   return new ApiError('join_code_inactive', 'code does not belong to an open group');
@@ -21,7 +27,8 @@ export async function checkJoinCode(
   const group = await context.db
     .selectFrom('groups')
     .select(['id', 'name'])
-    .where((eb) => eb.and({ joinCode, status: 'open' }))
+    .where('joinCode', '=', joinCode)
+    .where(IS_GROUP_OPEN)
     .executeTakeFirst();
   await recordGuess(context, limits, group !== undefined);
   if (!group) throw createInactiveCodeError();
@@ -37,38 +44,49 @@ export async function isGroupFull(db: Database, groupId: string): Promise<boolea
   return Number(memberCount) >= MAX_GROUP_MEMBERS;
 }
 
-/**
- * The lock on the group's row enforces the member cap, and the lock on the learner's row enforces
- * the one-group rule. Joining the current group again succeeds, so a request can be repeated.
- */
-export async function addMember(context: Context, groupId: string, userId: string): Promise<void> {
-  const { summaryCourseHash } = await context.db.transaction().execute(async (transaction) => {
+/** Returns undefined, and changes nothing, if the learner has a group or the group is full. */
+function assignGroup(
+  transaction: Database,
+  membership: { groupId: string; joinedAt: Date },
+  userId: string,
+): Promise<{ summaryCourseHash: string } | undefined> {
+  return transaction
+    .updateTable('users')
+    .set(membership)
+    .where('id', '=', userId)
+    .where('groupId', 'is', null)
+    .where(
+      sql`(select count(*) from users where group_id = ${membership.groupId})`,
+      '<',
+      MAX_GROUP_MEMBERS,
+    )
+    .returning('summaryCourseHash')
+    .executeTakeFirst();
+}
+
+/** Joining the current group again succeeds, so a request can be repeated. */
+export async function addMember(context: Context, groupId: string, caller: Caller): Promise<void> {
+  const newMember = await context.db.transaction().execute(async (transaction) => {
+    // The lock serializes the joins of one group, which enforces the member cap.
     await transaction
       .selectFrom('groups')
       .select('id')
-      .where((eb) => eb.and({ id: groupId, status: 'open' }))
+      .where('id', '=', groupId)
+      .where(IS_GROUP_OPEN)
       .forNoKeyUpdate()
       .executeTakeFirstOrThrow(createInactiveCodeError);
-    const learner = await transaction
-      .selectFrom('users')
-      .select(['groupId', 'summaryCourseHash'])
-      .where('id', '=', userId)
-      .forNoKeyUpdate()
-      .executeTakeFirstOrThrow();
-
-    if (learner.groupId === groupId) return learner;
-    if (learner.groupId !== null) {
-      throw new ApiError('already_in_group', 'caller is a member of another group');
-    }
-    if (await isGroupFull(transaction, groupId)) {
-      throw new ApiError('group_full', `group has ${MAX_GROUP_MEMBERS} members`);
-    }
-    await transaction
-      .updateTable('users')
-      .set({ groupId, joinedAt: context.clock.getCurrentTime() })
-      .where('id', '=', userId)
-      .execute();
-    return learner;
+    const joinedAt = context.clock.getCurrentTime();
+    return assignGroup(transaction, { groupId, joinedAt }, caller.userId);
   });
-  if (summaryCourseHash !== context.courseHash) await rebuildSummary(context, userId);
+  if (newMember) {
+    const isSummaryStale = newMember.summaryCourseHash !== context.courseHash;
+    if (isSummaryStale) await rebuildSummary(context, caller.userId);
+    return;
+  }
+
+  const { group: currentGroup } = await loadProfile(context, caller);
+  if (!currentGroup) throw new ApiError('group_full', `group has ${MAX_GROUP_MEMBERS} members`);
+  if (currentGroup.id !== groupId) {
+    throw new ApiError('already_in_group', 'caller is a member of another group');
+  }
 }

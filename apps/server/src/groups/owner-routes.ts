@@ -1,3 +1,5 @@
+import { promisify } from 'node:util';
+import { gunzip } from 'node:zlib';
 import type { Handler } from '../http/handler.ts';
 import { loadDashboard } from './dashboard.ts';
 import {
@@ -9,6 +11,8 @@ import {
 } from './groups.ts';
 import { loadMemberDetail, releaseMember } from './members.ts';
 
+const decompressGzip = promisify(gunzip);
+
 export const listGroups: Handler<'listGroups'> = async ({ db }, { caller }) => ({
   groups: await listOwnedGroups(db, caller.userId),
 });
@@ -18,10 +22,12 @@ export const createGroup: Handler<'createGroup'> = (context, { caller, body }) =
 
 export const getGroupMembers: Handler<'getGroupMembers'> = async (context, request) => {
   const { caller, params, reply } = request;
-  const dashboard = await loadDashboard(context, caller, params.groupId);
-  if (!reply.request.headers['accept-encoding']?.includes('gzip')) return dashboard.json;
+  const { gzippedJson } = await loadDashboard(context, caller, params.groupId);
+  if (!reply.request.headers['accept-encoding']?.includes('gzip')) {
+    return decompressGzip(gzippedJson);
+  }
   reply.header('content-encoding', 'gzip');
-  return dashboard.gzippedJson;
+  return gzippedJson;
 };
 
 export const getMemberDetail: Handler<'getMemberDetail'> = async (context, { caller, params }) => {

@@ -1,7 +1,7 @@
 import { ApiError, ENDPOINTS, type EndpointName } from '@money-quests/api';
 import type { FastifyRequest } from 'fastify';
 import type { Context } from '../context.ts';
-import { getNetworkId } from '../limits/limits.ts';
+import { getNetworkId } from '../limits/network-id.ts';
 import type { RequestLimiter } from '../limits/request-limiter.ts';
 import { assertSessionExists } from '../sessions/session-check.ts';
 import type { Caller } from '../sessions/token-service.ts';

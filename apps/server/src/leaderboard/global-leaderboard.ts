@@ -5,7 +5,7 @@
  */
 import { LEADERBOARD_SIZE, type LeaderboardEntry } from '@money-quests/api';
 import type { Context } from '../context.ts';
-import { querySessionRow, type SessionStatement } from '../sessions/session-check.ts';
+import { querySessionRow } from '../sessions/session-check.ts';
 import type { Caller } from '../sessions/token-service.ts';
 import { PUBLIC_COLUMNS_SQL } from './public-columns.ts';
 import { CALLER_RANK_SQL } from './rank-counts.ts';
@@ -24,9 +24,7 @@ interface LeaderboardRow extends Omit<LeaderboardEntry, 'rank'> {
 
 const TOP_ROWS_SQL = `from users where rank_key is not null order by rank_key limit ${LEADERBOARD_SIZE}`;
 
-const GLOBAL_STATEMENT: SessionStatement = {
-  name: 'global-leaderboard',
-  text: `
+const GLOBAL_SQL = `
     with top_rows as materialized (select array(select row_version ${TOP_ROWS_SQL})::text as version)
     select version,
       case when version <> $2 then (
@@ -39,8 +37,7 @@ const GLOBAL_STATEMENT: SessionStatement = {
       case when caller.rank_key is not null then (${CALLER_RANK_SQL})::integer end as rank,
       ${PUBLIC_COLUMNS_SQL}
     from top_rows, sessions join users caller on caller.id = sessions.user_id
-    where sessions.id = $1`,
-};
+    where sessions.id = $1`;
 
 export function createLeaderboardCache(): LeaderboardCache {
   return { topEntries: { version: '', json: '' } };
@@ -48,7 +45,7 @@ export function createLeaderboardCache(): LeaderboardCache {
 
 export async function loadGlobalLeaderboard(context: Context, caller: Caller): Promise<Buffer> {
   const cachedEntries = context.leaderboardCache.topEntries;
-  const row = await querySessionRow<LeaderboardRow>(context, caller, GLOBAL_STATEMENT, [
+  const row = await querySessionRow<LeaderboardRow>(context, caller, GLOBAL_SQL, [
     cachedEntries.version,
   ]);
   const { version, entriesJson, ...ownEntry } = row;

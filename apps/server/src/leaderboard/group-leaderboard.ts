@@ -1,12 +1,10 @@
 import { LEADERBOARD_SIZE } from '@money-quests/api';
 import type { Context } from '../context.ts';
-import { querySessionRow, type SessionStatement } from '../sessions/session-check.ts';
+import { querySessionRow } from '../sessions/session-check.ts';
 import type { Caller } from '../sessions/token-service.ts';
 import { PUBLIC_COLUMNS_SQL } from './public-columns.ts';
 
-const GROUP_STATEMENT: SessionStatement = {
-  name: 'group-leaderboard',
-  text: `
+const GROUP_SQL = `
   select (
     select json_build_object(
       'entries', coalesce(
@@ -21,11 +19,10 @@ const GROUP_STATEMENT: SessionStatement = {
     ) as entry
   )::text as body
   from sessions join users caller on caller.id = sessions.user_id
-  where sessions.id = $1`,
-};
+  where sessions.id = $1`;
 
 /** PostgreSQL builds the response body, which saves parsing and serializing 50 rows here. */
 export async function loadGroupLeaderboard(context: Context, caller: Caller): Promise<Buffer> {
-  const { body } = await querySessionRow<{ body: string }>(context, caller, GROUP_STATEMENT);
+  const { body } = await querySessionRow<{ body: string }>(context, caller, GROUP_SQL);
   return Buffer.from(body);
 }

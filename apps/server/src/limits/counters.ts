@@ -1,9 +1,30 @@
+import { getItemAt } from '@money-quests/rules/collections';
 import { addMinutes } from 'date-fns/addMinutes';
-import { sql } from 'kysely';
 import type { Context } from '../context.ts';
+import { queryPrepared } from '../db/prepared-statements.ts';
 import { computeHmac } from '../keys.ts';
 import type { RateLimit } from './limits.ts';
 import { createRetryError } from './retry-error.ts';
+
+/** Starts a new window if the stored one has ended by the current time, $5. */
+const INCREMENT_SQL = `
+  insert into rate_limit_counters as counter (subject_hash, name, hit_count, expires_at)
+  values ($1, $2, $3, $4)
+  on conflict (subject_hash, name) do update set
+    hit_count = case when counter.expires_at <= $5 then $3 else counter.hit_count + $3 end,
+    expires_at = case when counter.expires_at <= $5 then $4 else counter.expires_at end
+  returning hit_count as "hitCount", expires_at as "expiresAt"`;
+
+const EXHAUSTED_COUNTER_SQL = `
+  select hit_count as "hitCount", expires_at as "expiresAt"
+  from unnest($1::text[], $2::text[], $3::integer[]) as rate_limit (subject_hash, name, max_hits)
+  join rate_limit_counters using (subject_hash, name)
+  where hit_count >= max_hits and expires_at > $4`;
+
+interface CounterRow {
+  hitCount: number;
+  expiresAt: Date;
+}
 
 function hashSubject({ keys }: Context, subject: string): string {
   return computeHmac(keys.rateLimitSubject, subject);
@@ -16,24 +37,14 @@ export async function incrementCounter(
   hitCount: number,
 ): Promise<Date | null> {
   const now = context.clock.getCurrentTime();
-  const counter = await context.db
-    .insertInto('rateLimitCounters')
-    .values({
-      subjectHash: hashSubject(context, limit.subject),
-      name: limit.name,
-      hitCount,
-      expiresAt: addMinutes(now, limit.windowMinutes),
-    })
-    .onConflict((conflict) =>
-      conflict.columns(['subjectHash', 'name']).doUpdateSet({
-        hitCount: sql`case when rate_limit_counters.expires_at <= ${now} then excluded.hit_count
-          else rate_limit_counters.hit_count + excluded.hit_count end`,
-        expiresAt: sql`case when rate_limit_counters.expires_at <= ${now} then excluded.expires_at
-          else rate_limit_counters.expires_at end`,
-      }),
-    )
-    .returning(['hitCount', 'expiresAt'])
-    .executeTakeFirstOrThrow();
+  const { rows } = await queryPrepared<CounterRow>(context.pool, INCREMENT_SQL, [
+    hashSubject(context, limit.subject),
+    limit.name,
+    hitCount,
+    addMinutes(now, limit.windowMinutes),
+    now,
+  ]);
+  const counter = getItemAt(rows, 0);
   return counter.hitCount > limit.maxHits ? counter.expiresAt : null;
 }
 
@@ -54,20 +65,13 @@ export async function assertHitsRemain(
   limits: readonly RateLimit[],
 ): Promise<void> {
   const now = context.clock.getCurrentTime();
-  const exhaustedCounter = await context.db
-    .selectFrom('rateLimitCounters')
-    .select('expiresAt')
-    .where('expiresAt', '>', now)
-    .where((eb) =>
-      eb.or(
-        limits.map(({ name, subject, maxHits }) =>
-          eb
-            .and({ name, subjectHash: hashSubject(context, subject) })
-            .and('hitCount', '>=', maxHits),
-        ),
-      ),
-    )
-    .executeTakeFirst();
+  const { rows } = await queryPrepared<CounterRow>(context.pool, EXHAUSTED_COUNTER_SQL, [
+    limits.map((limit) => hashSubject(context, limit.subject)),
+    limits.map((limit) => limit.name),
+    limits.map((limit) => limit.maxHits),
+    now,
+  ]);
+  const [exhaustedCounter] = rows;
   if (exhaustedCounter) throw createRetryError('rate_limited', exhaustedCounter.expiresAt, now);
 }
 

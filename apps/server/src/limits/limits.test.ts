@@ -17,7 +17,6 @@ import {
   WRONG_PIN,
 } from '../../test/index.ts';
 import { runMaintenance } from '../server.ts';
-import { getNetworkId } from './limits.ts';
 
 const WRONG_RECOVERY = { recoveryCode: 'AAAAAAAAAA', newPin: PIN };
 const WRONG_JOIN_CODE = { code: 'ZZZZZZ' };
@@ -129,13 +128,4 @@ test('maintenance deletes expired counters', async () => {
   clock.advanceTime({ hours: 1 });
   await runMaintenance(server.context);
   expect(await server.context.db.selectFrom('rateLimitCounters').selectAll().execute()).toEqual([]);
-});
-
-test.each([
-  ['192.0.2.7', '192.0.2.7'],
-  ['::ffff:192.0.2.7', '192.0.2.7'],
-  ['2001:db8:1:2:aaaa:bbbb:cccc:dddd', '2001:db8:1:2::'],
-  ['fe80::1%eth0', 'fe80::'],
-])('the network id of %s is %s', (address, expectedId) => {
-  expect(getNetworkId(address)).toBe(expectedId);
 });

@@ -1,4 +1,4 @@
-import ipaddr from 'ipaddr.js';
+import { getNetworkId } from './network-id.ts';
 
 /** A fixed-window limit for one subject. docs/hosting.md explains each value. */
 export interface RateLimit {
@@ -7,14 +7,6 @@ export interface RateLimit {
   subject: string;
   maxHits: number;
   windowMinutes: number;
-}
-
-/** Returns an IPv4 address unchanged, and the /64 prefix of an IPv6 address: one subscriber's. */
-export function getNetworkId(address: string): string {
-  if (!ipaddr.IPv6.isValid(address)) return address;
-  const parsed = ipaddr.IPv6.parse(address);
-  if (parsed.isIPv4MappedAddress()) return parsed.toIPv4Address().toString();
-  return ipaddr.IPv6.networkAddressFromCIDR(`${address}/64`).toString();
 }
 
 function createHourlyAddressLimit(name: string, address: string, maxHits: number): RateLimit {

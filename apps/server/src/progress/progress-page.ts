@@ -1,7 +1,7 @@
 import { PROGRESS_PAGE_SIZE, type ProgressPage } from '@money-quests/api';
 import type { AttemptResult } from '@money-quests/rules/progress';
 import type { Context } from '../context.ts';
-import { querySessionRow, type SessionStatement } from '../sessions/session-check.ts';
+import { querySessionRow } from '../sessions/session-check.ts';
 import type { Caller } from '../sessions/token-service.ts';
 import { convertToAvatarChange, type AvatarColumns } from './avatar.ts';
 
@@ -16,9 +16,7 @@ interface PageRow extends AvatarColumns {
  * The cursor ($2) is the receipt id of the last result that the device has pulled. An unknown id
  * starts from the first result. The extra row shows that more pages exist.
  */
-const PAGE_STATEMENT: SessionStatement = {
-  name: 'progress-page',
-  text: `
+const PAGE_SQL = `
     select
       avatar, avatar_change_id as "avatarChangeId", avatar_changed_at as "avatarChangedAt",
       started_activity_ids as "startedActivityIds", total_points as "totalPoints",
@@ -39,15 +37,14 @@ const PAGE_STATEMENT: SessionStatement = {
       order by receipt_sequence desc
       limit 1
     ) as cursor_attempt on true
-    where sessions.id = $1`,
-};
+    where sessions.id = $1`;
 
 export async function loadProgressPage(
   context: Context,
   caller: Caller,
   cursor: string | null = null,
 ): Promise<ProgressPage> {
-  const row = await querySessionRow<PageRow>(context, caller, PAGE_STATEMENT, [cursor]);
+  const row = await querySessionRow<PageRow>(context, caller, PAGE_SQL, [cursor]);
   const receipts = row.receipts.slice(0, PROGRESS_PAGE_SIZE);
   return {
     results: receipts.map((receipt) => receipt.result),

@@ -3,38 +3,26 @@ import { addDays } from 'date-fns/addDays';
 import type { FastifyReply } from 'fastify';
 import { loadProfile } from '../accounts/profile.ts';
 import type { Context } from '../context.ts';
+import { queryPrepared } from '../db/prepared-statements.ts';
 import { issueTokens } from './refresh-credential.ts';
-import {
-  createMissingSessionError,
-  querySessionRow,
-  type SessionStatement,
-} from './session-check.ts';
+import { createMissingSessionError, querySessionRow } from './session-check.ts';
 import type { RefreshClaims } from './token-service.ts';
 
 /** Counted from the latest refresh. */
 export const SESSION_LIFETIME_DAYS = 90;
 
-const START_STATEMENT = {
-  name: 'start-session',
-  text: `
+const START_SQL = `
     with account as (update users set last_active_at = $2 where id = $1 returning id, role)
     insert into sessions (user_id, expires_at) select id, $3 from account
-    returning id as "sessionId", user_id as "userId", generation, (select role from account)`,
-};
+    returning id as "sessionId", user_id as "userId", generation, (select role from account)`;
 
-const ROTATE_STATEMENT: SessionStatement = {
-  name: 'rotate-session',
-  text: `
+const ROTATE_SQL = `
     update sessions set generation = $2, expires_at = $4
     where id = $1 and generation <= $2 and expires_at > $3
-    returning id`,
-};
+    returning id`;
 
 /** Apart from the rotation, which would deadlock with a deletion that locks `users` first. */
-const MARK_ACTIVE_STATEMENT = {
-  name: 'mark-user-active',
-  text: 'update users set last_active_at = $2 where id = $1',
-};
+const MARK_ACTIVE_SQL = 'update users set last_active_at = $2 where id = $1';
 
 export async function startSession(
   context: Context,
@@ -42,10 +30,11 @@ export async function startSession(
   userId: string,
 ): Promise<Session> {
   const now = context.clock.getCurrentTime();
-  const { rows } = await context.pool.query<Omit<RefreshClaims, 'isCookie'>>({
-    ...START_STATEMENT,
-    values: [userId, now, addDays(now, SESSION_LIFETIME_DAYS)],
-  });
+  const { rows } = await queryPrepared<Omit<RefreshClaims, 'isCookie'>>(context.pool, START_SQL, [
+    userId,
+    now,
+    addDays(now, SESSION_LIFETIME_DAYS),
+  ]);
   const [session] = rows;
   if (!session) throw await createMissingSessionError(context, userId);
   const profile = await loadProfile(context, session);
@@ -64,8 +53,8 @@ export async function rotateSession(
   const now = context.clock.getCurrentTime();
   const generation = claims.generation + 1;
   const expiresAt = addDays(now, SESSION_LIFETIME_DAYS);
-  await querySessionRow(context, claims, ROTATE_STATEMENT, [generation, now, expiresAt]);
-  await context.pool.query({ ...MARK_ACTIVE_STATEMENT, values: [claims.userId, now] });
+  await querySessionRow(context, claims, ROTATE_SQL, [generation, now, expiresAt]);
+  await queryPrepared(context.pool, MARK_ACTIVE_SQL, [claims.userId, now]);
   return { ...claims, generation };
 }
 
