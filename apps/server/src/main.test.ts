@@ -15,6 +15,7 @@ import {
   WRONG_PIN,
 } from '../test/index.ts';
 import { lockUserRow } from '../test/row-lock.ts';
+import { replaceDatabaseName } from './dev/local-database.ts';
 
 const database = await createTestDatabase();
 const inbox = await startSmtpInbox();
@@ -42,6 +43,22 @@ function getBalancedClient(requestIndex: number, accessToken?: string) {
 test.each(['', 'short'])('the server refuses to start with APP_SECRET "%s"', async (APP_SECRET) => {
   await expect(startProductionProcess({ ...environment, APP_SECRET })).rejects.toThrow(
     'exited with code 1: APP_SECRET: must be at least 32 random characters',
+  );
+});
+
+test.each(['true', '1', 'proxy.example.org'])(
+  'the server refuses to start with TRUST_PROXY "%s"',
+  async (TRUST_PROXY) => {
+    await expect(startProductionProcess({ ...environment, TRUST_PROXY })).rejects.toThrow(
+      'exited with code 1: TRUST_PROXY: must be',
+    );
+  },
+);
+
+test('a missing database gives an error that names DATABASE_URL and the cause', async () => {
+  const DATABASE_URL = replaceDatabaseName(database.url, 'money_quests_missing');
+  await expect(startProductionProcess({ ...environment, DATABASE_URL })).rejects.toThrow(
+    /exited with code 1: DATABASE_URL: .*"money_quests_missing"/,
   );
 });
 

@@ -23,5 +23,5 @@ async function getMigrations(): Promise<Record<string, Migration>> {
 /** Applies pending migrations in file name order, in one transaction under a database lock. */
 export async function migrateDatabase(db: Database): Promise<void> {
   const { error } = await new Migrator({ db, provider: { getMigrations } }).migrateToLatest();
-  if (error) throw error;
+  if (error) throw new Error('DATABASE_URL: cannot migrate the database', { cause: error });
 }

@@ -16,6 +16,6 @@ test('an unreachable PostgreSQL gives one line that names DATABASE_URL', async (
   const proxy = await startDatabaseProxy('postgres://localhost/unused');
   proxy.disconnect();
   await expect(createDatabaseIfMissing(proxy.url)).rejects.toThrow(
-    /^Cannot connect to PostgreSQL .* set DATABASE_URL=\S+$/,
+    /^Cannot connect to PostgreSQL.* set DATABASE_URL=\S+$/,
   );
 });

@@ -42,10 +42,10 @@ export async function createDatabaseIfMissing(databaseUrl: string): Promise<void
   try {
     await executeStatement(databaseUrl, 'select 1');
   } catch (error) {
-    const { code, message } = error as NodeJS.ErrnoException;
+    const { code } = error as NodeJS.ErrnoException;
     if (code !== UNKNOWN_DATABASE_SQLSTATE) {
       throw new Error(
-        `Cannot connect to PostgreSQL (${message || code}). Start it, or set DATABASE_URL=postgres://user:password@host:5432/${DATABASE_NAME}`,
+        `Cannot connect to PostgreSQL. Start it, or set DATABASE_URL=postgres://user:password@host:5432/${DATABASE_NAME}`,
         { cause: error },
       );
     }
