@@ -76,12 +76,15 @@ async function writeWithUniqueJoinCode(
   throw new Error(`${MAX_JOIN_CODE_TRIES} generated join codes were all in use`);
 }
 
-export async function insertGroup(
-  context: Context,
-  leaderId: string,
-  name: string,
-): Promise<Group> {
-  const openGroups = await context.db
+/** The lock on the leader's row serializes their requests until the transaction ends. */
+async function assertBelowGroupLimit(transaction: Database, leaderId: string): Promise<void> {
+  await transaction
+    .selectFrom('users')
+    .select('id')
+    .where('id', '=', leaderId)
+    .forNoKeyUpdate()
+    .execute();
+  const openGroups = await transaction
     .selectFrom('groups')
     .select('id')
     .where((eb) => eb.and({ leaderId, status: 'open' }))
@@ -89,12 +92,18 @@ export async function insertGroup(
   if (openGroups.length >= MAX_OPEN_GROUPS_PER_LEADER) {
     throw new ApiError('too_many_groups', `caller has ${MAX_OPEN_GROUPS_PER_LEADER} open groups`);
   }
+}
+
+export function insertGroup(context: Context, leaderId: string, name: string): Promise<Group> {
   return writeWithUniqueJoinCode(context, (joinCode) =>
-    context.db
-      .insertInto('groups')
-      .values({ leaderId, name, joinCode, createdAt: context.clock.getCurrentTime() })
-      .returning(GROUP_COLUMNS)
-      .executeTakeFirstOrThrow(),
+    context.db.transaction().execute(async (transaction) => {
+      await assertBelowGroupLimit(transaction, leaderId);
+      return transaction
+        .insertInto('groups')
+        .values({ leaderId, name, joinCode, createdAt: context.clock.getCurrentTime() })
+        .returning(GROUP_COLUMNS)
+        .executeTakeFirstOrThrow();
+    }),
   );
 }
 

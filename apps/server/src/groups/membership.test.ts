@@ -39,11 +39,17 @@ test('a generated code that is in use is replaced', async () => {
   expect((await createGroup()).joinCode).toBe('FRESH2');
 });
 
-test('a preview returns the name unchanged and does not join', async () => {
+test('a preview returns the name unchanged', async () => {
   const name = `<b>Año 9</b> '); --`;
   const { joinCode: code } = await createGroup(name);
   const { client } = await createLearner(server);
   expect(await client.previewGroup({ body: { code } })).toEqual({ name, isFull: false });
+});
+
+test('a preview does not join the group', async () => {
+  const { joinCode: code } = await createGroup();
+  const { client } = await createLearner(server);
+  await client.previewGroup({ body: { code } });
   expect((await client.getProfile()).group).toBeNull();
 });
 
@@ -122,4 +128,10 @@ test('a leader cannot open a 51st group', async () => {
   const body = { name: 'Club' };
   await Promise.all(createRange(50).map(() => client.createGroup({ body })));
   expect(await getOutcome(client.createGroup({ body }))).toBe('too_many_groups');
+});
+
+test('simultaneous requests open at most 50 groups', async () => {
+  const { client } = await createLeader(server);
+  const requests = createRange(60).map(() => client.createGroup({ body: { name: 'Club' } }));
+  expect(await countOutcomes(requests)).toEqual({ ok: 50, too_many_groups: 10 });
 });
