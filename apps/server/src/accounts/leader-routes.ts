@@ -5,7 +5,7 @@ import { recordSignUp } from '../limits/sign-up-limit.ts';
 import { startSession } from '../sessions/sessions.ts';
 import { hashCredential } from './credential-hash.ts';
 import { checkPassword } from './password-check.ts';
-import { sendLeaderRecoveryCode } from './recovery-codes.ts';
+import { sendLeaderRecoveryCode } from './leader-recovery-code.ts';
 import { checkRecoveryCode, resetCredential } from './recovery.ts';
 import { findLeader, insertUser } from './users.ts';
 

@@ -10,7 +10,7 @@ import {
   createLearnerRecoveryCode,
   decryptLearnerRecoveryCode,
   replaceLearnerRecoveryCode,
-} from './recovery-codes.ts';
+} from './learner-recovery-code.ts';
 import { checkRecoveryCode, resetCredential } from './recovery.ts';
 import { findLearner, insertUser, loadAccount } from './users.ts';
 

@@ -1,16 +1,26 @@
 import { ApiError } from '@money-quests/api';
 import type { Context } from '../context.ts';
+import { computeHmac } from '../keys.ts';
 import { recordGuess } from '../limits/counters.ts';
 import type { RateLimit } from '../limits/limits.ts';
 import { hashCredential } from './credential-hash.ts';
-import { hashRecoveryCode, type RecoveryCodeColumns } from './recovery-codes.ts';
 import type { Account } from './users.ts';
+
+export type RecoveryCodeColumns = Pick<
+  Account,
+  'recoveryCodeHash' | 'recoveryCodeCiphertext' | 'recoveryCodeExpiresAt'
+>;
 
 const NO_RECOVERY_CODE: RecoveryCodeColumns = {
   recoveryCodeHash: null,
   recoveryCodeCiphertext: null,
   recoveryCodeExpiresAt: null,
 };
+
+/** A code has 50 random bits and the hash is keyed, so it needs no slow hash function. */
+export function hashRecoveryCode({ keys }: Context, recoveryCode: string): string {
+  return computeHmac(keys.recoveryCodeHash, recoveryCode);
+}
 
 function createRejectionError(): ApiError {
   return new ApiError('recovery_code_rejected', 'recoveryCode is wrong, used or expired');

@@ -16,9 +16,13 @@ const server = await startTestServer();
 afterAll(() => server.close());
 const client = createTestClient(server);
 
-test('a new learner has a recovery code, zero points and no group', async () => {
+test('a recovery code has 10 characters, none of them confusable', async () => {
   const learner = await createLearner(server);
   expect(learner.recoveryCode).toMatch(/^[A-HJ-NP-Z2-9]{10}$/);
+});
+
+test('a new learner has an empty profile', async () => {
+  const learner = await createLearner(server);
   expect(await learner.client.getProfile()).toMatchObject({
     role: 'learner',
     email: null,

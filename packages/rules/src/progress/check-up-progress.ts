@@ -1,17 +1,13 @@
-import { z } from 'zod';
-import { conceptIdSchema } from '../curriculum/index.ts';
-import { attemptResultSchema, compareAttempts, type AttemptResult } from './attempt.ts';
+import type { ConceptId } from '../curriculum/index.ts';
+import { compareAttempts, type AttemptResult } from './attempt.ts';
 
-const checkUpRecordSchema = attemptResultSchema
-  .pick({ id: true, finishedAt: true })
-  .extend({ correctConceptIds: z.array(conceptIdSchema) });
+export type CheckUpStage = 'before' | 'after';
 
-export const checkUpProgressSchema = z.object({
-  before: checkUpRecordSchema.nullable(),
-  after: checkUpRecordSchema.nullable(),
-});
-export type CheckUpProgress = z.infer<typeof checkUpProgressSchema>;
-export type CheckUpStage = keyof CheckUpProgress;
+interface CheckUpRecord extends Pick<AttemptResult, 'id' | 'finishedAt'> {
+  correctConceptIds: ConceptId[];
+}
+
+export type CheckUpProgress = Record<CheckUpStage, CheckUpRecord | null>;
 
 const STAGE_BY_KIND: Record<string, CheckUpStage> = {
   'check-up-before': 'before',

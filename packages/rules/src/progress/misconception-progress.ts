@@ -1,21 +1,18 @@
-import { z } from 'zod';
 import type { AttemptResult } from './attempt.ts';
 
 /** A misconception is cleared by correct answers on this many dates after it was last shown. */
 const CLEARING_DATE_COUNT = 2;
 
-const correctAnswerSchema = z.object({ finishedAt: z.string(), localDate: z.string() });
-type CorrectAnswer = z.infer<typeof correctAnswerSchema>;
+type CorrectAnswer = Pick<AttemptResult, 'finishedAt' | 'localDate'>;
 
-const recordSchema = z.object({
-  lastShownAt: z.string().optional(),
+interface MisconceptionRecord {
+  lastShownAt?: string;
   /** The last correct practice answer of each of the latest CLEARING_DATE_COUNT dates. */
-  correctAnswers: z.array(correctAnswerSchema).optional(),
-});
+  correctAnswers?: CorrectAnswer[];
+}
 
 /** Keyed by misconception id. */
-export const misconceptionProgressSchema = z.record(z.string(), recordSchema);
-export type MisconceptionProgress = z.infer<typeof misconceptionProgressSchema>;
+export type MisconceptionProgress = Record<string, MisconceptionRecord>;
 
 function getSortKey({ finishedAt, localDate }: CorrectAnswer): string {
   return finishedAt + localDate;

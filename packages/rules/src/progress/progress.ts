@@ -1,37 +1,34 @@
-import { z } from 'zod';
 import { removeDuplicates } from '../collections/index.ts';
 import { sumBy } from '../math/index.ts';
-import { attemptResultSchema, compareAttempts, type AttemptResult } from './attempt.ts';
-import { checkUpProgressSchema, updateCheckUpProgress } from './check-up-progress.ts';
+import { compareAttempts, type AttemptResult } from './attempt.ts';
+import { updateCheckUpProgress, type CheckUpProgress } from './check-up-progress.ts';
 import {
-  misconceptionProgressSchema,
   updateMisconceptionProgress,
+  type MisconceptionProgress,
 } from './misconception-progress.ts';
 import { isPassingScore } from './points.ts';
 
-const attemptSummarySchema = attemptResultSchema.pick({ id: true, finishedAt: true, score: true });
-type AttemptSummary = z.infer<typeof attemptSummarySchema>;
+type AttemptSummary = Pick<AttemptResult, 'id' | 'finishedAt' | 'score'>;
 
-const activityProgressSchema = z.object({
-  bestScore: z.int(),
-  pointsAwarded: z.int(),
-  attemptCount: z.int(),
-  firstAttempt: attemptSummarySchema,
-  firstFailedAttempt: attemptSummarySchema.nullable(),
-  lastPassedAttempt: attemptSummarySchema.nullable(),
-});
-export type ActivityProgress = z.infer<typeof activityProgressSchema>;
+export interface ActivityProgress {
+  bestScore: number;
+  pointsAwarded: number;
+  attemptCount: number;
+  firstAttempt: AttemptSummary;
+  firstFailedAttempt: AttemptSummary | null;
+  lastPassedAttempt: AttemptSummary | null;
+}
 
-export const progressSchema = z.object({
+/** The server stores this as JSON, so a change of its shape needs a migration. */
+export interface Progress {
   /** Keyed by activity id. Holds attempted activities only. */
-  activities: z.record(z.string(), activityProgressSchema),
+  activities: Record<string, ActivityProgress>;
   /** Local calendar dates with a finished activity, sorted. */
-  activeDates: z.array(z.string()),
-  achievementIds: z.array(z.string()),
-  misconceptions: misconceptionProgressSchema,
-  checkUps: checkUpProgressSchema,
-});
-export type Progress = z.infer<typeof progressSchema>;
+  activeDates: string[];
+  achievementIds: string[];
+  misconceptions: MisconceptionProgress;
+  checkUps: CheckUpProgress;
+}
 
 export const EMPTY_PROGRESS: Progress = {
   activities: {},

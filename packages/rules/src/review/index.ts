@@ -1,5 +1,4 @@
 export * from './check-up.ts';
-
 export * from './practice-round.ts';
 export * from './practice-schedule.ts';
 export * from './question.ts';

@@ -70,9 +70,13 @@ test('each battery unit loses a tenth of the leaking charges', () => {
   });
 });
 
-test('an empty battery ends the case and reveals the receipts', () => {
+test('an empty battery ends the case', () => {
   const state = waitUntil(createState(), ({ battery }) => battery === 0);
   expect(state.phase).toBe('finished');
+});
+
+test('an empty battery reveals the receipts', () => {
+  const state = waitUntil(createState(), ({ battery }) => battery === 0);
   expect(getItemById(state.suspects, 'snack').receipt.amountCents).toBe(400);
 });
 

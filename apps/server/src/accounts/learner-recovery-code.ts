@@ -1,24 +1,9 @@
 import type { IssuedRecoveryCode } from '@money-quests/api';
-import {
-  getRecoveryCodeExpiry,
-  LEADER_RECOVERY_CODE_LIFETIME_MINUTES,
-} from '@money-quests/rules/accounts';
-import { addMinutes } from 'date-fns/addMinutes';
+import { getRecoveryCodeExpiry } from '@money-quests/rules/accounts';
 import { compactDecrypt, CompactEncrypt, errors } from 'jose';
 import type { Context } from '../context.ts';
-import { computeHmac } from '../keys.ts';
-import { createRecoveryMail } from '../mail/recovery-mail.ts';
+import { hashRecoveryCode, type RecoveryCodeColumns } from './recovery.ts';
 import type { Account } from './users.ts';
-
-export type RecoveryCodeColumns = Pick<
-  Account,
-  'recoveryCodeHash' | 'recoveryCodeCiphertext' | 'recoveryCodeExpiresAt'
->;
-
-/** A code has 50 random bits and the hash is keyed, so it needs no slow hash function. */
-export function hashRecoveryCode({ keys }: Context, recoveryCode: string): string {
-  return computeHmac(keys.recoveryCodeHash, recoveryCode);
-}
 
 export async function createLearnerRecoveryCode(
   context: Context,
@@ -57,20 +42,4 @@ export async function decryptLearnerRecoveryCode(
     if (error instanceof errors.JWEDecryptionFailed) return null;
     throw error;
   }
-}
-
-/** Replaces any earlier code. Does nothing when `email` has no account. */
-export async function sendLeaderRecoveryCode(context: Context, email: string): Promise<void> {
-  const recoveryCode = context.codeGenerator.generateRecoveryCode();
-  const now = context.clock.getCurrentTime();
-  const leader = await context.db
-    .updateTable('users')
-    .set({
-      recoveryCodeHash: hashRecoveryCode(context, recoveryCode),
-      recoveryCodeExpiresAt: addMinutes(now, LEADER_RECOVERY_CODE_LIFETIME_MINUTES),
-    })
-    .where('email', '=', email)
-    .returning('id')
-    .executeTakeFirst();
-  if (leader) await context.mailer.sendMail(createRecoveryMail(email, recoveryCode));
 }
