@@ -6,6 +6,8 @@ import { checkActivityOrder } from './rules/activity-order.ts';
 import { checkAllocations } from './rules/allocations.ts';
 import { checkBadgeAchievements } from './rules/badge-achievements.ts';
 import { checkConceptCoverage } from './rules/concept-coverage.ts';
+import { checkCueBalance } from './rules/cue-balance.ts';
+import { checkCueGuessing } from './rules/cue-guessing.ts';
 import { checkDialogueCycles } from './rules/dialogue-cycles.ts';
 import { checkDialogueReachability } from './rules/dialogue-reachability.ts';
 import { checkEstimatedMinutes } from './rules/estimated-minutes.ts';
@@ -20,6 +22,7 @@ import { checkBadgeQuests, checkQuestUnlocking } from './rules/quest-references.
 import { checkReadability } from './rules/readability.ts';
 import { checkReferences } from './rules/references.ts';
 import { checkIntroWordCount, checkStepWordCount } from './rules/screen-word-count.ts';
+import { checkSpeakerBalance } from './rules/speaker-balance.ts';
 import { checkTimeLimits } from './rules/time-limits.ts';
 import { checkCourseMinutes, checkQuestMinutes } from './rules/total-minutes.ts';
 import { checkUniqueExplanations } from './rules/unique-explanations.ts';
@@ -48,6 +51,7 @@ const QUEST_RULES: Rule<MeasuredScope>[] = [
   checkGameMisconceptions,
   checkBadgeAchievements,
   checkGuessing,
+  checkCueGuessing,
   checkWrongOptions,
   checkUniqueExplanations,
   checkReadability,
@@ -60,6 +64,8 @@ const WHOLE_COURSE_RULES: Rule<MeasuredScope>[] = [
   checkConceptCoverage,
   checkIndicatorCoverage,
   checkBadgeQuests,
+  checkCueBalance,
+  checkSpeakerBalance,
 ];
 
 export interface CheckReport extends MeasuredScope {

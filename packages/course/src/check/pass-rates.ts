@@ -8,7 +8,9 @@ import {
   type GameStep,
   type GuessStrategy,
   type SimulatedPlayer,
+  type Step,
   type StepResult,
+  type Strategy,
 } from '@money-quests/rules/steps';
 
 const SEEDS = createRange(200);
@@ -66,13 +68,17 @@ export function measureLevel(step: GameStep): LevelMetrics {
   };
 }
 
+export function measurePassPercent(steps: readonly Step[], strategy: Strategy): number {
+  return getPassPercent(
+    SEEDS.map((seed) => scoreRun(steps, seed, simulateMoves(steps, seed, { strategy }))),
+  );
+}
+
 /** Returns an empty list for an activity that has only game steps. */
 export function measureGuessing({ steps }: Activity): GuessMetrics[] {
   if (steps.every((step) => step.kind === 'game')) return [];
   return GUESS_STRATEGIES.map((strategy) => ({
     strategy,
-    passPercent: getPassPercent(
-      SEEDS.map((seed) => scoreRun(steps, seed, simulateMoves(steps, seed, { strategy }))),
-    ),
+    passPercent: measurePassPercent(steps, strategy),
   }));
 }

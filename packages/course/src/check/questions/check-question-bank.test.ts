@@ -49,6 +49,11 @@ test.each([
     /"shortest" is correct in 100%/,
   ],
   [
+    'answers that are always hedged',
+    { situations: situations.map((question) => ({ ...question, answer: 'It might work' })) },
+    /an option with a hedge .* is correct in/,
+  ],
+  [
     'a long prompt',
     changeFirstSituation({ prompt: 'Pay the bill now. '.repeat(20) }),
     /words; expected at most/,

@@ -3,6 +3,7 @@ import type { QuestionBank } from '@money-quests/rules/review';
 import type { Fault, Rule } from '../rule.ts';
 import { checkCollectionIds } from '../rules/unique-ids.ts';
 import { checkCheckUpCoverage, checkPracticeCoverage } from './coverage.ts';
+import { checkQuestionCueBalance } from './cue-balance.ts';
 import { checkQuestionGuessing } from './guessing.ts';
 import { checkQuestionOriginality } from './originality.ts';
 import { createQuestionScope, type QuestionScope } from './question-scope.ts';
@@ -17,6 +18,7 @@ const QUESTION_RULES: Rule<QuestionScope>[] = [
   checkCheckUpCoverage,
   checkQuestionOriginality,
   checkQuestionGuessing,
+  checkQuestionCueBalance,
   checkQuestionWordCount,
   checkQuestionReadability,
 ];
