@@ -128,7 +128,7 @@ export const BUDGETING_TEMPLATES: QuestionTemplate[] = [
         wrongAnswers: [
           {
             text: formatDollars(fares + medicine + ticket),
-            explanation: 'Missing the gig would sting, but Nia would still be safe and in school.',
+            explanation: 'Missing the show would sting, but Nia would still be safe and in school.',
           },
           {
             text: formatDollars(medicine),

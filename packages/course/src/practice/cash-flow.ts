@@ -48,8 +48,8 @@ export const CASH_FLOW_TEMPLATES: QuestionTemplate[] = [
             explanation: 'That will be true next week. The rent cannot be paid with a promise.',
           },
           {
-            text: `${formatDollars(owed)} spare`,
-            explanation: 'The cafe still has that money, and the rent has to come off too.',
+            text: `${formatDollars(rent)} short`,
+            explanation: 'That is the whole rent. The cash in the tin covers most of it.',
           },
         ],
         reasoning: [

@@ -91,6 +91,10 @@ export const DEBT_TEMPLATES: QuestionTemplate[] = [
             text: formatDollars(balance),
             explanation: 'The move was not free. The fee is now part of the debt.',
           },
+          {
+            text: formatDollars(2 * balance + fee),
+            explanation: 'The old debt really is paid off. You do not owe it twice.',
+          },
         ],
         reasoning: [
           `The debt moved and grew to ${formatDollars(balance + fee)}.`,

@@ -53,7 +53,7 @@ export const PLANNING_TEMPLATES: QuestionTemplate[] = [
           },
         ],
         reasoning: [
-          `Divide the price by what you save a week.`,
+          'Divide the price by what you save a week.',
           `The sunglasses cost ${weekCount} weeks of guitar.`,
         ],
       };
@@ -100,11 +100,11 @@ export const PLANNING_TEMPLATES: QuestionTemplate[] = [
         answer: `Plan for ${2 * weekCount} weeks`,
         wrongAnswers: [
           {
-            text: `Stick to ${weekCount} weeks anyway`,
+            text: `Keep it at ${weekCount} weeks`,
             explanation: 'The old date needs money that Theo no longer earns.',
           },
           {
-            text: 'Give up on the telescope',
+            text: 'Drop the goal',
             explanation: 'The goal is still in reach. Only the date has to move.',
           },
         ],

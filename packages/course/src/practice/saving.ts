@@ -29,6 +29,10 @@ export const SAVING_TEMPLATES: QuestionTemplate[] = [
             text: formatDollars(deposit - leftover),
             explanation: 'That is the gap after one week, and it opens again each payday.',
           },
+          {
+            text: formatDollars(deposit * weekCount),
+            explanation: 'That is what Theo has. Nia has saved a little too.',
+          },
         ],
         reasoning: [
           `Theo gains ${formatDollars(deposit - leftover)} on Nia each week.`,
@@ -50,8 +54,8 @@ export const SAVING_TEMPLATES: QuestionTemplate[] = [
         answer: `${weekCount} weeks`,
         wrongAnswers: [
           {
-            text: `${weekCount} months`,
-            explanation: 'Pip saves each week, not each month. She gets there in under a year.',
+            text: `${4 * weekCount} weeks`,
+            explanation: 'Pip saves each week, not once a month. She gets there in under a year.',
           },
           {
             text: `${weekCount / 10} years`,
@@ -118,7 +122,7 @@ export const SAVING_TEMPLATES: QuestionTemplate[] = [
         ],
         reasoning: [
           `The bike now costs ${formatDollars(price + rise)}.`,
-          `Your cash stood still, so it buys less.`,
+          'Your cash stood still, so it buys less.',
         ],
       };
     },

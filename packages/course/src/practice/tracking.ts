@@ -82,6 +82,10 @@ export const TRACKING_TEMPLATES: QuestionTemplate[] = [
             text: formatDollars(price),
             explanation: 'The charge does not stop after one go. It repeats until you cancel.',
           },
+          {
+            text: formatDollars(total + price),
+            explanation: 'That bills every month, but the first one really was free.',
+          },
         ],
         reasoning: [
           `One month was free, so ${monthCount - 1} were billed.`,
