@@ -1,4 +1,3 @@
-import { globSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { badgeSchema } from '@money-quests/rules/badges';
 import {
@@ -10,36 +9,9 @@ import {
 } from '@money-quests/rules/content';
 import { questionSchema, type Question, type QuestionBank } from '@money-quests/rules/review';
 import { z } from 'zod';
+import { COURSE_DIRECTORY, listActivityFiles, listFiles, listQuestFiles } from './course-files.ts';
+import { readJsonFile } from './read-json-file.ts';
 import { divideTimeLimit } from './time-model.ts';
-
-export const COURSE_DIRECTORY = path.resolve(import.meta.dirname, '../..');
-
-export class CourseFileError extends Error {
-  override name = 'CourseFileError';
-}
-
-function listFiles(directory: string, pattern: string): string[] {
-  return globSync(pattern, { cwd: directory })
-    .sort()
-    .map((file) => path.join(directory, file));
-}
-
-export function listQuestFiles(courseDirectory: string): string[] {
-  return listFiles(courseDirectory, 'quests/*/quest.json');
-}
-
-export function listActivityFiles(questFilePath: string): string[] {
-  return listFiles(path.dirname(questFilePath), '[0-9]*.json');
-}
-
-export function readJsonFile<Output>(filePath: string, schema: z.ZodType<Output>): Output {
-  try {
-    return schema.parse(JSON.parse(new TextDecoder().decode(readFileSync(filePath))));
-  } catch (error) {
-    const reason = error instanceof z.ZodError ? z.prettifyError(error) : String(error);
-    throw new CourseFileError(`${filePath}\n${reason}`, { cause: error });
-  }
-}
 
 const timedActivitySchema = activityFileSchema.transform((file) => ({
   ...file,

@@ -1,3 +1,4 @@
+import { removeDuplicates } from '@money-quests/rules/collections';
 import type { ActivityFile } from '@money-quests/rules/content';
 import { sumBy } from '@money-quests/rules/math';
 import { getStepRules, listPromptTexts, simulateStep, type Step } from '@money-quests/rules/steps';
@@ -11,7 +12,7 @@ export function countWords(text: string): number {
 }
 
 function getReadingSec(texts: readonly string[]): number {
-  return (60 * sumBy([...new Set(texts)], countWords)) / WORDS_PER_MINUTE;
+  return (60 * sumBy(removeDuplicates(texts), countWords)) / WORDS_PER_MINUTE;
 }
 
 function modelRunSec(step: Step, seed: number): number {

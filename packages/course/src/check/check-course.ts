@@ -5,6 +5,7 @@ import type { Fault, MeasuredScope, Rule } from './rule.ts';
 import { checkActivityOrder } from './rules/activity-order.ts';
 import { checkAllocations } from './rules/allocations.ts';
 import { checkBadgeAchievements } from './rules/badge-achievements.ts';
+import { checkBadgeQuests } from './rules/badge-quests.ts';
 import { checkConceptCoverage } from './rules/concept-coverage.ts';
 import { checkCueBalance } from './rules/cue-balance.ts';
 import { checkCueGuessing } from './rules/cue-guessing.ts';
@@ -18,9 +19,10 @@ import { checkGameShare } from './rules/game-share.ts';
 import { checkGuessing } from './rules/guessing.ts';
 import { checkGuidePlan } from './rules/guide-plan.ts';
 import { checkIndicatorCoverage } from './rules/indicator-coverage.ts';
-import { checkBadgeQuests, checkQuestUnlocking } from './rules/quest-references.ts';
+import { checkQuestUnlocking } from './rules/quest-unlocking.ts';
 import { checkReadability } from './rules/readability.ts';
 import { checkReferences } from './rules/references.ts';
+import { checkReservedIds } from './rules/reserved-ids.ts';
 import { checkIntroWordCount, checkStepWordCount } from './rules/screen-word-count.ts';
 import { checkSpeakerBalance } from './rules/speaker-balance.ts';
 import { checkTimeLimits } from './rules/time-limits.ts';
@@ -38,6 +40,7 @@ const STRUCTURE_RULES: Rule[] = [
 ];
 
 const QUEST_RULES: Rule<MeasuredScope>[] = [
+  checkReservedIds,
   checkDialogueReachability,
   checkFullScore,
   checkActivityOrder,

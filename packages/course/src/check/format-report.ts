@@ -2,7 +2,7 @@ import path from 'node:path';
 import { getItemAt, getItemById } from '@money-quests/rules/collections';
 import type { Course, Quest } from '@money-quests/rules/content';
 import { markdownTable } from 'markdown-table';
-import { COURSE_DIRECTORY, listActivityFiles, listQuestFiles } from '../build/load-course.ts';
+import { COURSE_DIRECTORY, listActivityFiles, listQuestFiles } from '../build/course-files.ts';
 import type { CheckReport } from './check-course.ts';
 import { filterByQuest, sumTimes, type ActivityMetrics } from './metrics.ts';
 import type { Fault } from './rule.ts';

@@ -1,4 +1,5 @@
-import { CourseFileError, loadCourse, loadQuestionFiles } from '../build/load-course.ts';
+import { runCourseCommand } from '../build/course-file-error.ts';
+import { loadCourse, loadQuestionFiles } from '../build/load-course.ts';
 import { QUESTION_TEMPLATES } from '../practice/templates.ts';
 import { checkCourse } from './check-course.ts';
 import { formatReport } from './format-report.ts';
@@ -22,10 +23,6 @@ function runChecks(questArgument: string | undefined): number {
   return report.faults.length === 0 ? 0 : 1;
 }
 
-try {
+runCourseCommand(() => {
   process.exitCode = runChecks(process.argv[2]);
-} catch (error) {
-  if (!(error instanceof CourseFileError)) throw error;
-  console.error(error.message);
-  process.exitCode = 1;
-}
+});

@@ -44,7 +44,7 @@ describe('a Quest of one question that claims 60 minutes', () => {
     ['modelled minutes add up to 0.3; expected 56 to 64', checkQuestMinutes],
     ['estMinutes add up to 60.0; expected 225 to 255', checkCourseMinutes],
     ['games are 0.0% of the modelled time', checkGameShare],
-    ['always choosing "longest" passes on 100% of seeds', checkGuessing],
+    ['always choosing the longest option passes on 100% of seeds', checkGuessing],
   ])('has the fault: %s', (expectedMessage, checkRule) => {
     expect(joinMessages(checkRule(scope))).toContain(expectedMessage);
   });

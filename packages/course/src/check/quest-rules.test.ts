@@ -1,10 +1,12 @@
 import { describe, expect, test } from 'vitest';
 import { createActivity, createScope, joinMessages } from '../../test/fixtures.ts';
 import { checkActivityOrder } from './rules/activity-order.ts';
+import { checkBadgeQuests } from './rules/badge-quests.ts';
 import { checkConceptCoverage } from './rules/concept-coverage.ts';
 import { checkGuidePlan } from './rules/guide-plan.ts';
 import { checkIndicatorCoverage } from './rules/indicator-coverage.ts';
-import { checkBadgeQuests, checkQuestUnlocking } from './rules/quest-references.ts';
+import { checkQuestUnlocking } from './rules/quest-unlocking.ts';
+import { checkReservedIds } from './rules/reserved-ids.ts';
 import { checkIntroWordCount } from './rules/screen-word-count.ts';
 import { checkTimeLimits } from './rules/time-limits.ts';
 import { checkUniqueIds } from './rules/unique-ids.ts';
@@ -73,6 +75,11 @@ test('rejects a badge for an unknown Quest', () => {
     { id: 'badge', rule: { type: 'questCompleted', questId: 9 } },
   ]);
   expect(joinMessages(checkBadgeQuests(scope))).toContain('Quest 9 does not exist');
+});
+
+test('rejects an activity id that practice results are stored under', () => {
+  const scope = createScope([createActivity({ id: 'practice' })]);
+  expect(joinMessages(checkReservedIds(scope))).toBe('id "practice" is reserved');
 });
 
 test('rejects an intro of more than 70 words', () => {

@@ -1,6 +1,7 @@
 import type { Activity, Course, Quest } from '@money-quests/rules/content';
 import type { Step } from '@money-quests/rules/steps';
 import type { ActivityMetrics } from './metrics.ts';
+import type { LevelMetrics } from './pass-rates.ts';
 
 export interface Fault {
   /** The owner of the faulty file, or a path relative to the course directory. */
@@ -54,4 +55,28 @@ export function createStepRule(listMessages: (step: Step, course: Course) => str
           })),
         ),
       );
+}
+
+export function createMetricsRule(
+  listMessages: (metrics: ActivityMetrics) => string[],
+): Rule<MeasuredScope> {
+  return ({ metrics }) =>
+    metrics.flatMap((item) =>
+      listMessages(item).map((message) => ({ source: item.activity, message })),
+    );
+}
+
+export function createLevelRule(
+  listMessages: (level: LevelMetrics, course: Course) => string[],
+): Rule<MeasuredScope> {
+  return ({ course, metrics }) =>
+    metrics.flatMap(({ activity, levels }) =>
+      levels.flatMap((level) =>
+        listMessages(level, course).map((message) => ({
+          source: activity,
+          stepId: level.step.id,
+          message,
+        })),
+      ),
+    );
 }

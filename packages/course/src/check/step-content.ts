@@ -29,6 +29,10 @@ export function listMistakes(step: Step): Mistake[] {
   }
 }
 
+export function listExplanations(step: Step): string[] {
+  return listMistakes(step).map((mistake) => mistake.explanation);
+}
+
 /** Returns every reachable state. The dialogue must be acyclic. */
 export function listDialogueStates(step: DialogueStep): DialogueState[] {
   function listStatesFrom(state: DialogueState): DialogueState[] {
@@ -57,6 +61,6 @@ export function listStepTexts(step: Step): string[] {
     ...listPromptTexts(step),
     ...listTurnTexts(step),
     step.feedback,
-    ...listMistakes(step).map((mistake) => mistake.explanation),
+    ...listExplanations(step),
   ];
 }

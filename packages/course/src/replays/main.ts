@@ -1,5 +1,6 @@
 import { parseArgs } from 'node:util';
 import { listActivities } from '@money-quests/rules/content';
+import { runCourseCommand } from '../build/course-file-error.ts';
 import { loadCourse } from '../build/load-course.ts';
 import { readRecording, writeRecording } from './recording-files.ts';
 import { createRecording } from './recording.ts';
@@ -8,10 +9,12 @@ import { createRecording } from './recording.ts';
 // increase, so it is only for revisions that have never been released.
 const { overwrite } = parseArgs({ options: { overwrite: { type: 'boolean' } } }).values;
 
-for (const activity of listActivities(loadCourse())) {
-  const recordedRevision = readRecording(activity.id)?.revision ?? 0;
-  if (overwrite || activity.revision > recordedRevision) {
-    writeRecording(activity.id, createRecording(activity));
-    console.log(`Recorded ${activity.id}, revision ${activity.revision}`);
+runCourseCommand(() => {
+  for (const activity of listActivities(loadCourse())) {
+    const recordedRevision = readRecording(activity.id)?.revision ?? 0;
+    if (overwrite || activity.revision > recordedRevision) {
+      writeRecording(activity.id, createRecording(activity));
+      console.log(`Recorded ${activity.id}, revision ${activity.revision}`);
+    }
   }
-}
+});

@@ -1,6 +1,7 @@
 import { existsSync, mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
-import { COURSE_DIRECTORY, readJsonFile } from '../build/load-course.ts';
+import { COURSE_DIRECTORY } from '../build/course-files.ts';
+import { readJsonFile } from '../build/read-json-file.ts';
 import { recordingSchema, type Recording } from './recording.ts';
 
 const REPLAY_DIRECTORY = path.join(COURSE_DIRECTORY, 'replays');

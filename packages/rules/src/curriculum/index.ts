@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 export const idSchema = z
   .string()
-  .regex(/^[a-z0-9]+(-[a-z0-9]+)*$/)
+  .regex(/^[a-z0-9]+(-[a-z0-9]+)*$/, 'expected lower-case letters, digits and hyphens')
   .max(64);
 export const textSchema = z.string().trim().min(1);
 export const centsSchema = z.int().nonnegative();

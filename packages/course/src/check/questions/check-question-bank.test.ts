@@ -46,7 +46,7 @@ test.each([
   [
     'answers that are always shortest',
     { situations: situations.map((question) => ({ ...question, answer: 'Yes' })) },
-    /"shortest" is correct in 100%/,
+    /shortest option is correct in 100%/,
   ],
   [
     'answers that are always hedged',

@@ -7,12 +7,12 @@ import { checkQuestionCueBalance } from './cue-balance.ts';
 import { checkQuestionGuessing } from './guessing.ts';
 import { checkQuestionOriginality } from './originality.ts';
 import { createQuestionScope, type QuestionScope } from './question-scope.ts';
-import { checkQuestionReferences, checkReservedIds } from './references.ts';
-import { checkQuestionReadability, checkQuestionWordCount } from './wording.ts';
+import { checkQuestionReadability } from './readability.ts';
+import { checkQuestionReferences } from './references.ts';
+import { checkQuestionWordCount } from './word-count.ts';
 
 const QUESTION_RULES: Rule<QuestionScope>[] = [
   ({ questions }) => checkCollectionIds('practice', questions),
-  checkReservedIds,
   checkQuestionReferences,
   checkPracticeCoverage,
   checkCheckUpCoverage,

@@ -1,10 +1,23 @@
-import { CONCEPT_IDS } from '@money-quests/rules/curriculum';
+import type { Course } from '@money-quests/rules/content';
+import { CONCEPT_IDS, type ConceptId } from '@money-quests/rules/curriculum';
 import type { Fault } from '../rule.ts';
-import { countByConcept, type QuestionScope } from './question-scope.ts';
+import type { QuestionScope } from './question-scope.ts';
 
 const MIN_TEMPLATE_COUNT = 3;
 const MIN_SITUATION_COUNT = 8;
 const CHECK_UP_FORM_COUNT = 2;
+
+function countByConcept(
+  course: Course,
+  questions: readonly { misconception: string }[],
+  conceptId: ConceptId,
+): number {
+  return questions.filter((question) =>
+    course.misconceptions.some(
+      ({ id, concept }) => id === question.misconception && concept === conceptId,
+    ),
+  ).length;
+}
 
 export function checkPracticeCoverage({ course, bank }: QuestionScope): Fault[] {
   const conceptMessages = CONCEPT_IDS.filter(

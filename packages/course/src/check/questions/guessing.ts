@@ -2,6 +2,7 @@ import { sumBy } from '@money-quests/rules/math';
 import { deriveSeed } from '@money-quests/rules/random';
 import { scoreStep, simulateStep, type GuessStrategy } from '@money-quests/rules/steps';
 import type { Fault } from '../rule.ts';
+import { GUESS_DESCRIPTIONS } from '../rules/guessing.ts';
 import type { QuestionScope, SampledQuestion } from './question-scope.ts';
 
 /** Reviews have no pass mark, so the limit is on the share of correct answers. Chance is 33%. */
@@ -25,7 +26,7 @@ export function checkQuestionGuessing(scope: QuestionScope): Fault[] {
     ([directory, questions]) =>
       STRATEGIES.flatMap((strategy) => {
         const percent = getCorrectPercent(questions, strategy);
-        const message = `always choosing "${strategy}" is correct in ${percent}% of questions; expected at most ${MAX_CORRECT_PERCENT}%`;
+        const message = `${GUESS_DESCRIPTIONS[strategy]} is correct in ${percent}% of questions; expected at most ${MAX_CORRECT_PERCENT}%`;
         return percent > MAX_CORRECT_PERCENT ? { source: directory, message } : [];
       }),
   );

@@ -1,6 +1,5 @@
 import { createRange } from '@money-quests/rules/collections';
 import type { Course } from '@money-quests/rules/content';
-import type { ConceptId } from '@money-quests/rules/curriculum';
 import { createRandom } from '@money-quests/rules/random';
 import {
   convertQuestionToStep,
@@ -10,7 +9,6 @@ import {
   type QuestionTemplate,
 } from '@money-quests/rules/review';
 import type { ChoiceStep } from '@money-quests/rules/steps';
-import type { Rule } from '../rule.ts';
 
 const TEMPLATE_SAMPLE_COUNT = 10;
 
@@ -49,29 +47,4 @@ export function createQuestionScope(course: Course, bank: QuestionBank): Questio
     ...bank.checkUpForms.flat().map((question) => sampleQuestion(question, 'check-up')),
   ];
   return { course, bank, questions };
-}
-
-export function countByConcept(
-  course: Course,
-  questions: readonly { misconception: string }[],
-  conceptId: ConceptId,
-): number {
-  return questions.filter((question) =>
-    course.misconceptions.some(
-      ({ id, concept }) => id === question.misconception && concept === conceptId,
-    ),
-  ).length;
-}
-
-export function createQuestionRule(
-  listMessages: (question: SampledQuestion, scope: QuestionScope) => string[],
-): Rule<QuestionScope> {
-  return (scope) =>
-    scope.questions.flatMap((question) =>
-      listMessages(question, scope).map((message) => ({
-        source: question.directory,
-        stepId: question.id,
-        message,
-      })),
-    );
 }

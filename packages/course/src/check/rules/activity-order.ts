@@ -13,7 +13,8 @@ export const checkActivityOrder = createQuestRule(({ order, activities }) => {
   if (order === 1 && activities[0]?.steps[0]?.kind !== 'game') {
     messages.push('the first activity of the course must start with a game step');
   }
-  if (activities.at(-1)?.kind !== 'challenge')
-    messages.push('the last activity must be a challenge');
+  if (activities.at(-1)?.kind !== 'challenge') {
+    messages.push('the last activity must be a challenge; the file numbers set the order');
+  }
   return messages;
 });

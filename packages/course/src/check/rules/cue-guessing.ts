@@ -9,7 +9,10 @@ const MAX_PASS_PERCENT = 30;
 
 /** Keeps the options and replies that satisfy `predicate`, or all of them where none does. */
 function filterStepOptions(step: Step, predicate: OptionPredicate): Step {
-  function filterOptions<Option extends { text: string }>(options: Option[], prompt: string) {
+  function filterOptions<Option extends { text: string }>(
+    options: Option[],
+    prompt: string,
+  ): Option[] {
     const matches = options.filter(({ text }) => predicate(text, prompt));
     return matches.length > 0 ? matches : options;
   }
@@ -33,7 +36,8 @@ function describeGuess(steps: Step[], description: string, predicate: OptionPred
 }
 
 export const checkCueGuessing = createActivityRule(({ steps }) =>
- Object.entries(WORDING_CUES).flatMap(([cueName, hasCue]) => [
+  Object.entries(WORDING_CUES).flatMap(([cueName, hasCue]) => [
     ...describeGuess(steps, `with ${cueName}`, hasCue),
     ...describeGuess(steps, `without ${cueName}`, (text, prompt) => !hasCue(text, prompt)),
-  ]));
+  ]),
+);

@@ -1,5 +1,5 @@
 import type { LevelMetrics } from '../pass-rates.ts';
-import type { Fault, MeasuredScope } from '../rule.ts';
+import { createLevelRule } from '../rule.ts';
 
 function describeLevelFaults({ step, passPercents }: LevelMetrics): string[] {
   const isFirstLevel = step.level.number === 1;
@@ -22,14 +22,4 @@ function describeLevelFaults({ step, passPercents }: LevelMetrics): string[] {
     );
 }
 
-export function checkGameBalance({ metrics }: MeasuredScope): Fault[] {
-  return metrics.flatMap(({ activity, levels }) =>
-    levels.flatMap((level) =>
-      describeLevelFaults(level).map((message) => ({
-        source: activity,
-        stepId: level.step.id,
-        message,
-      })),
-    ),
-  );
-}
+export const checkGameBalance = createLevelRule(describeLevelFaults);

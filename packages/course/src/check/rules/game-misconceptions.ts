@@ -1,16 +1,7 @@
-import type { Fault, MeasuredScope } from '../rule.ts';
+import { createLevelRule } from '../rule.ts';
+import { describeUnknownMisconceptions } from './references.ts';
 
-export function checkGameMisconceptions({ course, metrics }: MeasuredScope): Fault[] {
-  const knownIds = new Set(course.misconceptions.map(({ id }) => id));
-  return metrics.flatMap(({ activity, levels }) =>
-    levels.flatMap(({ step, misconceptionIds }) =>
-      misconceptionIds
-        .filter((id) => !knownIds.has(id))
-        .map((id) => ({
-          source: activity,
-          stepId: step.id,
-          message: `game "${step.gameId}" reports misconception "${id}", which does not exist`,
-        })),
-    ),
-  );
-}
+/** A game names its misconceptions in code, so only its simulated runs reveal them. */
+export const checkGameMisconceptions = createLevelRule(({ misconceptionIds }, course) =>
+  describeUnknownMisconceptions(misconceptionIds, course),
+);

@@ -1,12 +1,12 @@
-import type { Fault, MeasuredScope } from '../rule.ts';
+import { createMetricsRule } from '../rule.ts';
 
-export const MAX_READING_GRADE = 7;
+const MAX_READING_GRADE = 7;
 
-export function checkReadability({ metrics }: MeasuredScope): Fault[] {
-  return metrics
-    .filter(({ readingGrade }) => readingGrade > MAX_READING_GRADE)
-    .map(({ activity, readingGrade }) => ({
-      source: activity,
-      message: `the reading grade is ${readingGrade.toFixed(1)}; expected at most ${MAX_READING_GRADE}`,
-    }));
+export function describeExcessGrade(grade: number): string[] {
+  if (grade <= MAX_READING_GRADE) return [];
+  return [`the reading grade is ${grade.toFixed(1)}; expected at most ${MAX_READING_GRADE}`];
 }
+
+export const checkReadability = createMetricsRule(({ readingGrade }) =>
+  describeExcessGrade(readingGrade),
+);

@@ -1,3 +1,5 @@
+import { removeDuplicates } from '@money-quests/rules/collections';
+import type { Course } from '@money-quests/rules/content';
 import type { DialogueStep, Step } from '@money-quests/rules/steps';
 import { createStepRule } from '../rule.ts';
 import { listMistakes } from '../step-content.ts';
@@ -7,7 +9,7 @@ function describeUnknownIds(
   ids: readonly string[],
   targets: readonly { id: string }[],
 ): string[] {
-  return ids
+  return removeDuplicates(ids)
     .filter((id) => !targets.some((target) => target.id === id))
     .map((id) => `${targetName} "${id}" does not exist`);
 }
@@ -38,11 +40,16 @@ function describeUnknownStepIds(step: Step): string[] {
   );
 }
 
+export function describeUnknownMisconceptions(ids: readonly string[], course: Course): string[] {
+  return describeUnknownIds('misconception', ids, course.misconceptions).map(
+    (message) => `${message} in misconceptions/`,
+  );
+}
+
 export const checkReferences = createStepRule((step, course) => [
   ...describeUnknownStepIds(step),
-  ...describeUnknownIds(
-    'misconception',
+  ...describeUnknownMisconceptions(
     listMistakes(step).map((mistake) => mistake.misconception),
-    course.misconceptions,
+    course,
   ),
 ]);

@@ -14,7 +14,8 @@ export function checkSpeakerBalance({ course }: CheckScope): Fault[] {
     if (steps.length < MIN_STEP_COUNT) return [];
     const trueCount = steps.filter((step) => step.answer).length;
     const falseCount = steps.length - trueCount;
-    if ((100 * Math.max(trueCount, falseCount)) / steps.length <= MAX_SAME_ANSWER_PERCENT) return [];
+    if ((100 * Math.max(trueCount, falseCount)) / steps.length <= MAX_SAME_ANSWER_PERCENT)
+      return [];
     return {
       source: 'quests',
       message: `speaker "${speaker}" has ${trueCount} true and ${falseCount} false truefalse steps; expected at most ${MAX_SAME_ANSWER_PERCENT}% with one answer`,

@@ -1,20 +1,14 @@
-import { removeDuplicates } from '@money-quests/rules/collections';
 import { listActivities } from '@money-quests/rules/content';
-import type { Step } from '@money-quests/rules/steps';
+import { listDuplicates } from '../list-duplicates.ts';
 import { createStepRule, type CheckScope, type Fault } from '../rule.ts';
-import { listMistakes } from '../step-content.ts';
-
-export function listExplanations(step: Step): string[] {
-  return listMistakes(step).map((mistake) => mistake.explanation);
-}
+import { listExplanations } from '../step-content.ts';
 
 export function checkUniqueExplanations(scope: CheckScope): Fault[] {
-  const explanations = listActivities(scope.course)
-    .flatMap((activity) => activity.steps)
-    .flatMap(listExplanations);
+  const steps = listActivities(scope.course).flatMap((activity) => activity.steps);
+  const duplicateTexts = listDuplicates(steps.flatMap(listExplanations));
   const checkSteps = createStepRule((step) =>
-    removeDuplicates(listExplanations(step))
-      .filter((text) => explanations.indexOf(text) !== explanations.lastIndexOf(text))
+    duplicateTexts
+      .filter((text) => listExplanations(step).includes(text))
       .map((text) => `explanation "${text}" is used more than once`),
   );
   return checkSteps(scope);

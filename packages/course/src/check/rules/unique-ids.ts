@@ -1,13 +1,12 @@
-import { removeDuplicates } from '@money-quests/rules/collections';
 import { listActivities } from '@money-quests/rules/content';
 import type { Step } from '@money-quests/rules/steps';
+import { listDuplicates } from '../list-duplicates.ts';
 import { createActivityRule, createStepRule, type CheckScope, type Fault } from '../rule.ts';
 
 type IdentifiedItems = readonly { id: string | number }[];
 
 function describeDuplicates(fieldName: string, items: IdentifiedItems): string[] {
-  const ids = items.map((item) => item.id);
-  return removeDuplicates(ids.filter((id, index) => ids.indexOf(id) !== index)).map(
+  return listDuplicates(items.map((item) => item.id)).map(
     (id) => `id "${id}" is used more than once in ${fieldName}`,
   );
 }

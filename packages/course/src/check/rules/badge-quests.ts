@@ -1,10 +1,4 @@
-import { createQuestRule, type CheckScope, type Fault } from '../rule.ts';
-
-export const checkQuestUnlocking = createQuestRule(({ id, unlockAfterQuestId }) => {
-  const expectedId = id === 1 ? null : id - 1;
-  if (unlockAfterQuestId === expectedId) return [];
-  return [`unlockAfterQuestId is ${unlockAfterQuestId}; expected ${expectedId}`];
-});
+import type { CheckScope, Fault } from '../rule.ts';
 
 export function checkBadgeQuests({ course }: CheckScope): Fault[] {
   const questIds = course.quests.map((quest) => quest.id);
