@@ -2,14 +2,14 @@ import { useLingui } from '@lingui/react/macro';
 import { COURSE } from '@money-quests/course';
 import { getItemById } from '@money-quests/rules/collections';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { Animation } from '@/platform/animation';
 import { Appear } from '@/ui/appear';
 import { useTextWidth } from '@/ui/font-scale';
 import { Column } from '@/ui/layout';
-import { Panel } from '@/ui/panel';
+import { Sign } from '@/ui/sign';
 import { Text } from '@/ui/text';
-import { createThemedStyles } from '@/ui/theme';
-import { DURATION_MS, PAINT, SPACING } from '@/ui/tokens';
+import { DURATION_MS, SPACING } from '@/ui/tokens';
 import { BadgeImage } from './badge-image';
 
 const BURST_SIZE = 132;
@@ -17,11 +17,16 @@ const BADGE_SIZE = 88;
 
 export function BadgeReveal({ badgeId }: { badgeId: string }): ReactNode {
   const { t } = useLingui();
-  const styles = useStyles();
   const minWidth = useTextWidth(110);
   const { name, condition } = getItemById(COURSE.badges, badgeId);
   return (
-    <Panel testID={`badge-animation-${badgeId}`} align="center" style={styles.panel}>
+    <Sign
+      enamel="teal"
+      gap="sm"
+      testID={`badge-animation-${badgeId}`}
+      align="center"
+      style={styles.sign}
+    >
       <Column align="center" justify="center" style={styles.burst}>
         <Animation name="badge-burst" />
         <Appear effect="pop" delayMs={DURATION_MS.fast}>
@@ -29,20 +34,15 @@ export function BadgeReveal({ badgeId }: { badgeId: string }): ReactNode {
         </Appear>
       </Column>
       <Column gap="none" fill style={{ minWidth }}>
-        <Text variant="caption" tone="warning">{t`New badge`}</Text>
+        <Text variant="caption">{t`New badge`}</Text>
         <Text variant="heading">{name}</Text>
         <Text variant="small">{condition}</Text>
       </Column>
-    </Panel>
+    </Sign>
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
-  panel: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    borderColor: PAINT.goldShade,
-    backgroundColor: colors.warningSurface,
-  },
+const styles = StyleSheet.create({
+  sign: { flexDirection: 'row', flexWrap: 'wrap', padding: SPACING.md },
   burst: { width: BURST_SIZE, height: BURST_SIZE, margin: -SPACING.lg },
-}));
+});
