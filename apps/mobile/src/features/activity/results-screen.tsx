@@ -51,8 +51,8 @@ export function ResultsScreen({ activity, outcome, onReplay }: ResultsScreenProp
       )}
       <WorkedExampleOffer activity={activity} />
       <NewBadges previousBadges={outcome.previousBadges} />
-      <RuleSign activity={activity} caption={t`Money rule`} />
       {isCompleted && isFirstActivity && checkUpStage && <CheckUpOffer stage={checkUpStage} />}
+      <RuleSign activity={activity} caption={t`Money rule`} />
       {isCompleted && nextActivity && <NextActivityPanel quest={quest} activity={nextActivity} />}
       {isCompleted && !nextActivity && <RealTaskCard realTask={quest.realTask} isUnlocked />}
     </>
