@@ -106,7 +106,7 @@ test('pulling down fetches the leaderboard again', async () => {
   const { addRival } = await renderLeaderboard();
   await addRival('Neon_Lynx');
 
-  await fireEvent(await findEntry('Place 1: Maple_Fox, 0 points'), 'refresh');
+  await fireEvent(screen.getByTestId('leaderboard-list'), 'refresh');
 
   expect(await findEntry('Place 1: Neon_Lynx, 80 points')).toBeOnTheScreen();
 });

@@ -41,6 +41,7 @@ export function LeaderboardScreen(): ReactNode {
       footer={data && hasEntries && <PinnedRow entry={data.ownEntry} />}
     >
       <FlatList
+        testID="leaderboard-list"
         data={hasPodium ? entries.slice(PODIUM_SIZE) : entries}
         keyExtractor={(entry) => entry.nickname}
         renderItem={({ item }) => (
