@@ -14,7 +14,7 @@ import {
   waitForPrecache,
 } from './support/index.ts';
 
-const UPDATED_TITLE = 'Money Quests 2';
+const UPDATE_ATTRIBUTE = 'data-updated';
 
 test.use({
   serviceWorkers: 'allow',
@@ -30,7 +30,7 @@ test.use({
 async function deployUpdate(directory: string): Promise<void> {
   const indexPath = path.join(directory, 'index.html');
   const html = await readFile(indexPath, 'utf8');
-  await writeFile(indexPath, html.replace(/<title>.*<\/title>/, `<title>${UPDATED_TITLE}</title>`));
+  await writeFile(indexPath, html.replace('<html', `<html ${UPDATE_ATTRIBUTE}`));
   await generateServiceWorker(directory);
 }
 
@@ -56,11 +56,11 @@ test('an update activates at the next start, and the run in progress resumes', a
   await playMoves(screen, QUIZ.steps, seed, 1, getQuizMoves(100)[1]!);
   await pressButton(page, 'Check');
   await screen.waitForTestId('step-1-submitted-1');
-  await expect(page).not.toHaveTitle(UPDATED_TITLE);
+  await expect(page.locator('html')).not.toHaveAttribute(UPDATE_ATTRIBUTE);
 
   await page.reload();
 
-  await expect(page).toHaveTitle(UPDATED_TITLE);
+  await expect(page.locator('html')).toHaveAttribute(UPDATE_ATTRIBUTE);
   await pressButton(page, 'Resume');
   await expect(page.getByTestId('step-1-submitted-1')).toBeVisible();
 });
