@@ -11,6 +11,7 @@ import {
   openTab,
   pressButton,
   signInLearner,
+  signUpThroughScreens,
   test,
   waitForAnimationFrame,
   waitForHome,
@@ -115,7 +116,7 @@ test('the app contacts no other host', async ({ page, context, server }) => {
     "addEventListener('securitypolicyviolation', (event) => recordBlockedUri(event.blockedURI))",
   );
 
-  await signInLearner(page, await createLearner(server));
+  await signUpThroughScreens(page, 'Maple_Fox');
   await playGameAndOpenChart(page);
 
   expect([...origins]).toEqual([server.url]);

@@ -59,20 +59,24 @@ export async function signUpThroughScreens(page: Page, nickname: string): Promis
   await waitForHome(page);
 }
 
-/** Starts on Welcome. */
-export async function submitSignIn(page: Page, nickname: string, pin = PIN): Promise<void> {
-  await pressButton(page, "I'm a learner");
-  await pressButton(page, 'Already playing? Sign in');
+async function submitSignInForm(page: Page, nickname: string, pin = PIN): Promise<void> {
   await getButton(page, 'Sign in').waitFor();
   await fillField(page, 'Nickname', nickname);
   await fillField(page, 'PIN', pin);
   await pressButton(page, 'Sign in');
 }
 
+/** Starts on Welcome. */
+export async function submitSignIn(page: Page, nickname: string, pin = PIN): Promise<void> {
+  await pressButton(page, "I'm a learner");
+  await pressButton(page, 'Already playing? Sign in');
+  await submitSignInForm(page, nickname, pin);
+}
+
 /** Opens the app and ends on Home. */
 export async function signInLearner(page: Page, learner: { nickname: string }): Promise<void> {
-  await page.goto('/');
-  await submitSignIn(page, learner.nickname);
+  await page.goto('/learner-sign-in');
+  await submitSignInForm(page, learner.nickname);
   await waitForHome(page);
 }
 
