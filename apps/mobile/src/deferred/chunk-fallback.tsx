@@ -1,6 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { useEffect, type ReactNode } from 'react';
+import { useLayoutEffect, type ReactNode } from 'react';
 import { MessageScreen } from '@/features/shell/message-screen';
 import { Button } from '@/ui/button';
 import { LoadingState } from '@/ui/loading-state';
@@ -10,7 +10,8 @@ import { loadDeferredChunk, useDeferredChunk } from './chunk-loader';
 export function ChunkFallback(): ReactNode {
   const { t } = useLingui();
   const { hasFailed } = useDeferredChunk();
-  useEffect(() => void loadDeferredChunk(), []);
+  // The request clears an earlier failure, which must happen before the first paint.
+  useLayoutEffect(() => void loadDeferredChunk(), []);
 
   if (!hasFailed) return <LoadingState />;
   return (
