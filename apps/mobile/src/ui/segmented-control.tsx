@@ -57,6 +57,7 @@ const useStyles = createThemedStyles((colors) => ({
   group: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    gap: 2,
     padding: 2,
     borderRadius: RADIUS.large,
     borderWidth: BORDER_WIDTH,
@@ -69,6 +70,7 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: SPACING.sm,
     borderRadius: RADIUS.small,
     borderBottomWidth: 3,
-    borderColor: 'transparent',
+    borderColor: colors.divider,
+    backgroundColor: colors.background,
   },
 }));

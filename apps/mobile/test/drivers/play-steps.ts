@@ -11,7 +11,7 @@ export interface ScreenAdapter {
 }
 
 export async function readSeed(screen: ScreenAdapter): Promise<number> {
-  return Number((await screen.readText(/^Deal no\. \d+$/)).replace(/\D/g, ''));
+  return Number((await screen.readText(/shuffle no\. \d+/)).replace(/\D/g, ''));
 }
 
 /** Makes `moves` on a step that has just started. */

@@ -67,7 +67,11 @@ export function ResumablePlayer({
         intro={
           <>
             {intro}
-            <Text variant="caption" tone="textMuted" align="center">{t`Deal no. ${seed}`}</Text>
+            <Text
+              variant="caption"
+              tone="textMuted"
+              align="center"
+            >{t`Every play is different. This is shuffle no. ${seed}.`}</Text>
           </>
         }
         startLabel={data.isResumed ? t`Resume` : t`Start`}

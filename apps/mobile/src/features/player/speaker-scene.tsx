@@ -3,11 +3,12 @@ import { createContext, use, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CharacterPortrait } from '@/features/cast/character-portrait';
 import { QuestScene } from '@/features/quests/quest-scene';
+import { TownScene } from '@/features/quests/town-scene';
 import { Appear } from '@/ui/appear';
 import { SCENE_FRAME_STYLE } from '@/ui/tokens';
 
-/** The Quest whose location is drawn behind speakers. */
-export const SceneQuestIdContext = createContext(1);
+/** The Quest whose location is drawn behind speakers. Outside a Quest, the town is drawn. */
+export const SceneQuestIdContext = createContext<number | null>(null);
 
 const MAX_PORTRAIT_SIZE = 330;
 
@@ -18,9 +19,10 @@ interface SpeakerSceneProps {
 }
 
 export function SpeakerScene({ speaker, expression, height }: SpeakerSceneProps): ReactNode {
+  const questId = use(SceneQuestIdContext);
   return (
     <View aria-hidden style={[styles.frame, { height }]}>
-      <QuestScene questId={use(SceneQuestIdContext)} />
+      {questId === null ? <TownScene /> : <QuestScene questId={questId} />}
       {speaker && (
         <Appear key={speaker}>
           <CharacterPortrait
