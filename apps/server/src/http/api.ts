@@ -1,5 +1,4 @@
 import cookie from '@fastify/cookie';
-import helmet from '@fastify/helmet';
 import { ENDPOINTS, type Endpoint, type EndpointName } from '@money-quests/api';
 import type { FastifyInstance, FastifyPluginAsync } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
@@ -9,7 +8,7 @@ import { authorizeRequest } from './authorization.ts';
 import { throwNotFound } from './errors.ts';
 import { HANDLERS } from './handlers.ts';
 import { createRouteSchema, registerOpenApi } from './openapi.ts';
-import { SECURITY_HEADERS } from './security-headers.ts';
+import { setSecurityHeaders } from './security-headers.ts';
 
 function registerEndpoint(
   app: FastifyInstance,
@@ -43,7 +42,7 @@ export const apiPlugin: FastifyPluginAsync<{ context: Context }> = async (app, {
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   app.decorateRequest('caller', null);
-  await app.register(helmet, SECURITY_HEADERS);
+  app.addHook('onRequest', setSecurityHeaders);
   await app.register(cookie);
   await registerOpenApi(app);
 

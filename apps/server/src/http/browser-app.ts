@@ -1,9 +1,8 @@
 import path from 'node:path';
-import helmet from '@fastify/helmet';
 import fastifyStatic from '@fastify/static';
 import type { FastifyPluginAsync, FastifyReply, FastifyRequest } from 'fastify';
 import { throwNotFound } from './errors.ts';
-import { SECURITY_HEADERS } from './security-headers.ts';
+import { setSecurityHeaders } from './security-headers.ts';
 
 export const BROWSER_APP_DIRECTORY = path.join(import.meta.dirname, '../../../mobile/dist');
 
@@ -24,7 +23,7 @@ function isAppRoute({ method, url }: FastifyRequest): boolean {
 /** Serves the built single-page app from `directory`, preferring its .br and .gz files. */
 export function createBrowserAppPlugin(directory: string): FastifyPluginAsync {
   return async (app) => {
-    await app.register(helmet, SECURITY_HEADERS);
+    app.addHook('onRequest', setSecurityHeaders);
     await app.register(fastifyStatic, {
       root: directory,
       preCompressed: true,

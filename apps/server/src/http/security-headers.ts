@@ -1,6 +1,8 @@
-import type { FastifyHelmetOptions } from '@fastify/helmet';
+import type { onRequestHookHandler } from 'fastify';
+import helmet from 'helmet';
 
-export const SECURITY_HEADERS = {
+/** Built once. @fastify/helmet rebuilds it for every request, at a third of a light request's cost. */
+const helmetMiddleware = helmet({
   contentSecurityPolicy: {
     // The defaults upgrade insecure requests, which would stop a page served over HTTP from
     // loading the script that tells the user that HTTPS is required.
@@ -23,4 +25,7 @@ export const SECURITY_HEADERS = {
   },
   // The host's other subdomains may not serve HTTPS.
   strictTransportSecurity: { includeSubDomains: false },
-} satisfies FastifyHelmetOptions;
+});
+
+export const setSecurityHeaders: onRequestHookHandler = (request, reply, done) =>
+  helmetMiddleware(request.raw, reply.raw, (error) => done(error as Error | undefined));
