@@ -1,17 +1,14 @@
 import type { Handler } from '../http/handler.ts';
-import { getJoinCodeGuessLimits } from '../limits/limits.ts';
 import { addMember, checkJoinCode, isGroupFull, NO_MEMBERSHIP } from './membership.ts';
 
-export const previewGroup: Handler<'previewGroup'> = async (context, { caller, address, body }) => {
-  const limits = getJoinCodeGuessLimits(address, caller.userId);
-  const group = await checkJoinCode(context, limits, body.code);
+export const previewGroup: Handler<'previewGroup'> = async (context, request) => {
+  const group = await checkJoinCode(context, request);
   return { name: group.name, isFull: await isGroupFull(context.db, group.id) };
 };
 
-export const joinGroup: Handler<'joinGroup'> = async (context, { caller, address, body }) => {
-  const limits = getJoinCodeGuessLimits(address, caller.userId);
-  const group = await checkJoinCode(context, limits, body.code);
-  await addMember(context, group.id, caller);
+export const joinGroup: Handler<'joinGroup'> = async (context, request) => {
+  const group = await checkJoinCode(context, request);
+  await addMember(context, group.id, request.caller);
   return group;
 };
 

@@ -1,18 +1,24 @@
 import { ApiError, type JoinedGroup } from '@money-quests/api';
 import { MAX_GROUP_MEMBERS } from '@money-quests/rules/groups';
-import { sql, type SqlBool } from 'kysely';
+import { sql } from 'kysely';
 import { loadProfile } from '../accounts/profile.ts';
 import type { Context } from '../context.ts';
 import type { Database } from '../db/database.ts';
+import type { HandlerRequest } from '../http/handler.ts';
 import { recordGuess } from '../limits/counters.ts';
-import type { RateLimit } from '../limits/limits.ts';
+import { getJoinCodeGuessLimits } from '../limits/limits.ts';
 import { rebuildSummary } from '../progress/summaries.ts';
+import { querySessionRow } from '../sessions/session-check.ts';
 import type { Caller } from '../sessions/token-service.ts';
 
 export const NO_MEMBERSHIP = { groupId: null, joinedAt: null };
 
-/** A literal instead of a parameter, so that a cached plan can use the partial index of codes. */
-const IS_GROUP_OPEN = sql<SqlBool>`status = 'open'`;
+const FIND_GROUP_SQL = `
+  select (
+    select json_build_object('id', id, 'name', name) from groups
+    where join_code = $2 and status = 'open'
+  ) as group
+  from sessions where id = $1`;
 
 function createInactiveCodeError(): ApiError {
   return new ApiError('join_code_inactive', 'code does not belong to an open group');
@@ -21,16 +27,15 @@ function createInactiveCodeError(): ApiError {
 /** Returns the open group that has `joinCode`. Throws, and counts a wrong guess, if none has. */
 export async function checkJoinCode(
   context: Context,
-  limits: readonly RateLimit[],
-  joinCode: string,
+  { caller, address, body }: HandlerRequest<'joinGroup'>,
 ): Promise<JoinedGroup> {
-  const group = await context.db
-    .selectFrom('groups')
-    .select(['id', 'name'])
-    .where('joinCode', '=', joinCode)
-    .where(IS_GROUP_OPEN)
-    .executeTakeFirst();
-  await recordGuess(context, limits, group !== undefined);
+  const { group } = await querySessionRow<{ group: JoinedGroup | null }>(
+    context,
+    caller,
+    FIND_GROUP_SQL,
+    [body.code],
+  );
+  await recordGuess(context, getJoinCodeGuessLimits(address, caller.userId), group !== null);
   if (!group) throw createInactiveCodeError();
   return group;
 }
@@ -71,8 +76,7 @@ export async function addMember(context: Context, groupId: string, caller: Calle
     await transaction
       .selectFrom('groups')
       .select('id')
-      .where('id', '=', groupId)
-      .where(IS_GROUP_OPEN)
+      .where((eb) => eb.and({ id: groupId, status: 'open' }))
       .forNoKeyUpdate()
       .executeTakeFirstOrThrow(createInactiveCodeError);
     const joinedAt = context.clock.getCurrentTime();

@@ -6,7 +6,7 @@ import type { RequestLimiter } from '../limits/request-limiter.ts';
 import { assertSessionExists } from '../sessions/session-check.ts';
 import type { Caller } from '../sessions/token-service.ts';
 
-/** These hot paths check the session in their own statement, through `querySessionRow`. */
+/** These hot paths check the session in their first statement, which saves a round trip. */
 const ENDPOINTS_WITH_OWN_SESSION_CHECK: ReadonlySet<EndpointName> = new Set([
   'getProfile',
   'pushAttempt',
@@ -15,6 +15,8 @@ const ENDPOINTS_WITH_OWN_SESSION_CHECK: ReadonlySet<EndpointName> = new Set([
   'pullProgress',
   'getLeaderboard',
   'getGroupMembers',
+  'previewGroup',
+  'joinGroup',
 ]);
 
 function findCaller(context: Context, request: FastifyRequest): Caller | null {

@@ -46,27 +46,30 @@ const READ_SQL = `
 
 /**
  * It skips locked rows, so a batch neither deadlocks nor waits for one learner. Of several inputs
- * for one learner, the update applies and returns only one.
+ * for one learner, the update applies and returns only one. The progress documents are the lines
+ * of $2, because PostgreSQL would parse them three times as part of $1.
  */
 const WRITE_SQL = `
   with input as materialized (
     select input.* from rows from (
-      json_to_recordset($1) as ("userId" uuid, "rowVersion" bigint, result json, progress json,
-        summary json, "receivedAt" timestamptz)
-    ) with ordinality as input
-    join users on users.id = "userId" and row_version = "rowVersion"
+      json_to_recordset($1) as (
+        "userId" uuid, "rowVersion" bigint, result json, summary json, "receivedAt" timestamptz
+      ),
+      unnest(string_to_array($2, E'\\n'))
+    ) with ordinality as input (user_id, row_version, result, summary, received_at, progress, position)
+    join users on users.id = input.user_id and users.row_version = input.row_version
     for no key update of users skip locked
   ), updated as (
     update users
-    set progress = input.progress, summary = input.summary, summary_course_hash = $2,
-      total_points = (input.summary ->> 'totalPoints')::integer, last_active_at = "receivedAt"
-    from input where id = "userId"
-    returning id, result, ordinality
+    set progress = input.progress::json, summary = input.summary, summary_course_hash = $3,
+      total_points = (input.summary ->> 'totalPoints')::integer, last_active_at = received_at
+    from input where id = input.user_id
+    returning user_id, result, position
   ), inserted as (
     insert into attempts (user_id, id, result)
-    select id, (result ->> 'id')::uuid, result from updated
+    select user_id, (result ->> 'id')::uuid, result from updated
   )
-  select ordinality::integer as position from updated`;
+  select position::integer from updated`;
 
 export function createProgressQueries(pool: pg.Pool, courseHash: string): ProgressQueries {
   return {
@@ -77,7 +80,11 @@ export function createProgressQueries(pool: pg.Pool, courseHash: string): Progre
       ]),
     ),
     writeResult: createBatcher((writes: ResultWrite[]) =>
-      queryPrepared<BatchRow>(pool, WRITE_SQL, [JSON.stringify(writes), courseHash]),
+      queryPrepared<BatchRow>(pool, WRITE_SQL, [
+        JSON.stringify(writes.map(({ progress, ...fields }) => fields)),
+        writes.map(({ progress }) => JSON.stringify(progress)).join('\n'),
+        courseHash,
+      ]),
     ),
   };
 }

@@ -3,17 +3,24 @@ import type { Role } from '@money-quests/rules/accounts';
 import { addMinutes } from 'date-fns/addMinutes';
 import { getUnixTime } from 'date-fns/getUnixTime';
 import { createSigner, createVerifier } from 'fast-jwt';
+import { LRUCache } from 'lru-cache';
 import type { Keys } from '../keys.ts';
 import type { Clock } from '../services.ts';
 
 export const ACCESS_TOKEN_LIFETIME_MINUTES = 15;
 const ALGORITHM = 'HS256';
+const MAX_CACHED_ACCESS_TOKENS = 10_000;
 
-/** The claims of an access token. */
+/** The account and session that a token identifies. */
 export interface Caller {
   userId: string;
   sessionId: string;
   role: Role;
+}
+
+interface AccessClaims extends Caller {
+  /** The expiry, in Unix seconds. */
+  exp: number;
 }
 
 export interface RefreshClaims extends Caller {
@@ -53,7 +60,9 @@ function createTokenCodec<Claims>(keyObject: KeyObject): TokenCodec<Claims> {
 }
 
 export function createTokenService(keys: Keys, clock: Clock): TokenService {
-  const accessCodec = createTokenCodec<Caller & { exp: number }>(keys.accessToken);
+  const accessCodec = createTokenCodec<AccessClaims>(keys.accessToken);
+  // A device sends one token many times. Only its signature check is cached, not its expiry.
+  const accessClaimsCache = new LRUCache<string, AccessClaims>({ max: MAX_CACHED_ACCESS_TOKENS });
   const refreshCodec = createTokenCodec<RefreshClaims>(keys.refreshToken);
   return {
     signAccessToken({ userId, sessionId, role }) {
@@ -61,8 +70,10 @@ export function createTokenService(keys: Keys, clock: Clock): TokenService {
       return accessCodec.signToken({ userId, sessionId, role, exp });
     },
     verifyAccessToken(token) {
-      const claims = accessCodec.verifyToken(token);
-      return claims && claims.exp > getUnixTime(clock.getCurrentTime()) ? claims : null;
+      const claims = accessClaimsCache.get(token) ?? accessCodec.verifyToken(token);
+      if (!claims || claims.exp <= getUnixTime(clock.getCurrentTime())) return null;
+      accessClaimsCache.set(token, claims);
+      return claims;
     },
     signRefreshToken: refreshCodec.signToken,
     verifyRefreshToken: refreshCodec.verifyToken,

@@ -1,8 +1,9 @@
 import { z } from 'zod';
 import { avatarSchema } from '../avatars/index.ts';
 import { listEarnedBadgeIds } from '../badges/index.ts';
+import { getOrCreate } from '../collections/index.ts';
 import { listActivities, type Activity, type Course } from '../content/index.ts';
-import { CONCEPT_IDS, conceptIdSchema } from '../curriculum/index.ts';
+import { CONCEPT_IDS, conceptIdSchema, type ConceptId } from '../curriculum/index.ts';
 import { sumBy } from '../math/index.ts';
 import {
   countCompletedActivities,
@@ -10,6 +11,7 @@ import {
   getTotalPoints,
   isStuck,
   listActiveMisconceptionIds,
+  type ActivityProgress,
   type Progress,
 } from '../progress/index.ts';
 import { checkUpPairSchema, findCheckUpPair } from './check-up-report.ts';
@@ -55,54 +57,61 @@ export function calculateAverage(values: readonly number[]): number | null {
   return values.length === 0 ? null : Math.round(sumBy(values, (value) => value) / values.length);
 }
 
-function calculateScoreAverages(
+interface AttemptedActivity {
+  activity: Activity;
+  entry: ActivityProgress;
+}
+
+function listAttemptedActivities(
   progress: Progress,
   activities: readonly Activity[],
-): ScoreAverages | null {
-  const attempted = activities
-    .map((activity) => progress.activities[activity.id])
-    .filter((entry) => entry !== undefined);
-  const bestScore = calculateAverage(attempted.map((entry) => entry.bestScore));
-  const firstTryScore = calculateAverage(attempted.map((entry) => entry.firstAttempt.score));
+): AttemptedActivity[] {
+  return activities
+    .map((activity) => ({ activity, entry: progress.activities[activity.id] }))
+    .filter((item): item is AttemptedActivity => item.entry !== undefined);
+}
+
+function calculateScoreAverages(attempted: readonly AttemptedActivity[]): ScoreAverages | null {
+  const bestScore = calculateAverage(attempted.map(({ entry }) => entry.bestScore));
+  const firstTryScore = calculateAverage(attempted.map(({ entry }) => entry.firstAttempt.score));
   return bestScore === null || firstTryScore === null ? null : { bestScore, firstTryScore };
 }
 
 function calculateConceptMastery(
-  progress: Progress,
-  activities: readonly Activity[],
+  attempted: readonly AttemptedActivity[],
 ): MemberSummary['conceptMastery'] {
-  const entries = CONCEPT_IDS.map((conceptId) => {
-    const conceptActivities = activities.filter(({ concepts }) => concepts.includes(conceptId));
-    return [conceptId, calculateScoreAverages(progress, conceptActivities)];
-  });
+  const attemptedByConcept = new Map<ConceptId, AttemptedActivity[]>();
+  for (const item of attempted) {
+    for (const conceptId of item.activity.concepts)
+      getOrCreate(attemptedByConcept, conceptId, () => []).push(item);
+  }
+  const entries = CONCEPT_IDS.map((conceptId) => [
+    conceptId,
+    calculateScoreAverages(attemptedByConcept.get(conceptId) ?? []),
+  ]);
   return Object.fromEntries(entries) as MemberSummary['conceptMastery'];
 }
 
-function findStuckActivity(
-  progress: Progress,
-  activities: readonly Activity[],
-): StuckActivity | null {
-  for (const { id: activityId } of activities) {
-    const entry = progress.activities[activityId];
-    if (entry && isStuck(entry)) {
-      return { activityId, attemptCount: entry.attemptCount, bestScore: entry.bestScore };
-    }
-  }
-  return null;
+function findStuckActivity(attempted: readonly AttemptedActivity[]): StuckActivity | null {
+  const stuck = attempted.find(({ entry }) => isStuck(entry));
+  if (!stuck) return null;
+  const { attemptCount, bestScore } = stuck.entry;
+  return { activityId: stuck.activity.id, attemptCount, bestScore };
 }
 
 export function summarizeMember(course: Course, progress: Progress): MemberSummary {
   const activities = listActivities(course);
-  const quizzes = activities.filter((activity) => activity.kind === 'quiz');
+  const attempted = listAttemptedActivities(progress, activities);
+  const quizzes = attempted.filter(({ activity }) => activity.kind === 'quiz');
   const completedCount = countCompletedActivities(progress, activities);
   return {
     questPercents: course.quests.map((quest) => getQuestPercent(progress, quest)),
     coursePercent: Math.floor((100 * completedCount) / activities.length),
     totalPoints: getTotalPoints(progress),
-    quizAverages: calculateScoreAverages(progress, quizzes),
-    conceptMastery: calculateConceptMastery(progress, activities),
+    quizAverages: calculateScoreAverages(quizzes),
+    conceptMastery: calculateConceptMastery(attempted),
     badgeIds: listEarnedBadgeIds(course, progress),
-    stuckActivity: findStuckActivity(progress, activities),
+    stuckActivity: findStuckActivity(attempted),
     misconceptionIds: listActiveMisconceptionIds(progress.misconceptions),
     checkUpPair: findCheckUpPair(progress),
   };
