@@ -1,5 +1,6 @@
 import { promisify } from 'node:util';
 import { gunzip } from 'node:zlib';
+import { negotiate } from '@fastify/accept-negotiator';
 import type { Handler } from '../http/handler.ts';
 import { loadDashboard } from './dashboard.ts';
 import {
@@ -23,10 +24,9 @@ export const createGroup: Handler<'createGroup'> = (context, { caller, body }) =
 export const getGroupMembers: Handler<'getGroupMembers'> = async (context, request) => {
   const { caller, params, reply } = request;
   const { gzippedJson } = await loadDashboard(context, caller, params.groupId);
-  if (!reply.request.headers['accept-encoding']?.includes('gzip')) {
-    return decompressGzip(gzippedJson);
-  }
-  reply.header('content-encoding', 'gzip');
+  const encoding = negotiate(reply.request.headers['accept-encoding'] ?? '', ['gzip']);
+  if (encoding === null) return decompressGzip(gzippedJson);
+  reply.header('content-encoding', encoding);
   return gzippedJson;
 };
 

@@ -134,6 +134,7 @@ test('a cached dashboard shows a regenerated code', async () => {
 test.each([
   ['gzip', 'gzip'],
   ['identity', null],
+  ['gzip;q=0', null],
 ])('Accept-Encoding %s gives the dashboard encoding %s', async (accepted, expectedEncoding) => {
   const { leader, group } = await createReportedGroup();
   const response = await fetch(`${server.url}/api/groups/${group.id}/members`, {

@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { brotliCompressSync, gzipSync } from 'node:zlib';
 import { ENDPOINTS } from '@money-quests/api';
-import { afterAll, expect, test } from 'vitest';
+import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { startTestServer } from '../../test/index.ts';
 
 const BUNDLE_PATH = '/entry-0123456789abcdef0123456789abcdef.js';
@@ -69,6 +69,17 @@ test.each(['/', '/quests/1'])('%s allows no inline script and no other host', as
       "connect-src 'self'",
     ]),
   );
+});
+
+test('an API response has the security headers', async () => {
+  expect((await fetchPath('/health')).headers.get('x-content-type-options')).toBe('nosniff');
+});
+
+test('a missing build is logged with the command that creates it', async () => {
+  const missingDirectory = path.join(browserAppDirectory, 'missing');
+  const unbuiltServer = await startTestServer({ browserAppDirectory: missingDirectory });
+  onTestFinished(() => unbuiltServer.close());
+  expect(unbuiltServer.logLines.join('')).toContain('npm run build');
 });
 
 test('the OpenAPI description has every endpoint', async () => {

@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import path from 'node:path';
 import fastifyStatic from '@fastify/static';
 import type { FastifyPluginAsync, FastifyReply, FastifyRequest } from 'fastify';
@@ -23,6 +24,11 @@ function isAppRoute({ method, url }: FastifyRequest): boolean {
 /** Serves the built single-page app from `directory`, preferring its .br and .gz files. */
 export function createBrowserAppPlugin(directory: string): FastifyPluginAsync {
   return async (app) => {
+    if (!existsSync(directory)) {
+      app.log.warn({ directory }, 'browser app is missing: run `npm run build` and restart');
+      app.setNotFoundHandler(throwNotFound);
+      return;
+    }
     app.addHook('onRequest', setSecurityHeaders);
     await app.register(fastifyStatic, {
       root: directory,
