@@ -5,7 +5,7 @@ import {
   replaceDatabaseName,
 } from '../src/dev/local-database.ts';
 
-export interface TestDatabase {
+interface TestDatabase {
   url: string;
   drop(): Promise<void>;
 }

@@ -7,7 +7,7 @@ import { TEST_ENVIRONMENT } from './services.ts';
 
 const ROOT_DIRECTORY = path.join(import.meta.dirname, '../../..');
 
-export interface ServerProcess {
+interface ServerProcess {
   url: string;
   pid: number;
   /** The lines of stdout and stderr so far. */

@@ -10,7 +10,7 @@ import { createCodeGenerator, TEST_ENVIRONMENT } from './services.ts';
 
 export { BROWSER_APP_DIRECTORY } from '../src/http/browser-app.ts';
 
-export interface TestServerOptions {
+interface TestServerOptions {
   /** Settings. Without DATABASE_URL, the server gets a new database that `close` drops. */
   environment?: Record<string, string>;
   services?: Partial<Services>;

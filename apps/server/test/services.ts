@@ -11,7 +11,7 @@ export const TEST_ENVIRONMENT = {
   PORT: '0',
 };
 
-export interface TestClock extends Clock {
+interface TestClock extends Clock {
   advanceTime(duration: Duration): void;
 }
 

@@ -3,13 +3,13 @@ import type { AddressInfo } from 'node:net';
 import { text } from 'node:stream/consumers';
 import { SMTPServer } from 'smtp-server';
 
-export interface ReceivedMail {
+interface ReceivedMail {
   recipients: string[];
   /** The headers and body, as transmitted. */
   source: string;
 }
 
-export interface SmtpInbox {
+interface SmtpInbox {
   /** The value for SMTP_URL. */
   url: string;
   mails: ReceivedMail[];

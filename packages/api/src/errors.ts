@@ -7,7 +7,7 @@ export const inputErrorCodeSchema = z.enum([
   ...ACCOUNT_INPUT_ERROR_CODES,
   ...GROUP_INPUT_ERROR_CODES,
 ]);
-export type InputErrorCode = z.infer<typeof inputErrorCodeSchema>;
+type InputErrorCode = z.infer<typeof inputErrorCodeSchema>;
 
 const STATUS_BY_CODE = {
   invalid_request: 400,
@@ -49,7 +49,7 @@ type RequestErrorCode = keyof typeof STATUS_BY_CODE;
 
 export type ApiErrorCode = InputErrorCode | RequestErrorCode;
 
-export const API_ERROR_CODES: readonly ApiErrorCode[] = [
+const API_ERROR_CODES: readonly ApiErrorCode[] = [
   ...inputErrorCodeSchema.options,
   ...(Object.keys(STATUS_BY_CODE) as RequestErrorCode[]),
 ];
@@ -84,7 +84,7 @@ export class ApiError extends Error {
 }
 
 /** `unexpected_response` covers any response that is not the API's, such as a captive portal's. */
-export type TransportFailure = 'network' | 'timeout' | 'unexpected_response';
+type TransportFailure = 'network' | 'timeout' | 'unexpected_response';
 
 /** No API response arrived. The server may or may not have processed the request. */
 export class TransportError extends Error {

@@ -11,7 +11,7 @@ const USAGE = `Usage:
   npm run admin -- delete-idle <months>`;
 
 /** Returns the line to print. */
-export type Command = (db: Database, now: Date) => Promise<string>;
+type Command = (db: Database, now: Date) => Promise<string>;
 
 async function renameLearner(db: Database, nickname: string, newName: string): Promise<string> {
   const parsed = nicknameSchema.safeParse(newName);

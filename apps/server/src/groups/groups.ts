@@ -13,7 +13,7 @@ const MAX_JOIN_CODE_TRIES = 10;
 export type GroupRow = Omit<Group, 'createdAt'> & { createdAt: Date };
 
 /** Identifies a group and the user who claims to own it. */
-export interface Ownership {
+interface Ownership {
   groupId: string;
   leaderId: string;
 }

@@ -9,7 +9,7 @@ import { createMissingSessionError, querySessionRow } from './session-check.ts';
 import type { RefreshClaims } from './token-service.ts';
 
 /** Counted from the latest refresh. */
-export const SESSION_LIFETIME_DAYS = 90;
+const SESSION_LIFETIME_DAYS = 90;
 
 const START_SQL = `
     with account as (update users set last_active_at = $2 where id = $1 returning id, role)

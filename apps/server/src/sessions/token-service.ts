@@ -7,7 +7,7 @@ import { LRUCache } from 'lru-cache';
 import type { Keys } from '../keys.ts';
 import type { Clock } from '../services.ts';
 
-export const ACCESS_TOKEN_LIFETIME_MINUTES = 15;
+const ACCESS_TOKEN_LIFETIME_MINUTES = 15;
 const ALGORITHM = 'HS256';
 const MAX_CACHED_ACCESS_TOKENS = 10_000;
 

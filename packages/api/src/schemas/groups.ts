@@ -25,7 +25,7 @@ export const groupSchema = joinedGroupSchema.extend({
 });
 export type Group = z.infer<typeof groupSchema>;
 
-export const groupOverviewSchema = groupSchema.extend({
+const groupOverviewSchema = groupSchema.extend({
   memberCount: z.int(),
   /** The mean of the members' `coursePercent`, or null for an empty group. */
   averageCompletion: z.int().nullable(),

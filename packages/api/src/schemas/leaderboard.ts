@@ -20,4 +20,3 @@ export const leaderboardSchema = z.object({
   /** Null when the caller is not ranked in the scope. */
   ownEntry: leaderboardEntrySchema.nullable(),
 });
-export type Leaderboard = z.infer<typeof leaderboardSchema>;

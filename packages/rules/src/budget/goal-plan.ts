@@ -7,7 +7,7 @@ export interface FundedGoal extends SavingsGoal {
   savedCents: number;
 }
 
-export type GoalPlan =
+type GoalPlan =
   | { status: 'reached' }
   | { status: 'overdue'; remainingCents: number }
   | { status: 'active'; weekCount: number; weeklyCents: number };

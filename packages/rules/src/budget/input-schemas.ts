@@ -34,7 +34,7 @@ export interface EntryInput {
   goalId: string | null;
 }
 
-export interface GoalInput {
+interface GoalInput {
   name: string;
   amount: string;
   date: string;

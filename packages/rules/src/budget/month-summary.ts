@@ -14,7 +14,7 @@ export interface BucketPlan {
   actualCents: number;
 }
 
-export interface CategoryTotal {
+interface CategoryTotal {
   category: string;
   amountCents: number;
   /** The share of everything spent and saved in the month. */

@@ -13,7 +13,7 @@ export interface CostliestDecision<Observation, Move> {
   betterEnding: Observation;
 }
 
-export interface Debrief<Observation, Move> {
+interface Debrief<Observation, Move> {
   /** One observation per state, from the initial state to the final one. */
   playedRun: Observation[];
   referenceRun: Observation[];

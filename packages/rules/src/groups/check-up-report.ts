@@ -8,7 +8,7 @@ export const checkUpPairSchema = z.object({
   before: z.array(conceptIdSchema),
   after: z.array(conceptIdSchema),
 });
-export type CheckUpPair = z.infer<typeof checkUpPairSchema>;
+type CheckUpPair = z.infer<typeof checkUpPairSchema>;
 
 /** Percent of answers that were correct, at each stage. */
 export type CheckUpPercents = Record<CheckUpStage, number>;

@@ -4,7 +4,7 @@ import type { GroupMember, StuckActivity } from './member-summary.ts';
 const INACTIVITY_THRESHOLD_MS = 7 * 24 * 60 * 60 * 1000;
 const COMMON_MISCONCEPTION_COUNT = 3;
 
-export type StuckMember = GroupMember & { stuckActivity: StuckActivity };
+type StuckMember = GroupMember & { stuckActivity: StuckActivity };
 
 export interface CommonMisconception {
   misconception: Misconception;

@@ -28,7 +28,7 @@ export function calculateMonthlyInterest(balanceCents: number, aprBasisPoints: n
   return calculatePeriodInterest(balanceCents, aprBasisPoints, MONTHS_PER_YEAR);
 }
 
-export interface SavingsPlan {
+interface SavingsPlan {
   initialCents?: number;
   /** Deposited at the end of each period. */
   depositCents?: number;
@@ -58,7 +58,7 @@ export function calculateFutureValue({
   return divideRounded(scaledBalance, raiseToPower(scale, periodCount));
 }
 
-export interface FeeLoan {
+interface FeeLoan {
   feeCents: number;
   principalCents: number;
   days: number;

@@ -6,7 +6,7 @@ import {
 } from './integer-math.ts';
 import { MONTHS_PER_YEAR } from './interest.ts';
 
-export interface Loan {
+interface Loan {
   principalCents: number;
   aprBasisPoints: number;
   months: number;

@@ -2,7 +2,7 @@ import { getOrCreate } from '../collections/index.ts';
 
 export type DecimalMark = '.' | ',';
 
-export interface Separators {
+interface Separators {
   decimal: DecimalMark;
   group: string;
 }

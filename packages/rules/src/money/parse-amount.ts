@@ -11,7 +11,7 @@ export type AmountErrorCode =
   | 'amount_too_precise'
   | 'amount_too_large';
 
-export type ParsedAmount = { ok: true; cents: number } | { ok: false; reason: AmountErrorCode };
+type ParsedAmount = { ok: true; cents: number } | { ok: false; reason: AmountErrorCode };
 
 const MAX_TEXT_LENGTH = 64;
 const NEGATIVE_PATTERN = /^[^\d]*[-−–(]|\d\s?[-−–]$/;

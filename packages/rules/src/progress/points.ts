@@ -2,7 +2,7 @@ import type { Activity } from '../content/index.ts';
 
 export const PASSING_SCORE = 60;
 
-export interface Points {
+interface Points {
   basePoints: number;
   timeBonus: number;
 }

@@ -7,7 +7,7 @@ import type { Attempt, AttemptResult } from './attempt.ts';
 import { calculatePoints, isPassingScore } from './points.ts';
 
 export type UnscoredAttempt = Omit<Attempt, 'score' | 'achievementIds'>;
-export type RunScore = Pick<AttemptResult, 'score' | 'misconceptionIds' | 'achievementIds'>;
+type RunScore = Pick<AttemptResult, 'score' | 'misconceptionIds' | 'achievementIds'>;
 
 /** Throws InvalidMovesError when `moves` cannot have been played on `steps` with `seed`. */
 export function scoreRun(

@@ -14,7 +14,7 @@ const PRACTICE_QUESTION_COUNT = 5;
 
 const PRIORITY = { activeAndDue: 0, active: 1, due: 2, unseen: 3, notDue: 4 };
 
-export interface PracticeRequest {
+interface PracticeRequest {
   results: readonly AttemptResult[];
   /** The learner's calendar date, as YYYY-MM-DD. */
   localDate: string;

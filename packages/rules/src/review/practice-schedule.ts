@@ -4,7 +4,7 @@ import { compareAttempts, type AttemptResult } from '../progress/index.ts';
 const INTERVAL_DAYS = [1, 3, 7, 21];
 const MS_PER_DAY = 86_400_000;
 
-export interface ScheduleEntry {
+interface ScheduleEntry {
   intervalIndex: number;
   /** A day number from getDayNumber. */
   dueDay: number;

@@ -23,7 +23,7 @@ export const questionSchema = z.strictObject({
 });
 export type Question = z.infer<typeof questionSchema>;
 
-export type QuestionBody = Omit<Question, 'id' | 'misconception'>;
+type QuestionBody = Omit<Question, 'id' | 'misconception'>;
 
 export interface QuestionTemplate extends Pick<Question, 'id' | 'misconception'> {
   createBody(random: Random): QuestionBody;

@@ -28,7 +28,7 @@ export type AllocateStep = z.infer<typeof allocateStepSchema>;
 const moveSchema = z.strictObject({ amountsCents: z.array(centsSchema).max(4) });
 export type AllocateMove = z.infer<typeof moveSchema>;
 
-export interface AllocateState extends AllocateMove {
+interface AllocateState extends AllocateMove {
   step: AllocateStep;
 }
 

@@ -24,7 +24,7 @@ export type ChoiceStep = z.infer<typeof choiceStepSchema>;
 const moveSchema = z.strictObject({ optionId: idSchema });
 export type ChoiceMove = z.infer<typeof moveSchema>;
 
-export interface ChoiceState {
+interface ChoiceState {
   step: ChoiceStep;
   shuffledOptions: ChoiceOption[];
   selectedOption: ChoiceOption | undefined;

@@ -10,7 +10,7 @@ export interface SimulatedPlayer {
   randomMovePercent?: number;
 }
 
-export interface SimulatedStep {
+interface SimulatedStep {
   moves: unknown[];
   /** The initial state, then the state after each move. */
   states: unknown[];

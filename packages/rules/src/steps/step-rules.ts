@@ -27,7 +27,7 @@ export const baseStepSchema = z.strictObject({
 export const mistakeSchema = z.strictObject({ misconception: idSchema, explanation: textSchema });
 export type Mistake = z.infer<typeof mistakeSchema>;
 
-export interface ReportedMistake extends Mistake {
+interface ReportedMistake extends Mistake {
   /** The item, bucket or reply concerned, in a step that can have several mistakes. */
   subject?: string;
 }

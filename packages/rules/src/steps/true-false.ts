@@ -11,7 +11,7 @@ export type TrueFalseStep = z.infer<typeof trueFalseStepSchema>;
 const moveSchema = z.strictObject({ value: z.boolean() });
 export type TrueFalseMove = z.infer<typeof moveSchema>;
 
-export interface TrueFalseState {
+interface TrueFalseState {
   step: TrueFalseStep;
   selectedValue: boolean | undefined;
 }

@@ -6,7 +6,7 @@ import type { BudgetFileResult, FileAnswers } from './read-result.ts';
 import { createRowReader } from './read-row.ts';
 import { readTable } from './read-table.ts';
 
-export interface ReadBudgetFileOptions extends FileAnswers {
+interface ReadBudgetFileOptions extends FileAnswers {
   /** Used only to recognize month names. */
   locale: string;
   today: string;

@@ -28,7 +28,7 @@ const COLUMN_NAMES_BY_FIELD: Record<string, ColumnName> = {
   note: 'Note',
 };
 
-export interface RowReaderOptions {
+interface RowReaderOptions {
   dateOrder: DateOrder;
   decimalMark: DecimalMark;
   locale: string;

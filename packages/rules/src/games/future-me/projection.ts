@@ -4,7 +4,7 @@ import { countPocketSmiles, depositPay, getSharePercents, settleMonth } from './
 import { MONTH_COUNT, MONTHS_PER_PERIOD } from './level.ts';
 import type { Balances, FutureMeObservation, Goal, SavingRule } from './state.ts';
 
-export interface GoalProjection {
+interface GoalProjection {
   goal: Goal;
   /** Negative when the goal would be missed. */
   surplusCents: number;

@@ -4,7 +4,7 @@ import type { FutureMeObservation, Goal, SavingRule } from './state.ts';
 import { chooseSensibleRule } from './strategies.ts';
 
 /** `underfunded` means that another rule funds more goals, and `unreachable` that none does. */
-export type RuleAssessment =
+type RuleAssessment =
   | { status: 'underfunded' | 'unreachable'; goal: Goal }
   | { status: 'unbuffered' | 'sufficient' | 'excessive' };
 

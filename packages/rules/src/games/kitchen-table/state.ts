@@ -16,7 +16,7 @@ export interface Idea extends IdeaDefinition {
   relativeId: RelativeId;
 }
 
-export interface Commitment {
+interface Commitment {
   relativeId: RelativeId;
   title: string;
   dueText: string;
@@ -24,7 +24,7 @@ export interface Commitment {
   savingCents: number;
 }
 
-export interface DealtWorry extends Worry {
+interface DealtWorry extends Worry {
   /** The display order of `openingLines`, shuffled by the seed. */
   approachOrder: Approach[];
 }
