@@ -24,7 +24,7 @@ function createInactiveCodeError(): ApiError {
   return new ApiError('join_code_inactive', 'code does not belong to an open group');
 }
 
-/** Returns the open group that has `joinCode`. Throws, and counts a wrong guess, if none has. */
+/** Returns the open group that has `body.code`. Throws, and counts a wrong guess, if none has. */
 export async function checkJoinCode(
   context: Context,
   { caller, address, body }: HandlerRequest<'joinGroup'>,

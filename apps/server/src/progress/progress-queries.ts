@@ -56,7 +56,8 @@ const WRITE_SQL = `
         "userId" uuid, "rowVersion" bigint, result json, summary json, "receivedAt" timestamptz
       ),
       unnest(string_to_array($2, E'\\n'))
-    ) with ordinality as input (user_id, row_version, result, summary, received_at, progress, position)
+    ) with ordinality
+      as input (user_id, row_version, result, summary, received_at, progress, position)
     join users on users.id = input.user_id and users.row_version = input.row_version
     for no key update of users skip locked
   ), updated as (
