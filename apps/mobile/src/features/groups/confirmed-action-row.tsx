@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useState, type ComponentProps, type ReactNode } from 'react';
 import { ErrorText } from '@/forms/error-text';
 import { ConfirmDialog } from '@/ui/confirm-dialog';
+import { FocusTarget } from '@/ui/focus-target';
 import { LinkRow } from '@/ui/link-row';
 
 interface ConfirmedActionRowProps extends Omit<ComponentProps<typeof LinkRow>, 'onPress'> {
@@ -36,7 +37,11 @@ export function ConfirmedActionRow({
           onConfirm={() => mutate()}
           onClose={() => setIsDialogOpen(false)}
         >
-          <ErrorText error={error} />
+          {error && (
+            <FocusTarget>
+              <ErrorText error={error} />
+            </FocusTarget>
+          )}
         </ConfirmDialog>
       )}
     </>

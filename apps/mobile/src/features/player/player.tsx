@@ -6,6 +6,7 @@ import { use, useCallback, useEffect, useRef, type ComponentRef, type ReactNode 
 import type { ScrollView } from 'react-native';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
+import { FocusTarget } from '@/ui/focus-target';
 import { Screen } from '@/ui/screen';
 import { useIsForeground } from '@/ui/use-is-foreground';
 import { getRemainingTimeMs, playerMachine, type PlayerInput } from './player-machine';
@@ -29,11 +30,13 @@ function SaveFailure({ onRetry }: { onRetry: () => void }): ReactNode {
   const { t } = useLingui();
   return (
     <>
-      <Banner
-        status="negative"
-        title={t`That wasn't saved`}
-        message={t`This device may be out of space. Free some up, then try again.`}
-      />
+      <FocusTarget>
+        <Banner
+          status="negative"
+          title={t`That wasn't saved`}
+          message={t`This device may be out of space. Free some up, then try again.`}
+        />
+      </FocusTarget>
       <Button label={t`Try again`} onPress={onRetry} />
     </>
   );
