@@ -7,12 +7,13 @@ import {
   pressButton,
   submitSignUp,
   confirmRecoveryCode,
-  getVisibleText,
 } from '../../support/index.ts';
 import { auditState } from '../audit/index.ts';
 import {
   auditDialog,
   auditStateWithText,
+  blockApiRequests,
+  exhaustStorageQuota,
   LONG_NICKNAME,
   signInNewLearner,
   type RouteAudits,
@@ -42,9 +43,13 @@ export const ACCOUNT_ROUTE_AUDITS: RouteAudits = {
     await page.goto('/privacy');
     await auditStateWithText(page, 'Your privacy');
   },
-  async '(auth)/welcome.tsx'(page) {
+  async '(auth)/welcome.tsx'(page, server) {
     await page.goto('/');
     await auditStateWithText(page, "I'm a learner");
+    await signInNewLearner(page, server);
+    await page.context().clearCookies();
+    await page.reload();
+    await auditStateWithText(page, 'Please sign in again');
   },
   '(auth)/learner-sign-up.tsx': (page) =>
     auditInvalidForm(page, '/learner-sign-up', 'Create account'),
@@ -65,11 +70,14 @@ export const ACCOUNT_ROUTE_AUDITS: RouteAudits = {
     await submitSignUp(page, LONG_NICKNAME);
     await auditStateWithText(page, 'I have saved my code');
   },
-  async '(learner)/avatar.tsx'(page) {
+  async '(learner)/avatar.tsx'(page, server) {
     await page.goto('/');
     await submitSignUp(page, LONG_NICKNAME);
     await confirmRecoveryCode(page);
     await auditStateWithText(page, 'Shuffle');
+    await exhaustStorageQuota(page, server);
+    await pressButton(page, /^Save/);
+    await auditStateWithText(page, 'This device is out of space');
   },
   async 'unknown-account.tsx'(page, server) {
     await signInNewLearner(page, server);
@@ -91,9 +99,11 @@ export const ACCOUNT_ROUTE_AUDITS: RouteAudits = {
     await auditStateWithText(page, 'Copy code');
     await pressButton(page, 'Close');
 
-    const devTools = await page.context().newCDPSession(page);
-    await devTools.send('Storage.overrideQuotaForOrigin', { origin: server.url, quotaSize: 1 });
-    await getVisibleText(page, 'Extra time').click();
-    await auditStateWithText(page, 'This device is out of space');
+    await blockApiRequests(page);
+    await pressButton(page, 'Edit avatar');
+    await pressButton(page, 'Shuffle');
+    await pressButton(page, /^Save/);
+    await auditStateWithText(page, '1 update not sent yet');
+    await auditDialog(page, 'Sign out');
   },
 };

@@ -18,6 +18,7 @@ import { auditState } from '../audit/index.ts';
 import {
   auditDialog,
   auditStateWithText,
+  exhaustStorageQuota,
   LONG_NICKNAME,
   signInNewLearner,
   type RouteAudits,
@@ -99,6 +100,13 @@ export const COURSE_ROUTE_AUDITS: RouteAudits = {
     await pressButton(page, 'Try again');
     await playSteps(createPageAdapter(page), FIRST_QUIZ.steps);
     await auditStateWithText(page, 'Perfect!');
+
+    await page.goto(`/activity/${FIRST_QUIZ.id}`);
+    await getButton(page, 'Start').waitFor();
+    await exhaustStorageQuota(page, server);
+    await pressButton(page, 'Start');
+    await pressButton(page, 'OK');
+    await auditStateWithText(page, "That wasn't saved");
   },
   async '(learner)/check-up.tsx'(page, server) {
     await signInAfterCourse(page, server);

@@ -1,16 +1,20 @@
+import { randomUUID } from 'node:crypto';
 import { createSimulatedGroup } from '@money-quests/server/test';
 import {
   createLeader,
   fillField,
   openNewDashboard,
   openTab,
+  PASSWORD,
   pressButton,
   signInLeader,
 } from '../../support/index.ts';
 import { auditState } from '../audit/index.ts';
 import {
   auditDialog,
+  auditOfflineBanner,
   auditStateWithText,
+  blockApiRequests,
   signInNewLearner,
   type RouteAudits,
 } from './route-audit.ts';
@@ -57,6 +61,7 @@ export const GROUP_ROUTE_AUDITS: RouteAudits = {
     await auditState(page, 'global ranking');
     await openTab(page, 'My group');
     await auditStateWithText(page, 'Join a group');
+    await auditOfflineBanner(page);
   },
   async '(leader)/account.tsx'(page, server) {
     await signInLeader(page, await createLeader(server, 'ana@example.org'));
@@ -64,14 +69,25 @@ export const GROUP_ROUTE_AUDITS: RouteAudits = {
     await pressButton(page, 'Account');
     await auditStateWithText(page, 'Sign out');
     await auditDialog(page, 'Delete account');
+    await pressButton(page, 'Delete account');
+    await fillField(page, 'Password', PASSWORD);
+    await page
+      .getByRole('dialog')
+      .getByRole('button', { name: /^Delete/ })
+      .click();
+    await auditStateWithText(page, 'Your account has been deleted');
   },
   async '(leader)/groups/index.tsx'(page, server) {
     const { group } = await signInGroupLeader(page, server);
     await auditStateWithText(page, group.name);
     await auditDialog(page, 'Create group');
+    await auditOfflineBanner(page);
   },
   async '(leader)/groups/[groupId]/index.tsx'(page, server) {
     const { group } = await signInGroupLeader(page, server);
+    await page.goto(`/groups/${randomUUID()}`);
+    await auditStateWithText(page, 'Not available');
+    await pressButton(page, 'See my groups');
     await page.getByRole('button', { name: group.name }).click();
     await auditStateWithText(page, 'Next meeting');
     await pressButton(page, 'Hide');
@@ -80,16 +96,24 @@ export const GROUP_ROUTE_AUDITS: RouteAudits = {
       await auditState(page, `${tabName} tab`);
     }
     await auditDialog(page, /^Sort by: /);
+    await auditOfflineBanner(page);
   },
   async '(leader)/groups/[groupId]/members/[memberId].tsx'(page, server) {
     const { group, members } = await signInGroupLeader(page, server);
-    await page.goto(`/groups/${group.id}/members/${members[0].id}`);
+    await page.getByRole('button', { name: group.name }).click();
+    await page.getByTestId(`member-row-${members[0].nickname}`).click();
     await page
       .getByLabel(/^Bar chart/)
       .locator('svg')
       .first()
       .waitFor();
     await auditState(page, 'member detail');
+    await auditDialog(page, 'Remove from group');
+    await auditOfflineBanner(page);
+    await page.goto(`/groups/${group.id}/members/${members[1].id}`);
+    await auditStateWithText(page, 'Concept mastery');
+    await page.goto(`/groups/${group.id}/members/${randomUUID()}`);
+    await auditStateWithText(page, /no saved copy/);
   },
   async '(leader)/groups/[groupId]/projector.tsx'(page, server) {
     await openNewDashboard(page, server);
@@ -97,12 +121,18 @@ export const GROUP_ROUTE_AUDITS: RouteAudits = {
     await pressButton(page, 'Projector view');
     await page.getByLabel(/^QR code/).waitFor();
     await auditState(page, 'projector view');
+    await auditOfflineBanner(page);
   },
   async '(leader)/groups/[groupId]/settings.tsx'(page, server) {
     await openNewDashboard(page, server);
     await pressButton(page, 'Group settings');
     await auditStateWithText(page, 'Regenerate code');
+    await auditDialog(page, /^Regenerate code/);
     await auditDialog(page, /^Close group/);
+    await blockApiRequests(page);
+    await pressButton(page, /^Close group/);
+    await pressButton(page, 'Close for good');
+    await auditStateWithText(page, "Can't reach the server, try again");
   },
   async '(leader)/guides/[questId].tsx'(page, server) {
     await signInLeader(page, await createLeader(server));

@@ -24,6 +24,27 @@ export async function auditDialog(page: Page, buttonName: string | RegExp): Prom
   await dialog.waitFor({ state: 'detached' });
 }
 
+/** Fails every API request. The app's files still load, as they would from the service worker. */
+export async function blockApiRequests(page: Page): Promise<void> {
+  await page.route(
+    ({ pathname }) => /^\/(api|auth)\//.test(pathname),
+    (route) => route.abort('internetdisconnected'),
+  );
+}
+
+/** Reloads the route without the API, and audits its cached copy. */
+export async function auditOfflineBanner(page: Page): Promise<void> {
+  await blockApiRequests(page);
+  await page.reload();
+  await auditStateWithText(page, 'This is the last copy saved on this device.');
+}
+
+/** Makes every later write to the device's database fail. */
+export async function exhaustStorageQuota(page: Page, server: TestServer): Promise<void> {
+  const devTools = await page.context().newCDPSession(page);
+  await devTools.send('Storage.overrideQuotaForOrigin', { origin: server.url, quotaSize: 1 });
+}
+
 /** Ends on Home, as a learner who has completed every activity before `nextActivityId`. */
 export async function signInNewLearner(page: Page, server: TestServer, nextActivityId?: string) {
   const learner = await createLearner(server, { nickname: LONG_NICKNAME, nextActivityId });
