@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { activityKindSchema, idSchema, textSchema } from '../curriculum/index.ts';
+import { MAX_ACTIVE_DATES } from '../progress/progress.ts';
 
 const countSchema = z.int().positive();
 
@@ -13,7 +14,7 @@ const badgeRuleSchema = z.discriminatedUnion('type', [
     count: countSchema,
   }),
   z.strictObject({ type: z.literal('totalPoints'), count: countSchema }),
-  z.strictObject({ type: z.literal('activeDays'), count: countSchema }),
+  z.strictObject({ type: z.literal('activeDays'), count: countSchema.max(MAX_ACTIVE_DATES) }),
   z.strictObject({ type: z.literal('achievement'), achievementId: idSchema }),
   z.strictObject({ type: z.literal('passedAfterFailing') }),
   z.strictObject({ type: z.literal('savingsEntries'), count: countSchema }),

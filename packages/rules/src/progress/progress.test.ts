@@ -27,3 +27,13 @@ test('the order of arrival does not change the progress', async () => {
     { seed: 1 },
   );
 });
+
+test('only the earliest 366 active dates are kept', () => {
+  const [result] = createResults(['a1', 80]);
+  const results = Array.from({ length: 400 }, (_, index) => ({
+    ...result,
+    localDate: `${2400 - index}-01-01`,
+  }));
+  const { activeDates } = summarizeProgress(results);
+  expect([activeDates[0], activeDates.at(-1)]).toEqual(['2001-01-01', '2366-01-01']);
+});

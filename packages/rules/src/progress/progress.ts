@@ -23,12 +23,15 @@ export interface ActivityProgress {
 export interface Progress {
   /** Keyed by activity id. Holds attempted activities only. */
   activities: Record<string, ActivityProgress>;
-  /** Local calendar dates with a finished activity, sorted. */
+  /** The earliest MAX_ACTIVE_DATES local calendar dates with a finished activity, sorted. */
   activeDates: string[];
   achievementIds: string[];
   misconceptions: MisconceptionProgress;
   checkUps: CheckUpProgress;
 }
+
+/** Devices report the dates, so this bounds the size of the stored document. */
+export const MAX_ACTIVE_DATES = 366;
 
 export const EMPTY_PROGRESS: Progress = {
   activities: {},
@@ -85,7 +88,9 @@ export function applyAttemptResult(progress: Progress, result: AttemptResult): P
       ...progress.activities,
       [result.activityId]: updateActivityProgress(progress.activities[result.activityId], result),
     },
-    activeDates: removeDuplicates([...progress.activeDates, result.localDate]).sort(),
+    activeDates: removeDuplicates([...progress.activeDates, result.localDate])
+      .sort()
+      .slice(0, MAX_ACTIVE_DATES),
     achievementIds: removeDuplicates([...progress.achievementIds, ...result.achievementIds]).sort(),
   };
 }
