@@ -29,7 +29,9 @@ const BABEL_OPTIONS = {
 function createProject(platform) {
   const preset = require(`jest-expo/${platform}/jest-preset`);
   const [packagePattern, ...otherPatterns] = preset.transformIgnorePatterns;
-  const [babelJest, { caller }] = preset.transform[SCRIPT_PATTERN];
+  const [babelJest, presetOptions] = preset.transform[SCRIPT_PATTERN];
+  // The bundles use React Compiler, so the tests run the same memoized components.
+  const caller = { ...presetOptions.caller, supportsReactCompiler: true };
   const babelTransform = [babelJest, { ...BABEL_OPTIONS, caller }];
   return {
     preset: `jest-expo/${platform}`,
