@@ -21,6 +21,7 @@ export async function generateServiceWorker(directory: string): Promise<void> {
     dontCacheBustURLsMatching: CONTENT_HASH_PATTERN,
     navigateFallback: 'index.html',
     navigateFallbackDenylist: SERVER_PATH_PATTERNS,
+    importScripts: ['service-worker-routes.js'],
     clientsClaim: true,
     cleanupOutdatedCaches: true,
     inlineWorkboxRuntime: true,

@@ -13,7 +13,9 @@ async function loadInBackground(database: Database): Promise<void> {
   await loadDeferredChunk();
   // A database error recurs at first use, where a screen reports it.
   await database.open().catch(() => undefined);
-  await Promise.allSettled([startServiceWorker(), loadAnimation()]);
+  await loadAnimation();
+  // Last, because Chromium postpones an update if a request starts during its activation.
+  await startServiceWorker().catch(() => undefined);
 }
 
 /** Opens the database and fetches the lazily loaded files before a screen needs them. */
