@@ -3,6 +3,7 @@ import {
   addFirstIncome,
   fillField,
   openTab,
+  PASSWORD,
   PIN,
   pressButton,
   submitSignUp,
@@ -56,8 +57,14 @@ export const ACCOUNT_ROUTE_AUDITS: RouteAudits = {
   '(auth)/learner-sign-in.tsx': (page) => auditInvalidForm(page, '/learner-sign-in', 'Sign in'),
   '(auth)/learner-recovery.tsx': (page) =>
     auditInvalidForm(page, '/learner-recovery', 'Set new PIN'),
-  '(auth)/leader-sign-up.tsx': (page) =>
-    auditInvalidForm(page, '/leader-sign-up', 'Create account'),
+  async '(auth)/leader-sign-up.tsx'(page) {
+    await auditInvalidForm(page, '/leader-sign-up', 'Create account');
+    await blockApiRequests(page);
+    await fillField(page, 'E-mail address', 'ana@example.org');
+    await fillField(page, 'Password', PASSWORD);
+    await pressButton(page, 'Create account');
+    await auditStateWithText(page, "Can't reach the server, try again");
+  },
   '(auth)/leader-sign-in.tsx': (page) => auditInvalidForm(page, '/leader-sign-in', 'Sign in'),
   async '(auth)/leader-recovery.tsx'(page) {
     await auditInvalidForm(page, '/leader-recovery', 'Send code');
@@ -78,6 +85,8 @@ export const ACCOUNT_ROUTE_AUDITS: RouteAudits = {
     await exhaustStorageQuota(page, server);
     await pressButton(page, /^Save/);
     await auditStateWithText(page, 'This device is out of space');
+    await pressButton(page, 'OK');
+    await auditStateWithText(page, 'Your avatar was not saved. Try again.');
   },
   async 'unknown-account.tsx'(page, server) {
     await signInNewLearner(page, server);

@@ -41,8 +41,9 @@ export function Button({
   const color = useLabelColor(variant, isDisabled);
   return (
     <Touchable
-      onPress={onPress}
-      disabled={isDisabled || isLoading}
+      // Disabling the button while it loads would drop the keyboard focus.
+      onPress={() => !isLoading && onPress()}
+      disabled={isDisabled}
       aria-busy={isLoading}
       style={[styles.base, styles.labelled, styles[variant], isDisabled && styles.disabled, style]}
     >
