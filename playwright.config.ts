@@ -5,12 +5,17 @@ export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  workers: 2,
+  // A test often waits for a frame, so two workers leave part of two cores idle.
+  workers: 3,
   reporter: 'list',
   timeout: 180_000,
   expect: { timeout: 30_000 },
   use: {
-    launchOptions: { executablePath: findChromium(), args: CHROMIUM_ARGUMENTS },
+    // Without a GPU, Chromium would emulate one, which is slower than its software compositor.
+    launchOptions: {
+      executablePath: findChromium(),
+      args: [...CHROMIUM_ARGUMENTS, '--disable-gpu'],
+    },
     viewport: { width: 360, height: 640 },
     locale: 'en-US',
     actionTimeout: 30_000,
