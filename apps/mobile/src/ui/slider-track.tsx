@@ -7,6 +7,7 @@ import {
   usePanGesture,
   useTapGesture,
 } from 'react-native-gesture-handler';
+import useLatestCallback from 'use-latest-callback';
 import { AnimatedView } from './animated-view';
 import { Coin } from './coin';
 import { useTransitionStyle } from './motion';
@@ -39,11 +40,12 @@ export function SliderTrack({
   const [trackWidth, setTrackWidth] = useState(1);
   const transitionStyle = useTransitionStyle('width', DURATION_MS.fast);
 
-  function moveThumb({ x }: { x: number }): void {
+  // A new handler at each value would reconfigure both gestures during the drag.
+  const moveThumb = useLatestCallback(({ x }: { x: number }) => {
     const incrementCount = Math.round(((x / trackWidth) * trackMaximum) / increment);
     const nextValue = clamp(incrementCount * increment, 0, maximum);
     if (nextValue !== value) onChange(nextValue);
-  }
+  });
 
   const gesture = useCompetingGestures(
     usePanGesture({ runOnJS: true, activeOffsetX: [-4, 4], onUpdate: moveThumb }),
