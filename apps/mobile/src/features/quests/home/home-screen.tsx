@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import { COURSE } from '@money-quests/course';
 import { findNextActivity } from '@money-quests/rules/progress';
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { RenewalBanner } from '@/features/account/recovery-code/renewal-banner';
 import { ReviewCards } from '@/features/review/review-cards';
 import { useLearnerProgress } from '@/sync';
@@ -19,6 +19,8 @@ export function HomeScreen(): ReactNode {
   const { progress } = useLearnerProgress();
   const isWide = useIsWideLayout();
   const nextActivity = findNextActivity(COURSE, progress);
+  // The Quest cards hold most of Home's nodes, so Continue is painted first.
+  const areQuestsShown = useDeferredValue(true, false);
   return (
     <Screen title={t`Tamarind Bay`} width={isWide ? 'medium' : 'narrow'} isTab>
       <SplitLayout
@@ -27,12 +29,16 @@ export function HomeScreen(): ReactNode {
       />
       <RenewalBanner />
       <ReviewCards />
-      <Row gap="md" align="stretch" wrap>
-        {COURSE.quests.map((quest) => (
-          <QuestCard key={quest.id} quest={quest} />
-        ))}
-      </Row>
-      <CollectionLinks />
+      {areQuestsShown && (
+        <>
+          <Row gap="md" align="stretch" wrap>
+            {COURSE.quests.map((quest) => (
+              <QuestCard key={quest.id} quest={quest} />
+            ))}
+          </Row>
+          <CollectionLinks />
+        </>
+      )}
     </Screen>
   );
 }

@@ -2,7 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import type { Quest } from '@money-quests/rules/content';
 import { getQuestPercent } from '@money-quests/rules/progress';
 import { router } from 'expo-router';
-import { useDeferredValue, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLearnerProgress } from '@/sync';
 import { Awning } from '@/ui/awning';
@@ -29,8 +29,6 @@ export function QuestCard({ quest }: { quest: Quest }): ReactNode {
   const minWidth = useTextWidth(MIN_CARD_WIDTH);
   const isWide = useIsWideLayout();
   const status = useQuestStatus(quest);
-  // The four scenes hold most of Home's nodes, so they follow its first paint.
-  const isSceneShown = useDeferredValue(true, false);
   const percent = getQuestPercent(progress, quest);
   const { id: questId, unlockAfterQuestId } = quest;
   const enamelName = getQuestEnamelName(questId);
@@ -53,7 +51,7 @@ export function QuestCard({ quest }: { quest: Quest }): ReactNode {
         </Sign>
         <Awning />
         <View style={styles.sceneFrame}>
-          {isSceneShown && <QuestScene questId={questId} />}
+          <QuestScene questId={questId} />
           {status === 'locked' && unlockAfterQuestId !== null && (
             <ShopShutter message={t`Finish Quest ${unlockAfterQuestId} first`} />
           )}
