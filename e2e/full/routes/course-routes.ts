@@ -101,7 +101,8 @@ export const COURSE_ROUTE_AUDITS: RouteAudits = {
     await playSteps(createPageAdapter(page), FIRST_QUIZ.steps);
     await auditStateWithText(page, 'Perfect!');
 
-    await page.goto(`/activity/${FIRST_QUIZ.id}`);
+    // A reload would start a sync, whose write could meet the full disk before the press does.
+    await pressButton(page, 'Play again');
     await getButton(page, 'Start').waitFor();
     await exhaustStorageQuota(page, server);
     await pressButton(page, 'Start');
