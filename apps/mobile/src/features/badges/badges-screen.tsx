@@ -1,20 +1,21 @@
 import { useLingui } from '@lingui/react/macro';
 import { COURSE } from '@money-quests/course';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useFontScale } from '@/ui/font-scale';
 import { ProgressBar } from '@/ui/progress-bar';
 import { Screen } from '@/ui/screen';
 import { Sign } from '@/ui/sign';
 import { Text } from '@/ui/text';
 import { CONTENT_WIDTHS, SPACING } from '@/ui/tokens';
+import { useWindowWidth } from '@/ui/window-width';
 import { BadgeTile } from './badge-tile';
 import { useEarnedBadges } from './use-earned-badges';
 
 const MIN_COLUMN_WIDTH = 160;
 
 function useColumnCount(): number {
-  const { width } = useWindowDimensions();
+  const width = useWindowWidth();
   const fontScale = useFontScale();
   const contentWidth = Math.min(width, CONTENT_WIDTHS.medium);
   return Math.max(1, Math.floor(contentWidth / (MIN_COLUMN_WIDTH * fontScale)));

@@ -1,5 +1,5 @@
-import { useWindowDimensions } from 'react-native';
 import { useFontScale } from '@/ui/font-scale';
+import { useWindowWidth } from '@/ui/window-width';
 import {
   getLastActiveColumn,
   getNicknameColumn,
@@ -28,7 +28,7 @@ export interface TableModel {
 }
 
 export function useTableLayout(): TableLayout {
-  const { width } = useWindowDimensions();
+  const width = useWindowWidth();
   const fontScale = useFontScale();
   const scaledWidth = width / fontScale;
   if (scaledWidth >= MIN_WIDTHS.wide) return 'wide';
