@@ -27,8 +27,3 @@ export function scoreStep(step: Step, seed: number, moves: readonly unknown[]): 
   const rules = getStepRules(step);
   return rules.getResult(replayMoves(rules, step, seed, moves));
 }
-
-export function isStepComplete(step: Step, seed: number, moves: readonly unknown[]): boolean {
-  const rules = getStepRules(step);
-  return rules.isComplete(replayMoves(rules, step, seed, moves));
-}

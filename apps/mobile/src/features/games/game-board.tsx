@@ -1,18 +1,15 @@
-import { gameStepRules, type GameStep } from '@money-quests/rules/steps';
+import { gameStepRules, type GameStepState } from '@money-quests/rules/steps';
 import type { ReactNode } from 'react';
-import { useStepState } from '@/features/player/use-step-state';
+import type { StepStates } from '@/features/player/use-step-state';
 import { getGameView } from './game-view-table';
 
-interface GameBoardProps {
-  step: GameStep;
-  seed: number;
+interface GameBoardProps extends StepStates<GameStepState> {
   moves: readonly unknown[];
   onMove: (move: unknown) => void;
 }
 
-export function GameBoard({ step, seed, moves, onMove }: GameBoardProps): ReactNode {
-  const { state, previousState } = useStepState(gameStepRules, step, seed, moves);
-  const { rules } = state;
+export function GameBoard({ state, previousState, moves, onMove }: GameBoardProps): ReactNode {
+  const { step, rules } = state;
   const observation = rules.getObservation(state.currentState);
   const lastTurn =
     moves.length === 0

@@ -1,8 +1,9 @@
 import { useLingui } from '@lingui/react/macro';
-import { isStepComplete, scoreStep, type GameStep } from '@money-quests/rules/steps';
+import { gameStepRules, scoreStep, type GameStep } from '@money-quests/rules/steps';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useStepState } from '@/features/player/use-step-state';
 import { Banner } from '@/ui/banner';
 import { Button, IconButton } from '@/ui/button';
 import { Modal } from '@/ui/modal';
@@ -21,6 +22,7 @@ interface GameRewindProps {
 export function GameRewind({ step, seed, moves, moveIndex, onClose }: GameRewindProps): ReactNode {
   const { t } = useLingui();
   const [rewindMoves, setRewindMoves] = useState(() => moves.slice(0, moveIndex));
+  const states = useStepState(gameStepRules, step, seed, rewindMoves);
   const title = t`Rewind (no points)`;
 
   function renderComparison(): ReactNode {
@@ -46,11 +48,10 @@ export function GameRewind({ step, seed, moves, moveIndex, onClose }: GameRewind
           width="medium"
           isModal
           headerActions={<IconButton icon={X} label={t`Close`} onPress={onClose} />}
-          footer={isStepComplete(step, seed, rewindMoves) && renderComparison()}
+          footer={gameStepRules.isComplete(states.state) && renderComparison()}
         >
           <GameBoard
-            step={step}
-            seed={seed}
+            {...states}
             moves={rewindMoves}
             onMove={(move) => setRewindMoves([...rewindMoves, move])}
           />

@@ -13,7 +13,7 @@ export function GameStepView({
   ...game
 }: StepViewProps<GameStep, unknown>): ReactNode {
   const [rewindMoveIndex, setRewindMoveIndex] = useState<number | null>(null);
-  const { state } = useStepState(gameStepRules, game.step, game.seed, game.moves);
+  const states = useStepState(gameStepRules, game.step, game.seed, game.moves);
   if (rewindMoveIndex !== null) {
     return (
       <GameRewind {...game} moveIndex={rewindMoveIndex} onClose={() => setRewindMoveIndex(null)} />
@@ -21,8 +21,8 @@ export function GameStepView({
   }
   return (
     <>
-      {!feedback && <GameBoard {...game} onMove={onMove} />}
-      {gameStepRules.isComplete(state) || feedback ? (
+      {!feedback && <GameBoard {...states} moves={game.moves} onMove={onMove} />}
+      {gameStepRules.isComplete(states.state) || feedback ? (
         <Prerendered isVisible={Boolean(feedback)}>
           <GameDebrief {...game} feedback={feedback} onRewind={setRewindMoveIndex} />
         </Prerendered>

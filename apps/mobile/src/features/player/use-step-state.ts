@@ -1,6 +1,11 @@
 import type { Step, StepRules } from '@money-quests/rules/steps';
 import { useMemo } from 'react';
 
+export interface StepStates<State> {
+  state: State;
+  previousState: State;
+}
+
 /**
  * Returns the state after `moves` and the state before the last of them. It skips the validation of
  * replayMoves, because a move is validated when it is made and when its run is restored.
@@ -10,7 +15,7 @@ export function useStepState<KindStep extends Step, State>(
   step: KindStep,
   seed: number,
   moves: readonly unknown[],
-): { state: State; previousState: State } {
+): StepStates<State> {
   // Parts of the state that no move changes keep their identity, so memoized views skip them.
   const initialState = useMemo(() => rules.createInitialState(step, seed), [rules, step, seed]);
   return useMemo(() => {
